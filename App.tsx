@@ -1,0 +1,11 @@
+import './src/i18n';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+export function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider />
+    </GestureHandlerRootView>
+  );
+}
