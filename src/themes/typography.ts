@@ -1,0 +1,111 @@
+import type { TextStyle } from 'react-native';
+
+export type FontRole = 'title' | 'heading' | 'label' | 'body' | 'bodyBold' | 'numeral';
+type Script = 'latin' | 'cyrillic' | 'arabic' | 'han';
+
+interface Typeface {
+  /** Absent for the system font. */
+  family?: string;
+  weight?: TextStyle['fontWeight'];
+  lineHeightRatio: number;
+  /** Evens out the apparent size: the Latin display fonts are much narrower than the others. */
+  sizeRatio?: number;
+  letterSpacingRatio?: number;
+  isUppercase?: boolean;
+}
+
+const MIN_FONT_SIZE = 12;
+
+const latinTypefaces: Record<FontRole, Typeface> = {
+  title: { family: 'Anton_400Regular', lineHeightRatio: 1.28, isUppercase: true },
+  heading: {
+    family: 'BebasNeue_400Regular',
+    lineHeightRatio: 1.15,
+    letterSpacingRatio: 0.04,
+    isUppercase: true,
+  },
+  label: {
+    family: 'BarlowCondensed_600SemiBold',
+    lineHeightRatio: 1.25,
+    letterSpacingRatio: 0.07,
+    isUppercase: true,
+  },
+  body: { family: 'Exo2_400Regular', lineHeightRatio: 1.4 },
+  bodyBold: { family: 'Exo2_700Bold', lineHeightRatio: 1.4 },
+  numeral: { family: 'BigShouldersDisplay_800ExtraBold', lineHeightRatio: 1.15, isUppercase: true },
+};
+
+const cyrillicDisplay: Typeface = {
+  family: 'Oswald_700Bold',
+  lineHeightRatio: 1.35,
+  sizeRatio: 0.82,
+  isUppercase: true,
+};
+const arabicDisplay: Typeface = { family: 'Cairo_800ExtraBold', lineHeightRatio: 1.7, sizeRatio: 0.8 };
+const arabicText: Typeface = { family: 'Cairo_500Medium', lineHeightRatio: 1.7 };
+const hanDisplay: Typeface = { weight: '700', lineHeightRatio: 1.4, sizeRatio: 0.82 };
+const hanText: Typeface = { lineHeightRatio: 1.45 };
+
+const typefaces: Record<Script, Record<FontRole, Typeface>> = {
+  latin: latinTypefaces,
+  cyrillic: {
+    ...latinTypefaces,
+    title: { ...cyrillicDisplay, sizeRatio: 0.92 },
+    heading: cyrillicDisplay,
+    label: {
+      family: 'Oswald_500Medium',
+      lineHeightRatio: 1.4,
+      sizeRatio: 0.92,
+      letterSpacingRatio: 0.03,
+      isUppercase: true,
+    },
+    numeral: cyrillicDisplay,
+  },
+  arabic: {
+    title: arabicDisplay,
+    heading: arabicDisplay,
+    label: arabicText,
+    body: arabicText,
+    bodyBold: { ...arabicDisplay, sizeRatio: 1 },
+    numeral: { ...arabicDisplay, sizeRatio: 0.68 },
+  },
+  han: {
+    title: hanDisplay,
+    heading: hanDisplay,
+    label: hanText,
+    body: hanText,
+    bodyBold: { ...hanDisplay, sizeRatio: 1 },
+    numeral: { ...hanDisplay, sizeRatio: 0.72 },
+  },
+};
+
+export const defaultFontSizes: Record<FontRole, number> = {
+  title: 30,
+  heading: 22,
+  label: 13,
+  body: 15,
+  bodyBold: 15,
+  numeral: 40,
+};
+
+/** The fonts of the non-Latin scripts also hold Latin glyphs, so one non-Latin letter decides. */
+function detectScript(text: string): Script {
+  if (/[\u0600-\u06ff\u0750-\u077f\ufb50-\ufdff\ufe70-\ufefc]/.test(text)) return 'arabic';
+  if (/[\u3000-\u303f\u3400-\u9fff]/.test(text)) return 'han';
+  if (/[\u0400-\u04ff]/.test(text)) return 'cyrillic';
+  return 'latin';
+}
+
+/** Returns the font properties that display `text` in `role` at the nominal (Latin) `size`. */
+export function getFontStyle(role: FontRole, text: string, size = defaultFontSizes[role]) {
+  const typeface = typefaces[detectScript(text)][role];
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * (typeface.sizeRatio ?? 1)));
+  return {
+    fontFamily: typeface.family,
+    fontWeight: typeface.weight,
+    fontSize,
+    lineHeight: Math.round(fontSize * typeface.lineHeightRatio),
+    letterSpacing: fontSize * (typeface.letterSpacingRatio ?? 0),
+    textTransform: typeface.isUppercase ? 'uppercase' : 'none',
+  } satisfies TextStyle;
+}
