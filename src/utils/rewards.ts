@@ -1,0 +1,59 @@
+import { getLanguage, i18n } from '../i18n';
+import { formatMoney, type Money } from './money';
+import { formatPercent } from './numbers';
+import { isolateLeftToRight } from './text';
+
+export interface Reward {
+  type: 'percent' | 'amount' | 'freeItem' | 'perk';
+  percent: number | null;
+  amount: Money | null;
+  itemName: string | null;
+  description: string | null;
+  minimumSpend: Money | null;
+}
+
+const t = i18n.getFixedT(null, 'rewards');
+
+/** A draft's reward may have no value yet. */
+function formatDiscount(reward: Reward): string {
+  if (reward.type === 'percent') return formatPercent(reward.percent ?? 0);
+  return reward.amount ? formatMoney(reward.amount, { isCompact: true }) : '0';
+}
+
+/** The large line of a card: "−25%", "−10 DT", "Free", "Perk". */
+export function getRewardHeadline(reward: Reward): string {
+  if (reward.type === 'freeItem' || reward.type === 'perk') return t(`headline.${reward.type}`);
+  const headline = `−${formatDiscount(reward)}`;
+  // Without isolation, a right-to-left line moves the minus sign to the other side of the number.
+  return getLanguage() === 'ar' ? headline.replace(/^\S+/, isolateLeftToRight) : headline;
+}
+
+/** What the reward applies to: "Any coffee", "Whole order", or the perk's description. */
+export function getRewardSubject(reward: Reward): string {
+  if (reward.type === 'perk') return reward.description ?? reward.itemName ?? '';
+  return reward.itemName ?? (reward.type === 'freeItem' ? '' : t('wholeOrder'));
+}
+
+/** The value in words: "25% off", "Free", "Perk". */
+export function getRewardValueText(reward: Reward): string {
+  if (reward.type === 'freeItem' || reward.type === 'perk') return t(`headline.${reward.type}`);
+  return t('discount', { value: formatDiscount(reward) });
+}
+
+/** One line for notifications and screen readers: "25% off: Any coffee". */
+export function getRewardSummary(reward: Reward): string {
+  const subject = getRewardSubject(reward);
+  const value = getRewardValueText(reward);
+  return subject ? t('summary', { value, subject }) : value;
+}
+
+/** The conditions that the headline and the subject leave out, one per entry. */
+export function getRewardTerms(reward: Reward): string[] {
+  const terms: string[] = [];
+  if (reward.type !== 'perk' && reward.description) terms.push(reward.description);
+  if (reward.type === 'perk' && reward.description && reward.itemName)
+    terms.push(t('itemOnly', { item: reward.itemName }));
+  if (reward.minimumSpend)
+    terms.push(t('minimumSpend', { amount: formatMoney(reward.minimumSpend, { isCompact: true }) }));
+  return terms;
+}

@@ -1,0 +1,29 @@
+const DECIMAL_DIGIT_PATTERN = /\p{Nd}/u;
+
+/** Replaces the decimal digits of any script with ASCII digits. */
+export function normalizeDigits(text: string): string {
+  return text.replace(/\p{Nd}/gu, (digit) => {
+    // Each script's digits are ten consecutive code points, so the offset within the run is the value.
+    const codePoint = digit.codePointAt(0) ?? 0;
+    let runStart = codePoint;
+    while (DECIMAL_DIGIT_PATTERN.test(String.fromCodePoint(runStart - 1))) runStart--;
+    return String((codePoint - runStart) % 10);
+  });
+}
+
+/** Canonical form of typed or pasted text: NFKC, ASCII digits, no direction marks, no outer whitespace. */
+export function normalizeInput(text: string): string {
+  const visibleText = text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  return normalizeDigits(visibleText).trim();
+}
+
+/** Keeps `text` left-to-right inside a right-to-left sentence: codes, signed numbers, email addresses. */
+export function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}
+
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]{2,}$/;
+
+export function isEmailAddress(text: string): boolean {
+  return EMAIL_PATTERN.test(normalizeInput(text));
+}
