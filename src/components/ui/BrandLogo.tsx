@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { getInitials } from '../../utils/initials';
+import { AppText } from './AppText';
+import { MediaImage } from './MediaImage';
+import { Shape } from './Shape';
+
+interface BrandLogoProps {
+  name: string;
+  /** A media path from the API; the initials show without one. */
+  logoUrl?: string | null;
+  size?: number;
+}
+
+export function BrandLogo({ name, logoUrl, size = 40 }: BrandLogoProps) {
+  const edgeSize = size / 7;
+  return (
+    <Shape
+      aria-hidden
+      fill="paper"
+      edgeSize={edgeSize}
+      style={[styles.logo, { width: size + edgeSize, height: size }]}
+    >
+      {logoUrl ? (
+        <View style={{ width: size - edgeSize, height: size - edgeSize }}>
+          <MediaImage url={logoUrl} size="thumbnail" />
+        </View>
+      ) : (
+        <AppText variant="title" size={size * 0.48} color="textOnAccent" allowFontScaling={false}>
+          {getInitials(name)}
+        </AppText>
+      )}
+    </Shape>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { alignItems: 'center', justifyContent: 'center' },
+});

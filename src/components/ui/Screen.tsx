@@ -1,0 +1,83 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { spacing } from '../../themes';
+import { CornerGlow } from './CornerGlow';
+import { useBottomClearance } from './useBottomClearance';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface ScreenProps {
+  /** `scroll` scrolls the children; `fixed` does not; `list` lets a PagedList run under the tab bar. */
+  layout?: 'scroll' | 'fixed' | 'list';
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard and the tab bar. */
+  footer?: ReactNode;
+  /** Drawn edge to edge behind everything, in place of the corner glow. */
+  backdrop?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
+  contentStyle?: StyleProp<ViewStyle>;
+  testID?: string;
+  children: ReactNode;
+}
+
+export function Screen({
+  layout = 'scroll',
+  header,
+  footer,
+  backdrop = <CornerGlow />,
+  onRefresh,
+  scrollRef,
+  contentStyle,
+  testID,
+  children,
+}: ScreenProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomClearance = useBottomClearance();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const paddingBottom = footer ? spacing.md : bottomClearance;
+  return (
+    <View testID={testID} style={[styles.screen, { backgroundColor: colors.background }]}>
+      {backdrop}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { paddingTop: Math.max(insets.top, spacing.md) }]}
+      >
+        {header ? <View style={styles.header}>{header}</View> : null}
+        {layout === 'scroll' ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.content, styles.scrollContent, { paddingBottom }, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.fill, layout === 'fixed' && { paddingBottom }, contentStyle]}>
+            {children}
+          </View>
+        )}
+        {footer ? <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm, gap: spacing.sm },
+  content: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs, gap: spacing.md },
+  scrollContent: { flexGrow: 1 },
+  footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm, gap: spacing.md },
+});

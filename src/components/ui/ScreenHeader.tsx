@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../themes';
+import { IconButton } from './IconButton';
+import { TitleBanner } from './TitleBanner';
+
+interface ScreenHeaderProps {
+  title?: string;
+  onBack?: () => void;
+  onClose?: () => void;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({ title, onBack, onClose, trailing }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
+      {onClose && <IconButton icon="close" label={t('close')} onPress={onClose} />}
+      <View style={styles.title}>{title !== undefined && <TitleBanner title={title} />}</View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface StepperProps {
+  /** Names the quantity for screen readers. */
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  min?: number;
+  max?: number;
+  step?: number;
+  valueText?: string;
+}
+
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min = 0,
+  max = Infinity,
+  step = 1,
+  valueText,
+}: StepperProps) {
+  const { t } = useTranslation('ui');
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="minus"
+        label={t('decrease', { label })}
+        disabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <AppText variant="numeral" size={26} align="center" aria-live="polite" style={styles.value}>
+        {valueText ?? value}
+      </AppText>
+      <IconButton
+        icon="plus"
+        label={t('increase', { label })}
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  value: { minWidth: 36, paddingHorizontal: 6 },
+});

@@ -1,0 +1,47 @@
+import { Toaster } from 'sonner-native';
+import { useTheme } from '../../context/ThemeContext';
+import { useDirection } from '../../hooks/useDirection';
+import { useTranslation } from 'react-i18next';
+import { getFontStyle } from '../../themes';
+import { Icon } from './Icon';
+
+/** Mounted once, inside ThemeProvider. Show a toast with `toast.success(text)` from sonner-native. */
+export function ToastHost() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const direction = useDirection();
+  // Toasts are in the interface language, so any translated text selects the right script.
+  const sampleText = t('close');
+  return (
+    <Toaster
+      theme="dark"
+      position="top-center"
+      visibleToasts={2}
+      icons={{
+        success: <Icon name="check-circle" color="success" />,
+        error: <Icon name="alert-circle" color="error" />,
+        warning: <Icon name="alert" color="warning" />,
+        info: <Icon name="information" color="primary" />,
+      }}
+      toastOptions={{
+        style: {
+          direction,
+          backgroundColor: colors.surfaceRaised,
+          borderRadius: 0,
+          borderStartWidth: 6,
+          borderStartColor: colors.primary,
+        },
+        titleStyle: { ...getFontStyle('bodyBold', sampleText), color: colors.text },
+        descriptionStyle: { ...getFontStyle('body', sampleText, 13), color: colors.textMuted },
+        actionButtonStyle: {
+          backgroundColor: colors.primary,
+          borderRadius: 0,
+          borderWidth: 0,
+          minHeight: 44,
+          justifyContent: 'center',
+        },
+        actionButtonTextStyle: { ...getFontStyle('heading', sampleText, 18), color: colors.textOnAccent },
+      }}
+    />
+  );
+}
