@@ -85,7 +85,7 @@ export function Shape({
 }
 
 // The overlap hides the anti-aliased seam between a body and its edges.
-const OVERLAP = -0.6;
+const OVERLAP = -1;
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', pointerEvents: 'none' },
