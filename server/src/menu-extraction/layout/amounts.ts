@@ -1,0 +1,35 @@
+import { computeMedian, computeShare } from '../statistics.js';
+import type { PriceCell } from './cells.js';
+import { parseAmount } from './price-syntax.js';
+
+/** A price this many times above or below the page's median is unusual. */
+const OUTLIER_RATIO = 12;
+/** In a currency with three decimals, menus that list integers from this size count in millimes or fils. */
+const MIN_MINOR_UNIT_AMOUNT = 250;
+
+export interface Amount {
+  priceMinor: number;
+  isDoubtful: boolean;
+}
+
+/** Returns a function that reads a price in the light of the other prices on its page. */
+export function createAmountReader(prices: PriceCell[], exponent: number): (price: PriceCell) => Amount {
+  const isInteger = (price: PriceCell) => /^\d+$/.test(price.amountText);
+  const parsePrice = (price: PriceCell) => parseAmount(price.amountText, exponent);
+  const median = computeMedian(prices.map(parsePrice));
+  const decimalShare = computeShare(prices, (price) => !isInteger(price));
+  const isInMinorUnits = exponent === 3 && median >= MIN_MINOR_UNIT_AMOUNT * 10 ** exponent;
+
+  return (price) => {
+    const priceMinor = parsePrice(price);
+    if (isInMinorUnits && isInteger(price)) return { priceMinor: Number(price.amountText), isDoubtful: true };
+    const isTooHigh = priceMinor > median * OUTLIER_RATIO;
+    // OCR often misses the decimal separator: "450" among prices like "3,50".
+    if (isTooHigh && isInteger(price) && price.confidence !== null && decimalShare >= 0.3) {
+      return { priceMinor: Math.round(priceMinor / 10 ** Math.max(exponent, 2)), isDoubtful: true };
+    }
+    const isUnusual =
+      isTooHigh || priceMinor < median / OUTLIER_RATIO || (decimalShare >= 0.8 && !price.isMarked);
+    return { priceMinor, isDoubtful: isUnusual };
+  };
+}

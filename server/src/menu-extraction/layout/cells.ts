@@ -1,0 +1,126 @@
+import { getWidth } from '../geometry.js';
+import { computeShare } from '../statistics.js';
+import type { TextPage, TextSpan } from '../types.js';
+import { groupAdjacentSpans, isRightToLeft, joinSpans, mirrorSpan, orderForReading } from './lines.js';
+import { findPrices, normalizeLine, type PriceMatch } from './price-syntax.js';
+import { CURRENCY_SOURCE, isSizeLabel } from './vocabulary.js';
+
+/** In ems: the widest gap between the pieces of a phrase, and between the phrases of a line. */
+const MAX_PIECE_GAP = 0.45;
+const MAX_PHRASE_GAP = 1;
+const CURRENCY_ONLY_PATTERN = new RegExp(`^${CURRENCY_SOURCE}$`, 'iu');
+
+export interface PriceCell extends TextSpan {
+  amountText: string;
+  /** Has a currency or decimals, so it is unlikely to be another kind of number. */
+  isMarked: boolean;
+  /** Follows words on the same line, rather than standing apart from them. */
+  isInline: boolean;
+}
+
+/** A page's text and prices, with `left` as the side where reading starts. */
+export interface PageCells {
+  texts: TextSpan[];
+  prices: PriceCell[];
+}
+
+const hasLetter = (text: string) => /\p{L}/u.test(text);
+const isMarked = (match: PriceMatch) => match.hasCurrency || /[.,]/.test(match.amountText);
+
+/** Corrects characters that OCR confuses with a currency sign or with superscript cents. */
+function correctOcrText(text: string): string {
+  return text
+    .replace(/(?<=^| )[S§](?=\d+(?:\.\d+)?$)/g, '$')
+    .replace(/(?<=\d)[.,] ?[%*°º"”]+(?= |$)/g, '.00')
+    .replace(/(?<=\d[.,]) (?=\d{2}(?!\d))/g, '')
+    .replace(/(?<=\d[.,]\d?)[oO]{1,2}(?!\p{L})/gu, (letters) => '0'.repeat(letters.length));
+}
+
+/** Positions within a line are interpolated from character offsets. */
+function sliceSpan(line: TextSpan, startIndex: number, endIndex: number): TextSpan {
+  const getX = (index: number) => line.left + (getWidth(line) * index) / line.text.length;
+  const text = line.text.slice(startIndex, endIndex);
+  const leadingSpaceCount = text.length - text.trimStart().length;
+  return {
+    ...line,
+    text: text.trim(),
+    left: getX(startIndex + leadingSpaceCount),
+    right: getX(startIndex + text.trimEnd().length),
+  };
+}
+
+/** A number within a sentence is a price only when it ends a phrase; "Pizza 4 Seasons" has no price. */
+function selectPrices(text: string): PriceMatch[] {
+  const selected: PriceMatch[] = [];
+  for (const match of findPrices(text).reverse()) {
+    const nextPrice = selected[0];
+    const textBefore = text.slice(0, match.startIndex);
+    const textAfter = text.slice(match.endIndex, nextPrice?.startIndex);
+    const isVolume = nextPrice !== undefined && /^0[.,]\d{1,2}$/.test(match.amountText) && !match.hasCurrency;
+    const isPartOfName =
+      nextPrice !== undefined &&
+      isMarked(nextPrice) &&
+      !isMarked(match) &&
+      hasLetter(textBefore) &&
+      !textAfter.includes('/');
+    const endsPhrase = !hasLetter(textAfter) || isSizeLabel(textAfter.replace(/^[\s|/,·-]+|[\s:]+$/g, ''));
+    const precedesNextPhrase =
+      isMarked(match) && !/^\W*\p{Ll}{2}/u.test(textAfter) && (match.hasCurrency || hasLetter(textBefore));
+    if (!isVolume && !isPartOfName && (endsPhrase || precedesNextPhrase)) selected.unshift(match);
+  }
+  return selected;
+}
+
+function splitLine(line: TextSpan): PageCells {
+  const cells: PageCells = { texts: [], prices: [] };
+  let startIndex = 0;
+  for (const match of selectPrices(line.text)) {
+    const textBefore = line.text.slice(0, match.startIndex);
+    cells.texts.push(sliceSpan(line, startIndex, match.startIndex));
+    cells.prices.push({
+      ...sliceSpan(line, match.startIndex, match.endIndex),
+      amountText: match.amountText,
+      isMarked: isMarked(match),
+      isInline: hasLetter(textBefore) && !textBefore.endsWith('   '),
+    });
+    startIndex = match.endIndex;
+  }
+  cells.texts.push(sliceSpan(line, startIndex, line.text.length));
+  return cells;
+}
+
+/** Where nearly all prices have a currency or decimals, a bare integer after words belongs to the words. */
+function findFalsePrices(prices: PriceCell[]): Set<PriceCell> {
+  const isMostlyMarked = computeShare(prices, (price) => price.isMarked) >= 0.7;
+  return new Set(prices.filter((price) => isMostlyMarked && price.isInline && !price.isMarked));
+}
+
+export function findCells(page: TextPage): PageCells {
+  const isMirrored = isRightToLeft(page.map((span) => span.text).join(''));
+  const lines = groupAdjacentSpans(page, MAX_PIECE_GAP)
+    .flatMap((spans) => joinSpans(orderForReading(spans)))
+    .map((line) => (isMirrored ? mirrorSpan(line) : line))
+    .map((line) => ({
+      ...line,
+      text: normalizeLine(line.confidence === null ? line.text : correctOcrText(line.text)),
+    }))
+    .filter((line) => line.text !== '');
+  const lineCells = lines.map(splitLine);
+  const prices = lineCells.flatMap((cells) => cells.prices);
+  const falsePrices = findFalsePrices(prices);
+  const phrases = [...lineCells.flatMap((cells) => cells.texts), ...falsePrices].filter(
+    ({ text }) => /[\p{L}\p{N}]/u.test(text) && !CURRENCY_ONLY_PATTERN.test(text),
+  );
+  const truePrices = prices.filter((price) => !falsePrices.has(price));
+  const isPrice = new Set<TextSpan>(truePrices);
+  // Prices take part in the grouping so that the phrases on either side of one are not joined.
+  const texts = groupAdjacentSpans([...phrases, ...truePrices], MAX_PHRASE_GAP).flatMap((spans) => {
+    const runs: TextSpan[][] = [[]];
+    for (const span of spans) {
+      if (isPrice.has(span)) runs.push([]);
+      else runs.at(-1)?.push(span);
+    }
+    return runs.flatMap(joinSpans);
+  });
+  return { texts, prices: truePrices };
+}

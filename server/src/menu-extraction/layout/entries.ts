@@ -1,0 +1,188 @@
+import { getWidth } from '../geometry.js';
+import { computeShare, findMinimum } from '../statistics.js';
+import type { TextSpan } from '../types.js';
+import type { ColumnLinks } from './columns.js';
+import type { PricedRow, RowPrice } from './rows.js';
+import {
+  getProminence,
+  isDescriptive,
+  isMoreProminent,
+  isSameStyle,
+  startsInLowerCase,
+} from './typography.js';
+import { endsWithConnector, isSizeLabel } from './vocabulary.js';
+
+/** The widest gap, in ems, between two lines of one entry. */
+const MAX_LINE_GAP = 1.1;
+const MAX_LINE_COUNT = 6;
+const VARIANT_PATTERN = /^[-–•]\s*\p{Ll}/u;
+
+/** The lines and prices of one dish or product. */
+export interface Entry {
+  nameLines: TextSpan[];
+  descriptionLines: TextSpan[];
+  prices: RowPrice[];
+}
+
+interface Context extends ColumnLinks {
+  pricedLines: Set<TextSpan>;
+  headings: Set<TextSpan>;
+  usedLines: Set<TextSpan>;
+}
+
+function isFree(line: TextSpan, context: Context): boolean {
+  return !context.pricedLines.has(line) && !context.headings.has(line) && !context.usedLines.has(line);
+}
+
+/** `line` and the free lines that precede it closely, from top to bottom. */
+function collectBlock(line: TextSpan, context: Context): TextSpan[] {
+  const block = [line];
+  let above = context.findAbove(line);
+  while (above && above.gap <= MAX_LINE_GAP && isFree(above.line, context) && block.length < MAX_LINE_COUNT) {
+    block.unshift(above.line);
+    above = context.findAbove(above.line);
+  }
+  return block;
+}
+
+function getGapAbove(line: TextSpan, context: Context): number {
+  return context.findAbove(line)?.gap ?? Infinity;
+}
+
+/** The line that looks most like a name: prominent, not a sentence, and set apart from the text above it. */
+function findNameLine(block: TextSpan[], context: Context): TextSpan | undefined {
+  return findMinimum(block.toReversed(), (line) => {
+    const penalty = (isDescriptive(line.text) ? 1.5 : 0) + (isSizeLabel(line.text) ? 10 : 0);
+    return (
+      penalty - 6 * Math.log(getProminence(line)) - 3 * Math.min(getGapAbove(line, context), MAX_LINE_GAP)
+    );
+  });
+}
+
+/** True when `lower` continues the name in `upper`, because the name did not fit on one line. */
+function isWrapped(upper: TextSpan, lower: TextSpan, row: PricedRow, context: Context): boolean {
+  const gap = getGapAbove(lower, context);
+  if (!isSameStyle(upper, lower) || getGapAbove(upper, context) < gap - 0.2) return false;
+  if (VARIANT_PATTERN.test(lower.text)) return false;
+  if (endsWithConnector(upper.text)) return true;
+  if (getWidth(upper) < getWidth(lower) * 0.7) return false;
+  if (startsInLowerCase(lower.text)) return !startsInLowerCase(upper.text);
+  if (isDescriptive(upper.text) || isDescriptive(lower.text)) return false;
+  if (row.isStacked) return gap < 0.5 && upper.fontId === null;
+  const availableWidth = (row.prices[0]?.cell.left ?? Infinity) - lower.left;
+  return getWidth(upper) > availableWidth * 0.65 && gap < 0.6;
+}
+
+/** True when most prices on the page are beside a description whose name is on an earlier line. */
+function hasPricesAfterDescriptions(rows: PricedRow[], context: Context): boolean {
+  const share = computeShare(rows, ({ line }) => {
+    const nameLine = findNameLine(collectBlock(line, context), context);
+    return nameLine !== undefined && nameLine !== line && !isSameStyle(nameLine, line);
+  });
+  return share >= 0.55;
+}
+
+function createEntry(row: PricedRow, isNameAbove: boolean, context: Context): Entry {
+  const block = collectBlock(row.line, context);
+  const candidate = findNameLine(block, context) ?? row.line;
+  const isDescription =
+    isDescriptive(row.line.text) && isMoreProminent(candidate, row.line) && !isInList(row.line, context);
+  const nameLine =
+    row.isStacked || isNameAbove || isDescription || isSizeLabel(row.line.text) ? candidate : row.line;
+  const continuesName = (index: number) => {
+    const [upper, lower] = [block[index - 1], block[index]];
+    return upper !== undefined && lower !== undefined && isWrapped(upper, lower, row, context);
+  };
+  let startIndex = block.indexOf(nameLine);
+  let endIndex = startIndex + 1;
+  while (continuesName(startIndex)) startIndex--;
+  while (continuesName(endIndex)) endIndex++;
+  return {
+    nameLines: block.slice(startIndex, endIndex),
+    descriptionLines: block.slice(endIndex),
+    prices: row.prices,
+  };
+}
+
+/** True when the next line has a price too and looks the same, as in a list of names. */
+function isInList(line: TextSpan, context: Context): boolean {
+  const below = context.findBelow(line)?.line;
+  return below !== undefined && context.pricedLines.has(below) && isSameStyle(line, below);
+}
+
+/** Adds the free lines that closely follow the entry, up to the next line that looks like a name. */
+function appendFollowingLines(entry: Entry, context: Context): void {
+  const [nameLine] = entry.nameLines;
+  const lastLine = entry.descriptionLines.at(-1) ?? entry.nameLines.at(-1);
+  if (!nameLine || !lastLine) return;
+  for (let below = context.findBelow(lastLine); below; below = context.findBelow(below.line)) {
+    const { line, gap } = below;
+    if (gap > MAX_LINE_GAP || !isFree(line, context) || isMoreProminent(line, nameLine)) return;
+    const hasNameStyle = isSameStyle(line, nameLine);
+    const isUnfinishedName =
+      entry.descriptionLines.length === 0 && endsWithConnector(entry.nameLines.at(-1)?.text ?? '');
+    if (hasNameStyle && !isUnfinishedName && !isDescriptive(line.text) && gap > 0.45) return;
+    (hasNameStyle && isUnfinishedName ? entry.nameLines : entry.descriptionLines).push(line);
+    context.usedLines.add(line);
+  }
+}
+
+/** The line that a size ("Large") or a variant ("- with tuna") qualifies: the nearest other line above it. */
+function findParentLine(line: TextSpan, context: Context): TextSpan | undefined {
+  let above = context.findAbove(line);
+  while (above && (isSizeLabel(above.line.text) || VARIANT_PATTERN.test(above.line.text))) {
+    above = context.findAbove(above.line);
+  }
+  return above?.line;
+}
+
+/** Builds an entry around each priced row. */
+export function findEntries(rows: PricedRow[], headings: Set<TextSpan>, links: ColumnLinks): Entry[] {
+  const context = {
+    ...links,
+    headings,
+    pricedLines: new Set(rows.map((row) => row.line)),
+    usedLines: new Set<TextSpan>(),
+  };
+  const isNameAbove = hasPricesAfterDescriptions(
+    rows.filter((row) => !row.isStacked && !isSizeLabel(row.line.text)),
+    context,
+  );
+  const entries: Entry[] = [];
+  const entriesByLine = new Map<TextSpan, Entry>();
+
+  function addEntry(entry: Entry) {
+    entries.push(entry);
+    for (const line of [...entry.nameLines, ...entry.descriptionLines]) {
+      context.usedLines.add(line);
+      entriesByLine.set(line, entry);
+    }
+  }
+
+  for (const row of rows.toSorted((first, second) => first.line.top - second.line.top)) {
+    const isSize = isSizeLabel(row.line.text);
+    const parentLine =
+      isSize || VARIANT_PATTERN.test(row.line.text) ? findParentLine(row.line, context) : undefined;
+    if (!parentLine) {
+      if (!isSize) addEntry(createEntry(row, isNameAbove, context));
+    } else if (!isSize)
+      addEntry({ nameLines: [parentLine, row.line], descriptionLines: [], prices: row.prices });
+    else {
+      const prices = row.prices.map((price, index) =>
+        index === 0 ? { ...price, sizeLabel: row.line.text } : price,
+      );
+      const parentEntry = entriesByLine.get(parentLine) ?? findEntryOfDescription(parentLine);
+      if (parentEntry) parentEntry.prices.push(...prices);
+      else addEntry(createEntry({ line: parentLine, prices, isStacked: true }, isNameAbove, context));
+    }
+  }
+
+  function findEntryOfDescription(line: TextSpan): Entry | undefined {
+    const above = context.findAbove(line);
+    const entry = above && entriesByLine.get(above.line);
+    return entry?.nameLines.some((nameLine) => isMoreProminent(nameLine, line)) ? entry : undefined;
+  }
+
+  for (const entry of entries) appendFollowingLines(entry, context);
+  return entries;
+}

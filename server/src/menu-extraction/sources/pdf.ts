@@ -1,0 +1,103 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { createCanvas } from '@napi-rs/canvas';
+import { getDocument, type PDFPageProxy, Util, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { ExtractionError } from '../errors.js';
+import type { OcrEngine } from '../ocr/engine.js';
+import { OCR_IMAGE_SIZE, readImage } from '../ocr/read-image.js';
+import { computeShare, findMinimum } from '../statistics.js';
+import type { ProgressListener, TextPage } from '../types.js';
+
+const MAX_PAGE_COUNT = 30;
+const ASCENT_PER_EM = 0.8;
+const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
+
+async function openDocument(path: string) {
+  const data = new Uint8Array(await readFile(path));
+  try {
+    // Document scripts run only in pdf.js's viewer, which is not loaded.
+    return await getDocument({
+      data,
+      isEvalSupported: false,
+      verbosity: VerbosityLevel.ERRORS,
+      cMapUrl: join(PDFJS_DIRECTORY, 'cmaps/'),
+      standardFontDataUrl: join(PDFJS_DIRECTORY, 'standard_fonts/'),
+      wasmUrl: join(PDFJS_DIRECTORY, 'wasm/'),
+    }).promise;
+  } catch (cause) {
+    throw cause instanceof Error && cause.name === 'PasswordException'
+      ? new ExtractionError('pdf_password_protected', 'The PDF requires a password.', { cause })
+      : new ExtractionError('pdf_unreadable', 'The file is not a valid PDF.', { cause });
+  }
+}
+
+/** Returns the horizontal text of the page, in the rotation in which most of its text is horizontal. */
+async function readTextLayer(page: PDFPageProxy): Promise<TextPage> {
+  const { items } = await page.getTextContent();
+  const textItems = items.filter((item) => 'str' in item).filter((item) => item.str.trim() !== '');
+  const rotatedPages = [0, 90, 180, 270].map((rotation) => {
+    const viewport = page.getViewport({ scale: 1, rotation });
+    return textItems.flatMap((item) => {
+      const [scaleX = 0, skewY = 0, , scaleY = 0, left = 0, baseline = 0]: number[] = Util.transform(
+        viewport.transform,
+        item.transform,
+      );
+      if (scaleX <= 0 || Math.abs(skewY) > scaleX * 0.2) return [];
+      const fontSize = Math.abs(scaleY);
+      const top = baseline - fontSize * ASCENT_PER_EM;
+      const box = { left, right: left + item.width, top, bottom: top + fontSize };
+      return { ...box, text: item.str, fontSize, fontWeight: 1, fontId: item.fontName, confidence: null };
+    });
+  });
+  return findMinimum(rotatedPages, (spans) => -spans.length) ?? [];
+}
+
+/** False for a scan, and for fonts without a Unicode mapping, whose text is control or private-use characters. */
+function isUsableTextLayer(spans: TextPage): boolean {
+  const characters = [...spans.map((span) => span.text).join('')];
+  const countMatches = (pattern: RegExp) => characters.filter((character) => pattern.test(character)).length;
+  const unmappedShare = computeShare(characters, (character) => /[\p{Cc}\p{Co}\uFFFD]/u.test(character));
+  return countMatches(/\p{Nd}/u) >= 3 && countMatches(/\p{L}/u) >= 6 && unmappedShare < 0.1;
+}
+
+async function renderPage(page: PDFPageProxy): Promise<Buffer> {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({ scale: OCR_IMAGE_SIZE / Math.max(width, height) });
+  const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
+  await page.render({ canvas, viewport }).promise;
+  return canvas.encode('jpeg', 95);
+}
+
+export async function readPdf(
+  engine: OcrEngine,
+  path: string,
+  onProgress: ProgressListener,
+): Promise<TextPage[]> {
+  const document = await openDocument(path);
+  try {
+    const pageCount = document.numPages;
+    if (pageCount > MAX_PAGE_COUNT) {
+      throw new ExtractionError(
+        'pdf_too_many_pages',
+        `The PDF has ${pageCount} pages; the limit is ${MAX_PAGE_COUNT}.`,
+      );
+    }
+    const pages: TextPage[] = [];
+    for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+      const reportPageProgress = (fraction: number) => onProgress((pageIndex + fraction) / pageCount);
+      const page = await document.getPage(pageIndex + 1);
+      const spans = await readTextLayer(page);
+      pages.push(
+        isUsableTextLayer(spans)
+          ? spans
+          : await readImage(engine, await renderPage(page), reportPageProgress),
+      );
+      page.cleanup();
+      reportPageProgress(1);
+    }
+    return pages;
+  } finally {
+    await document.destroy();
+  }
+}

@@ -1,0 +1,13 @@
+import { loadBuffer } from 'cheerio';
+import { parsePages } from '../layout/parse-pages.js';
+import type { ExtractedItem } from '../types.js';
+import { layOutHtml } from './html.js';
+import { mergeItems, readStructuredItems } from './structured-data.js';
+
+export function readWebPage(content: Buffer, charset: string | undefined, exponent: number): ExtractedItem[] {
+  const $ = loadBuffer(content, {
+    encoding: { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8' },
+  });
+  const structuredItems = readStructuredItems($, exponent);
+  return mergeItems(structuredItems, parsePages([layOutHtml($)], exponent));
+}
