@@ -12,12 +12,16 @@ export interface Amount {
   isDoubtful: boolean;
 }
 
-/** Returns a function that reads a price in the light of the other prices on its page. */
-export function createAmountReader(prices: PriceCell[], exponent: number): (price: PriceCell) => Amount {
+/** Returns a function that reads a price in the light of the other prices on its page, or returns null for another kind of number. */
+export function createAmountReader(
+  prices: PriceCell[],
+  exponent: number,
+): (price: PriceCell) => Amount | null {
   const isInteger = (price: PriceCell) => /^\d+$/.test(price.amountText);
   const parsePrice = (price: PriceCell) => parseAmount(price.amountText, exponent);
   const median = computeMedian(prices.map(parsePrice));
   const decimalShare = computeShare(prices, (price) => !isInteger(price));
+  const markedShare = computeShare(prices, (price) => price.isMarked);
   const isInMinorUnits = exponent === 3 && median >= MIN_MINOR_UNIT_AMOUNT * 10 ** exponent;
 
   return (price) => {
@@ -28,8 +32,13 @@ export function createAmountReader(prices: PriceCell[], exponent: number): (pric
     if (isTooHigh && isInteger(price) && price.confidence !== null && decimalShare >= 0.3) {
       return { priceMinor: Math.round(priceMinor / 10 ** Math.max(exponent, 2)), isDoubtful: true };
     }
-    const isUnusual =
-      isTooHigh || priceMinor < median / OUTLIER_RATIO || (decimalShare >= 0.8 && !price.isMarked);
-    return { priceMinor, isDoubtful: isUnusual };
+    // It also reads an icon after the price as one more digit: "4.758".
+    if (isTooHigh && exponent === 2 && price.confidence !== null && /^\d+[.,]\d{3}$/.test(price.amountText)) {
+      return { priceMinor: parseAmount(price.amountText.slice(0, -1), exponent), isDoubtful: true };
+    }
+    const isOutlier = isTooHigh || priceMinor < median / OUTLIER_RATIO;
+    const lacksMark = markedShare >= 0.8 && !price.isMarked;
+    if (isOutlier && (lacksMark || (price.confidence !== null && price.text.length === 1))) return null;
+    return { priceMinor, isDoubtful: isOutlier || lacksMark };
   };
 }

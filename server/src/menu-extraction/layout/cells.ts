@@ -27,9 +27,15 @@ export interface PageCells {
 const hasLetter = (text: string) => /\p{L}/u.test(text);
 const isMarked = (match: PriceMatch) => match.hasCurrency || /[.,]/.test(match.amountText);
 
+function trimSeparators(text: string): string {
+  return text.replace(/^[\s|/,·:]+|[\s|/·:–—-]+$/gu, '');
+}
+
 /** Corrects characters that OCR confuses with a currency sign or with superscript cents. */
 function correctOcrText(text: string): string {
   return text
+    .replaceAll('|', ' ')
+    .replace(/(?<=\d[.,]\d{2})[%°]/g, '')
     .replace(/(?<=^| )[S§](?=\d+(?:\.\d+)?$)/g, '$')
     .replace(/(?<=\d)[.,] ?[%*°º"”]+(?= |$)/g, '.00')
     .replace(/(?<=\d[.,]) (?=\d{2}(?!\d))/g, '')
@@ -40,13 +46,9 @@ function correctOcrText(text: string): string {
 function sliceSpan(line: TextSpan, startIndex: number, endIndex: number): TextSpan {
   const getX = (index: number) => line.left + (getWidth(line) * index) / line.text.length;
   const text = line.text.slice(startIndex, endIndex);
-  const leadingSpaceCount = text.length - text.trimStart().length;
-  return {
-    ...line,
-    text: text.trim(),
-    left: getX(startIndex + leadingSpaceCount),
-    right: getX(startIndex + text.trimEnd().length),
-  };
+  const trimmedText = trimSeparators(text);
+  const offset = startIndex + text.indexOf(trimmedText);
+  return { ...line, text: trimmedText, left: getX(offset), right: getX(offset + trimmedText.length) };
 }
 
 /** A number within a sentence is a price only when it ends a phrase; "Pizza 4 Seasons" has no price. */
@@ -56,17 +58,17 @@ function selectPrices(text: string): PriceMatch[] {
     const nextPrice = selected[0];
     const textBefore = text.slice(0, match.startIndex);
     const textAfter = text.slice(match.endIndex, nextPrice?.startIndex);
-    const isVolume = nextPrice !== undefined && /^0[.,]\d{1,2}$/.test(match.amountText) && !match.hasCurrency;
     const isPartOfName =
       nextPrice !== undefined &&
       isMarked(nextPrice) &&
       !isMarked(match) &&
       hasLetter(textBefore) &&
       !textAfter.includes('/');
-    const endsPhrase = !hasLetter(textAfter) || isSizeLabel(textAfter.replace(/^[\s|/,·-]+|[\s:]+$/g, ''));
+    const endsPhrase =
+      !hasLetter(textAfter) || (nextPrice !== undefined && isSizeLabel(trimSeparators(textAfter)));
     const precedesNextPhrase =
       isMarked(match) && !/^\W*\p{Ll}{2}/u.test(textAfter) && (match.hasCurrency || hasLetter(textBefore));
-    if (!isVolume && !isPartOfName && (endsPhrase || precedesNextPhrase)) selected.unshift(match);
+    if (!isPartOfName && (endsPhrase || precedesNextPhrase)) selected.unshift(match);
   }
   return selected;
 }

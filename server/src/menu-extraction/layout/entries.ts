@@ -110,6 +110,16 @@ function isInList(line: TextSpan, context: Context): boolean {
   return below !== undefined && context.pricedLines.has(below) && isSameStyle(line, below);
 }
 
+/** True when `line` holds the last words of a name that starts beside the price. */
+function isNameRemainder(line: TextSpan, { nameLines, prices }: Entry): boolean {
+  const [lastLine, price] = [nameLines.at(-1), prices[0]?.cell];
+  if (!lastLine || !price) return false;
+  const fillsRow = price.left > lastLine.right && getWidth(lastLine) > (price.left - lastLine.left) * 0.5;
+  const isFragment =
+    startsInLowerCase(line.text) && /^\S+(?: \S+)?$/.test(line.text) && !line.text.includes(',');
+  return endsWithConnector(lastLine.text) || (fillsRow && isFragment);
+}
+
 /** Adds the free lines that closely follow the entry, up to the next line that looks like a name. */
 function appendFollowingLines(entry: Entry, context: Context): void {
   const [nameLine] = entry.nameLines;
@@ -119,8 +129,7 @@ function appendFollowingLines(entry: Entry, context: Context): void {
     const { line, gap } = below;
     if (gap > MAX_LINE_GAP || !isFree(line, context) || isMoreProminent(line, nameLine)) return;
     const hasNameStyle = isSameStyle(line, nameLine);
-    const isUnfinishedName =
-      entry.descriptionLines.length === 0 && endsWithConnector(entry.nameLines.at(-1)?.text ?? '');
+    const isUnfinishedName = entry.descriptionLines.length === 0 && isNameRemainder(line, entry);
     if (hasNameStyle && !isUnfinishedName && !isDescriptive(line.text) && gap > 0.45) return;
     (hasNameStyle && isUnfinishedName ? entry.nameLines : entry.descriptionLines).push(line);
     context.usedLines.add(line);

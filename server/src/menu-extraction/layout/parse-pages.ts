@@ -33,13 +33,14 @@ function parsePage(page: TextPage, exponent: number, initialCategoryName: string
     const items = itemsByHeading.get(heading) ?? [];
     itemsByHeading.set(heading, items);
     for (const { name, description, price, hasUnknownSize } of nameEntryPrices(entry)) {
-      const { priceMinor, isDoubtful } = readAmount(price);
+      const amount = readAmount(price);
+      if (!amount) continue;
       items.push({
         name,
         description,
         categoryName: heading ? cleanText(heading.text) : initialCategoryName,
-        priceMinor,
-        isDoubtful: isDoubtful || hasUnknownSize || [price, ...entry.nameLines].some(isUncertain),
+        priceMinor: amount.priceMinor,
+        isDoubtful: amount.isDoubtful || hasUnknownSize || [price, ...entry.nameLines].some(isUncertain),
       });
     }
   }

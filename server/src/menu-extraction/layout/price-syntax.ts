@@ -54,9 +54,11 @@ export function findPrices(text: string): PriceMatch[] {
       !hasCurrency && (STARTS_WITH_UNIT_PATTERN.test(textAfter) || /\d[-⁄]$/.test(textBefore));
     const isSurcharge =
       (/\+ ?$/.test(textBefore) && !/\p{L} \+ $/u.test(textBefore)) || /\+$/.test(textBefore);
-    const isInParentheses = /\([^)]*$/.test(textBefore) && /^[^(]*\)/.test(textAfter);
+    const isInParentheses =
+      (/\($/.test(textBefore) && !hasCurrency) || (/\([^)]+$/.test(textBefore) && /^[^(]*\)/.test(textAfter));
+    const isVolume = !hasCurrency && /^0[.,](?:\d|25|33|75)$/.test(amount);
     const isCode = /^0\d/.test(amount) || !/[1-9]/.test(amount);
-    if (isQuantity || isSurcharge || isInParentheses || isCode) return [];
+    if (isQuantity || isVolume || isSurcharge || isInParentheses || isCode) return [];
     return { startIndex: match.index, endIndex, amountText: amount, hasCurrency };
   });
 }

@@ -45,7 +45,8 @@ function findPreceding<Span extends TextSpan>(price: PriceCell, candidates: Span
     const em = Math.max(span.fontSize, price.fontSize);
     const gap = (price.left - span.right) / em;
     const offset = Math.abs(getCenterY(span) - getCenterY(price)) / em;
-    const isComparable = Math.min(span.fontSize, price.fontSize) > em * 0.4;
+    const isComparable =
+      Math.min(span.fontSize, price.fontSize) > em * (price.confidence === null ? 0.4 : 0.55);
     return span.left < price.left && gap > -1 && offset < MAX_ROW_OFFSET && isComparable
       ? gap + 40 * offset ** 2
       : Infinity;
@@ -57,17 +58,27 @@ function findStackedLine(price: PriceCell, index: PageIndex): TextSpan | undefin
   return findMinimum(index.findNames(getCenterY(price), price.fontSize * 8), (line) => {
     const isAbove = line.top < price.top;
     const gap = (isAbove ? price.top - line.bottom : line.top - price.bottom) / price.fontSize;
-    const isAligned =
-      getHorizontalOverlap(line, price) > 0 ||
-      (isAbove && line.left < price.left && gap < 0.8 && price.left - line.right < price.fontSize * 6);
+    const offset = Math.max(0, -getHorizontalOverlap(line, price)) / price.fontSize;
+    // A line that fills its column pushes the price to the end of the next row.
+    const isAligned = offset === 0 || (isAbove && line.left < price.left && gap < 0.8 && offset < 6);
     if (!isAligned || isSameRow(line, price) || gap > MAX_STACK_GAP) return Infinity;
-    return isAbove ? gap : gap + 0.35;
+    return gap + offset + (isAbove ? 0 : 0.35);
   });
 }
 
-function isCentredOrFlush(line: TextSpan, price: PriceCell): boolean {
+/** True when `price` sits right under `line`, centred on it or flush with its start. */
+function isOnCard(line: TextSpan, price: PriceCell): boolean {
   const offset = Math.min(Math.abs(getCenterX(line) - getCenterX(price)), Math.abs(line.left - price.left));
-  return offset < price.fontSize * 0.6 && getWidth(line) > getWidth(price) * 1.3 && line.top < price.top;
+  const isRightUnder = line.top < price.top && price.top - line.bottom < price.fontSize;
+  return isRightUnder && offset < price.fontSize * 0.6 && getWidth(line) > getWidth(price) * 1.3;
+}
+
+/** True when `price` can be a further size after `previous`, and is not in another column or a speck. */
+function continuesMatrix(previous: PriceCell, price: PriceCell): boolean {
+  const sizeRatio = price.fontSize / previous.fontSize;
+  return (
+    price.left - previous.right < price.fontSize * MAX_MATRIX_GAP && sizeRatio > 0.75 && sizeRatio < 1.33
+  );
 }
 
 /** The label before the price on its row, or else the header of its column in a size matrix. */
@@ -103,7 +114,7 @@ export function findPricedRows(cells: PageCells): PricedRow[] {
     const previousPrice = findPreceding(price, index.findPrices(y, price.fontSize * 0.5));
     if (previousPrice && previousPrice.left > (name?.left ?? -Infinity)) {
       const row = rowsByPrice.get(previousPrice);
-      const isNear = price.left - previousPrice.right < price.fontSize * MAX_MATRIX_GAP;
+      const isNear = continuesMatrix(previousPrice, price);
       if (row && isNear && !findFollowingName(price))
         addPrice(row.line, price, false, previousPrice.right - price.fontSize);
       else if (label && label.left > previousPrice.left) addPrice(label, price, false);
@@ -111,10 +122,11 @@ export function findPricedRows(cells: PageCells): PricedRow[] {
     }
     const line = name ?? label;
     if (!line) return false;
+    const lastPrice = rowsByLine.get(line)?.prices.at(-1)?.cell;
+    if (lastPrice && !continuesMatrix(lastPrice, price)) return false;
     const stackedLine = findStackedLine(price, index);
     const isFar = price.left - line.right > price.fontSize * 3;
-    if (isFar && stackedLine && stackedLine.left > line.right && isCentredOrFlush(stackedLine, price))
-      return false;
+    if (isFar && stackedLine && stackedLine.left > line.right && isOnCard(stackedLine, price)) return false;
     addPrice(line, price, false);
     return true;
   }
@@ -138,7 +150,8 @@ export function findPricedRows(cells: PageCells): PricedRow[] {
     const followingName = price.isMarked ? findFollowingName(price) : undefined;
     const line = followingName ?? findStackedLine(price, index);
     const isTaken = line && rowsByLine.get(line)?.isStacked === false;
-    if (line && !isTaken) addPrice(line, price, !followingName);
+    const isSpeck = price.confidence !== null && price.text.length === 1;
+    if (line && !isTaken && !isSpeck) addPrice(line, price, !followingName);
   }
   return [...rowsByLine.values()].map(removeStrayNumbers);
 }

@@ -22,17 +22,15 @@ export const UNIT_SOURCE = `(?:[%°"″]|${createAlternation(`
 `)}(?!\\p{L}))`;
 
 const SIZE_WORD_SOURCE = createAlternation(`
-  xs s m l xl xxl sm med lg reg small medium large regular single double half full whole glass bottle pint pitcher cup bowl
+  xs s m м l xl xxl sm med lg reg small medium large regular single double half full whole glass bottle pint pitcher cup bowl
   petit petite moyen moyenne grand grande simple verre bouteille pichet carafe demi pinte junior senior
   klein mittel groß gross glas flasche doppio chico chica pequeño pequeña mediano mediana copa botella jarra tapa media ración
   маленький средний большой мал сред бол бокал бутылка صغير صغيرة وسط متوسط كبير كبيرة عائلي سنجل دبل
   小 中 大 小杯 中杯 大杯 小份 中份 大份
 `);
 const QUANTITY_SOURCE = `(?:\\d+(?:[.,/⁄]\\d+)?\\s?${UNIT_SOURCE}|0[.,]\\d+)`;
-const SIZE_LABEL_PATTERN = new RegExp(
-  `^\\(?(?:${SIZE_WORD_SOURCE}|${QUANTITY_SOURCE})(?: ${QUANTITY_SOURCE})?[.*:)'’]*$`,
-  'iu',
-);
+const SIZE_SOURCE = `(?:${SIZE_WORD_SOURCE}|${QUANTITY_SOURCE})(?: ${QUANTITY_SOURCE})?`;
+const SIZE_LABEL_PATTERN = new RegExp(`^\\(?${SIZE_SOURCE}(?: ?/ ?${SIZE_SOURCE})*[.*:)'’"]*$`, 'iu');
 const TRAILING_SIZE_PATTERN = new RegExp(
   `^(.*\\p{L}.*?)[\\s:,–-]+(${SIZE_WORD_SOURCE}|${QUANTITY_SOURCE})[.:]?$`,
   'iu',

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { ExtractionError } from '../errors.js';
-import { getCenterY } from '../geometry.js';
-import { computeMedian, computeSum } from '../statistics.js';
+import { getCenterY, getHeight, getWidth } from '../geometry.js';
+import { computeMedian, computeQuantile, computeShare, computeSum } from '../statistics.js';
 import type { ProgressListener, TextPage } from '../types.js';
 import { type Bitmap, readBitmap } from './bitmap.js';
 import type { OcrEngine, Reading } from './engine.js';
@@ -16,6 +16,8 @@ export const OCR_IMAGE_SIZE = 2400;
 const MAX_PIXEL_COUNT = 50_000_000;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 const CAP_HEIGHT_PER_EM = 0.75;
+const X_HEIGHT_PER_EM = 0.54;
+const SHORT_LETTER_PATTERN = /[acemnorsuvwxzàâäéèêñóôöúüвгежзиклмнопстхчшъыьэюяа]/u;
 
 async function decodeImage(input: string | Buffer): Promise<Bitmap> {
   const image = sharp(input, { limitInputPixels: false, failOn: 'error' });
@@ -48,11 +50,24 @@ function removeFragments(regions: TextRegion[]): TextRegion[] {
   });
 }
 
-function isLegible({ text, confidence }: Reading): boolean {
+function isLegible(region: TextRegion, { text, confidence }: Reading): boolean {
   const characterCount = text.match(/[\p{L}\p{N}]/gu)?.length ?? 0;
   if (characterCount === 0) return /[$€£¥₽]/.test(text) && confidence > 0.6;
+  const characterAspectRatio = getWidth(region) / getHeight(region) / text.length;
+  if (characterAspectRatio < 0.15 || characterAspectRatio > 1.7) return false;
   const isShort = characterCount <= 3 && !/\p{Script=Han}{2}|\d{2}/u.test(text);
   return confidence >= (isShort ? 0.6 : 0.35);
+}
+
+/** The recognized text tells which share of the glyphs is as tall as a capital. */
+function estimateFontSize({ glyphs }: TextRegion, text: string): number {
+  const heights = glyphs.map(getHeight);
+  const tallShare = computeShare(
+    text.match(/[\p{L}\p{N}]/gu) ?? [],
+    (letter) => !SHORT_LETTER_PATTERN.test(letter),
+  );
+  if (tallShare < 0.3) return computeMedian(heights) / X_HEIGHT_PER_EM;
+  return computeQuantile(heights, Math.max(1 - tallShare / 2, 0.75)) / CAP_HEIGHT_PER_EM;
 }
 
 function getStrokeWidth({ glyphs }: TextRegion): number {
@@ -72,12 +87,12 @@ export async function readImage(
   const lines: { region: TextRegion; reading: Reading }[] = [];
   for (const [index, region] of regions.entries()) {
     const reading = await readRegion(engine, region);
-    if (isLegible(reading)) lines.push({ region, reading });
+    if (isLegible(region, reading)) lines.push({ region, reading });
     onProgress((index + 1) / regions.length);
   }
   const getOffset = estimatePerspective(lines.map(({ region }) => region));
   return lines.map(({ region, reading }) => {
-    const fontSize = getGlyphHeight(region) / CAP_HEIGHT_PER_EM;
+    const fontSize = estimateFontSize(region, reading.text);
     const centerY = computeMedian(region.glyphs.map(getCenterY)) - getOffset(region);
     return {
       ...reading,

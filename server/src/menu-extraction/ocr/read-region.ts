@@ -1,4 +1,4 @@
-import { getHeight, getWidth } from '../geometry.js';
+import { getCenterX, getHeight, getWidth } from '../geometry.js';
 import { findMinimum } from '../statistics.js';
 import type { OcrEngine, Reading } from './engine.js';
 import { drawRegion, type TextRegion } from './text-regions.js';
@@ -6,16 +6,21 @@ import { drawRegion, type TextRegion } from './text-regions.js';
 const LINE_HEIGHT = 56;
 const RETRY_LINE_HEIGHT = 44;
 const ACCEPTED_CONFIDENCE = 0.88;
+/** Long lines are mostly descriptions, where a second reading costs the most and matters the least. */
+const ACCEPTED_SENTENCE_CONFIDENCE = 0.6;
+const MAX_NAME_LENGTH = 30;
 /** A region up to this many times as wide as it is high may be a price. */
 const MAX_PRICE_ASPECT_RATIO = 5;
 const NUMBER_PATTERN = /^[$€£¥]?\s?\d[\d.,/ ]*[$€£]?$/;
 
 /** Reads a region, and tries other settings only while the result is uncertain. */
-export async function readRegion(engine: OcrEngine, region: TextRegion): Promise<Reading> {
+async function findBestReading(engine: OcrEngine, region: TextRegion): Promise<Reading> {
   const { language } = engine.options;
   const bitmap = drawRegion(region);
   const firstReading = await engine.readLine(bitmap, { language, height: LINE_HEIGHT });
-  if (firstReading.confidence >= ACCEPTED_CONFIDENCE) return firstReading;
+  const isSentence = firstReading.text.length > MAX_NAME_LENGTH;
+  if (firstReading.confidence >= (isSentence ? ACCEPTED_SENTENCE_CONFIDENCE : ACCEPTED_CONFIDENCE))
+    return firstReading;
 
   const rawReading = await engine.readLine(bitmap, { language, height: RETRY_LINE_HEIGHT, isRaw: true });
   const readings = [firstReading, rawReading];
@@ -26,4 +31,29 @@ export async function readRegion(engine: OcrEngine, region: TextRegion): Promise
     if (NUMBER_PATTERN.test(englishReading.text)) readings.push(englishReading);
   }
   return findMinimum(readings, (reading) => -reading.confidence) ?? firstReading;
+}
+
+/** Tesseract overlooks a small decimal point. Restores it where the image has a dot between the last digits. */
+function restoreDecimalPoint(text: string, { glyphs, marks }: TextRegion): string {
+  const [, digits = '', suffix = ''] = /(?<![\d.,])(\d{2,5})( ?\p{Sc})?$/u.exec(text) ?? [];
+  const lastGlyphs = glyphs.toSorted((first, second) => second.left - first.left).slice(suffix ? 1 : 0);
+  for (const decimalCount of [1, 2].filter((count) => count < digits.length)) {
+    const [after, before] = lastGlyphs.slice(decimalCount - 1);
+    if (!after || !before) break;
+    const hasDot = marks.some(
+      (mark) =>
+        getCenterX(mark) >= before.right - 1 &&
+        getCenterX(mark) <= after.left + 1 &&
+        mark.top > before.bottom - getHeight(before) * 0.3 &&
+        mark.top < before.bottom,
+    );
+    const index = text.length - suffix.length - decimalCount;
+    if (hasDot) return `${text.slice(0, index)}.${text.slice(index)}`;
+  }
+  return text;
+}
+
+export async function readRegion(engine: OcrEngine, region: TextRegion): Promise<Reading> {
+  const { text, confidence } = await findBestReading(engine, region);
+  return { text: restoreDecimalPoint(text, region), confidence };
 }

@@ -15,6 +15,7 @@ import { type Component, findComponents } from './ink.js';
 const MIN_GLYPH_HEIGHT = 8;
 const MAX_GLYPH_HEIGHT = 180;
 const MAX_GLYPH_ASPECT_RATIO = 12;
+const MAX_STROKE_WIDTH = 70;
 const MAX_HEIGHT_RATIO = 2.4;
 /** In line heights. A wider gap separates a name from its price, or two columns. */
 const MAX_WORD_GAP = 0.9;
@@ -30,7 +31,7 @@ export interface TextRegion extends Box {
   marks: Component[];
 }
 
-export function isGlyph(component: Component): boolean {
+function isGlyph(component: Component): boolean {
   const [width, height] = [getWidth(component), getHeight(component)];
   const isRule = width > height * MAX_GLYPH_ASPECT_RATIO || (height > 70 && height > width * 8);
   const isDot =
@@ -108,8 +109,29 @@ function mergeChains(chains: Component[][], ink: Bitmap): TextRegion[] {
   );
 }
 
+/** Joins the horizontal strokes of characters such as 三 and 豆, which are too flat to be glyphs themselves. */
+function mergeStackedStrokes(components: Component[]): Component[] {
+  const remaining = new Set(components);
+  const wideComponents = components.filter((component) => getWidth(component) >= 2 * MIN_GLYPH_HEIGHT);
+  for (const stroke of wideComponents.filter((component) => getWidth(component) > getHeight(component) * 2)) {
+    const target = wideComponents.find((other) => {
+      const width = Math.max(getWidth(stroke), getWidth(other));
+      if (other === stroke || getHorizontalOverlap(stroke, other) < width * 0.6 || !remaining.has(other))
+        return false;
+      const isNear = -getVerticalOverlap(stroke, other) < width * 0.3;
+      return isNear && width < MAX_STROKE_WIDTH && getHeight(getBoundingBox([stroke, other])) < width * 1.1;
+    });
+    if (!target) continue;
+    Object.assign(target, getBoundingBox([stroke, target]));
+    target.area += stroke.area;
+    target.perimeter += stroke.perimeter;
+    remaining.delete(stroke);
+  }
+  return [...remaining];
+}
+
 function groupComponents(ink: Bitmap): TextRegion[] {
-  const components = findComponents(ink);
+  const components = mergeStackedStrokes(findComponents(ink));
   const regions = mergeChains(chainGlyphs(components.filter(isGlyph)), ink);
   const glyphs = new Set(regions.flatMap((region) => region.glyphs));
   for (const mark of components.filter((component) => !glyphs.has(component))) {

@@ -9,7 +9,7 @@ type Element = Extract<Node, { attribs: unknown }>;
 type Font = Pick<TextSpan, 'fontSize' | 'fontWeight' | 'fontId'>;
 
 const IGNORED_SELECTOR =
-  'head, script, style, noscript, template, svg, nav, select, button, del, s, strike, .sr-only, .screen-reader-text, .visually-hidden';
+  'head, script, style, noscript, template, svg, nav, body > footer, select, button, del, s, strike, .sr-only, .screen-reader-text, .visually-hidden';
 const INLINE_TAGS = new Set(
   'a abbr b bdi bdo data em font i ins label mark small span strong sub sup time u'.split(' '),
 );
