@@ -51,7 +51,7 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     'expo-font',
     'expo-image',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1FD8FF' }],
     'expo-video',
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportsRTL: false, supportedLocales: LANGUAGES }],

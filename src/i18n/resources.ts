@@ -8,7 +8,7 @@ import { zh } from './locales/zh';
 
 export const resources = { en, fr, ar, es, de, ru, zh };
 
-export const NAMESPACES = Object.keys(en);
+export const NAMESPACES = Object.keys(en) as (keyof typeof en)[];
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,0 +1,30 @@
+import { i18n } from '../../src/i18n';
+import { getDirection, isLanguage } from '../../src/i18n/languages';
+import type { Device } from '../../src/device/types';
+import { camera } from './camera';
+import { documents } from './documents';
+import { files } from './files';
+import { location } from './location';
+
+/** react-native-web resolves start and end from the document's `dir`, which a phone does not have. */
+function applyDocumentLanguage(language: string): void {
+  document.documentElement.lang = language;
+  document.documentElement.dir = isLanguage(language) ? getDirection(language) : 'ltr';
+}
+
+applyDocumentLanguage(i18n.language);
+i18n.on('languageChanged', applyDocumentLanguage);
+
+export const browserDevice: Device = {
+  tokenStorage: {
+    getToken: async () => localStorage.getItem('dev:token'),
+    setToken: async (token) => localStorage.setItem('dev:token', token),
+    removeToken: async () => localStorage.removeItem('dev:token'),
+  },
+  location,
+  camera,
+  files,
+  documents,
+  appleSignIn: null,
+  openSettings: async () => console.info('A phone opens its Settings app here.'),
+};

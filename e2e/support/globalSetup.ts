@@ -1,0 +1,5 @@
+import { startServers } from './servers';
+
+export default function setUpServers() {
+  return startServers({ isSeeded: false });
+}

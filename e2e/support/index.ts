@@ -1,0 +1,30 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import { createApp, type App, type AppOptions } from './app';
+
+export * from './api';
+export type { App };
+export { expect };
+
+/** `openApp` starts one phone per call. A test fails if any of them had an uncaught error. */
+export const test = baseTest.extend<{ openApp: (options?: AppOptions) => Promise<App> }>({
+  openApp: async ({ browser }, use) => {
+    const apps: App[] = [];
+    await use(async (options) => {
+      const app = await createApp(browser, options);
+      apps.push(app);
+      await app.start();
+      return app;
+    });
+    await Promise.all(apps.map((app) => app.close()));
+    expect(apps.flatMap((app) => app.pageErrors)).toEqual([]);
+  },
+});
+
+/** axe's serious and critical findings on the current screen, each as "rule: element". */
+export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+}

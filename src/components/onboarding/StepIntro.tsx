@@ -1,0 +1,40 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { spacing, type IconName } from '../../themes';
+import { AppText, EnterView, Icon, Shape } from '../ui';
+
+interface StepIntroProps {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** The heading of an onboarding step. A short screen omits the emblem, so that the field stays above the keyboard. */
+export function StepIntro({ icon, title, message }: StepIntroProps) {
+  const isCompact = useWindowDimensions().height < 700;
+  return (
+    <EnterView style={styles.intro}>
+      {!isCompact && (
+        <Shape fill="primary" shadow="secondary" shadowOffset={6} edgeSize={14} style={styles.emblem}>
+          <Icon name={icon} size={42} color="textOnAccent" />
+        </Shape>
+      )}
+      <AppText role="heading" variant="title" size={isCompact ? 28 : 38}>
+        {title}
+      </AppText>
+      <AppText color="textMuted">{message}</AppText>
+    </EnterView>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: spacing.xs, marginBottom: spacing.sm },
+  emblem: {
+    width: 88,
+    height: 70,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: spacing.sm,
+    marginBottom: spacing.lg,
+    transform: [{ rotate: '-5deg' }],
+  },
+});

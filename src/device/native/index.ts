@@ -1,0 +1,18 @@
+import { Linking, Platform } from 'react-native';
+import type { Device } from '../types';
+import { appleSignIn } from './appleSignIn';
+import { camera } from './camera';
+import { documents } from './documents';
+import { files } from './files';
+import { location } from './location';
+import { tokenStorage } from './tokenStorage';
+
+export const nativeDevice: Device = {
+  tokenStorage,
+  location,
+  camera,
+  files,
+  documents,
+  appleSignIn: Platform.OS === 'ios' ? appleSignIn : null,
+  openSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  EnterView,
+  InfoLine,
+  Panel,
+  AppText,
+  Screen,
+  ScreenHeader,
+} from '../../components/ui';
+import { useSearchArea } from '../../context/SearchAreaContext';
+import { useUser } from '../../context/SessionContext';
+import { isolateLeftToRight } from '../../utils/text';
+
+interface LocationPromptScreenProps {
+  isNewUser: boolean;
+  onDone: () => void;
+}
+
+/** The step after sign-in: it confirms a new account, and explains location before the system asks for it. */
+export function LocationPromptScreen({ isNewUser, onDone }: LocationPromptScreenProps) {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const { handle } = useUser();
+  const { permission, selectDevicePosition } = useSearchArea();
+
+  const footer =
+    permission === 'undetermined' ? (
+      <>
+        <Button
+          icon="crosshairs-gps"
+          label={t('location.allow')}
+          onPress={() => void selectDevicePosition().finally(onDone)}
+        />
+        <Button variant="secondary" label={t('location.skip')} onPress={onDone} />
+      </>
+    ) : (
+      <Button label={t('common:continue')} onPress={onDone} />
+    );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t(isNewUser ? 'welcome.title' : 'welcome.returningTitle')} />}
+      footer={footer}
+    >
+      {isNewUser && (
+        <EnterView>
+          <Panel accent="success">
+            <AppText variant="heading" color="success">
+              {t('welcome.accountCreated')}
+            </AppText>
+            <AppText size={14}>{t('welcome.handle', { handle: isolateLeftToRight(`@${handle}`) })}</AppText>
+          </Panel>
+        </EnterView>
+      )}
+      <EmptyState icon="map-marker-radius" title={t('location.title')} message={t('location.message')} />
+      <InfoLine icon="shield-lock" color="success" text={t('location.privacy')} />
+    </Screen>
+  );
+}

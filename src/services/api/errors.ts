@@ -1,0 +1,61 @@
+import { i18n } from '../../i18n';
+import { NAMESPACES } from '../../i18n/resources';
+import { formatNumber } from '../../utils/numbers';
+
+export interface FieldProblem {
+  field: string;
+  code: string;
+  limit?: number;
+}
+
+/** An `application/problem+json` body. `status` is 0 when no response arrived. */
+export interface Problem {
+  status: number;
+  code: string;
+  detail: string;
+  errors?: FieldProblem[];
+  [extra: string]: unknown;
+}
+
+export class ApiError extends Error {
+  readonly problem: Problem;
+  readonly status: number;
+  readonly code: string;
+
+  constructor(problem: Problem) {
+    super(`${problem.code}: ${problem.detail}`);
+    this.name = 'ApiError';
+    this.problem = problem;
+    this.status = problem.status;
+    this.code = problem.code;
+  }
+}
+
+/** Narrows `error` to an ApiError, and to one of `codes` if any are given. */
+export function isApiError(error: unknown, ...codes: string[]): error is ApiError {
+  return error instanceof ApiError && (codes.length === 0 || codes.includes(error.code));
+}
+
+/** True when no response arrived (`offline`, `unreachable`, `timeout`), so the request may or may not have run. */
+export function isConnectionError(error: unknown): boolean {
+  return isApiError(error) && error.status === 0;
+}
+
+/** Each feature keeps the messages for its own codes, so `key` is looked up in every namespace. */
+function findMessage(key: string, values: Record<string, unknown>): string | undefined {
+  const namespace = NAMESPACES.find((ns) => i18n.exists(key, { ns }));
+  const replace =
+    typeof values.limit === 'number' ? { ...values, limit: formatNumber(values.limit) } : values;
+  return namespace && i18n.t(`${namespace}:${key}`, { defaultValue: key, replace });
+}
+
+/** The translation of `errors.<code>` for any error that has a `code`. A problem's extras fill its placeholders. */
+export function getErrorMessage(error: unknown): string {
+  const code = error instanceof Error && 'code' in error ? String(error.code) : 'unknown';
+  return findMessage(`errors.${code}`, isApiError(error) ? error.problem : {}) ?? i18n.t('errors.unknown');
+}
+
+/** The translation of `fieldErrors.<code>`, for server errors and for a form's own rules. */
+export function getFieldErrorMessage(code: string, limit?: number): string {
+  return findMessage(`fieldErrors.${code}`, { limit }) ?? i18n.t('fieldErrors.invalid');
+}

@@ -1,0 +1,107 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+
+const KEY_PREFIX = 'query:';
+/** Increment when a persisted response changes shape incompatibly; rows of other versions are dropped. */
+const FORMAT_VERSION = 1;
+/** Android cannot read back a row over about 2 MB, and one UTF-16 unit takes up to 3 bytes. */
+const MAX_ROW_LENGTH = 650_000;
+/** Queries that share their first key element are one resource; its most recent rows survive a restart. */
+const MAX_ROWS_PER_RESOURCE = 20;
+
+interface QueryRow {
+  queryKey: QueryKey;
+  data: unknown;
+  updatedAt: number;
+}
+
+// Writes run in order, so an older response never overwrites a newer one and sign-out removes every row.
+let pendingWrites = Promise.resolve();
+
+function enqueueWrite(write: () => Promise<void>): void {
+  pendingWrites = pendingWrites
+    .then(write)
+    .catch((error: unknown) => console.warn('Writing the query cache failed.', error));
+}
+
+/** Resolves when every change to a persisted query so far is on disk. */
+export function waitForPersistedQueries(): Promise<void> {
+  return pendingWrites;
+}
+
+function getAccountPrefix(userId: string): string {
+  return `${KEY_PREFIX}${FORMAT_VERSION}:${userId}:`;
+}
+
+async function getRowKeys(): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+}
+
+async function removeRows(keys: string[]): Promise<void> {
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
+/** Creates the query if it is absent and marks it as persisted, which `setQueryData` alone cannot do. */
+function buildPersistedQuery(queryClient: QueryClient, queryKey: QueryKey): Query {
+  const options = queryClient.defaultQueryOptions({ queryKey, meta: { persist: true } });
+  return queryClient.getQueryCache().build(queryClient, options);
+}
+
+/** Like `setQueryData`, also for a query that has never been mounted. Resolves when the data is on disk. */
+export function setPersistedQueryData<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  updateData: (data: Data | undefined) => Data | undefined,
+): Promise<void> {
+  buildPersistedQuery(queryClient, queryKey);
+  queryClient.setQueryData<Data>(queryKey, updateData);
+  return waitForPersistedQueries();
+}
+
+/** Loads the rows of `userId` into `queryClient` as stale data, and removes every other row. */
+export async function restorePersistedQueries(queryClient: QueryClient, userId: string): Promise<void> {
+  const keys = await getRowKeys();
+  const entries = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(getAccountPrefix(userId))));
+  const rows = entries
+    .flatMap(([key, json]) => (json ? [{ key, ...(JSON.parse(json) as QueryRow) }] : []))
+    .sort((first, second) => second.updatedAt - first.updatedAt);
+
+  const obsoleteKeys = new Set(keys);
+  const rowCounts = new Map<unknown, number>();
+  for (const { key, queryKey, data, updatedAt } of rows) {
+    const rowCount = rowCounts.get(queryKey[0]) ?? 0;
+    if (rowCount === MAX_ROWS_PER_RESOURCE) continue;
+    rowCounts.set(queryKey[0], rowCount + 1);
+    obsoleteKeys.delete(key);
+    const query = buildPersistedQuery(queryClient, queryKey);
+    queryClient.setQueryData(queryKey, data, { updatedAt });
+    query.invalidate();
+  }
+  enqueueWrite(() => removeRows([...obsoleteKeys]));
+}
+
+/**
+ * Writes one row for each query with `meta.persist` whenever it receives data. A failed refetch changes no row.
+ * Returns the function that stops writing.
+ */
+export function startPersistingQueries(queryClient: QueryClient, userId: string): () => void {
+  return queryClient.getQueryCache().subscribe((event) => {
+    const { meta, queryHash, queryKey, state } = event.query as Query;
+    if (!meta?.persist) return;
+    const key = getAccountPrefix(userId) + queryHash;
+    if (event.type === 'removed') enqueueWrite(() => AsyncStorage.removeItem(key));
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+
+    const json = JSON.stringify({
+      queryKey,
+      data: state.data,
+      updatedAt: state.dataUpdatedAt,
+    } satisfies QueryRow);
+    if (json.length <= MAX_ROW_LENGTH) enqueueWrite(() => AsyncStorage.setItem(key, json));
+  });
+}
+
+export function clearPersistedQueries(): Promise<void> {
+  enqueueWrite(async () => removeRows(await getRowKeys()));
+  return waitForPersistedQueries();
+}
