@@ -48,9 +48,9 @@ async function startApp() {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'perkade-web-'));
   execFileSync(
     'npx',
-    ['expo', 'export', './dev', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
     {
-      cwd: ROOT_DIRECTORY,
+      cwd: path.join(ROOT_DIRECTORY, 'dev'),
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
