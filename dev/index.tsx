@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { App } from '../App';
+import { useDirection } from '../src/hooks/useDirection';
+import { useLanguage } from '../src/hooks/useLanguage';
 import { configureHttp } from '../src/services/api/http';
 import { getDevApiUrl } from './apiUrl';
 import { DemoLogins } from './DemoLogins';
@@ -13,4 +15,14 @@ const device =
 
 configureHttp(getDevApiUrl());
 
-registerRootComponent(() => <App device={device} signInFooter={<DemoLogins />} />);
+function DevApp() {
+  // react-native-web resolves start and end from these props, which a phone ignores.
+  const localeProps = { dir: useDirection(), lang: useLanguage() };
+  return (
+    <View {...localeProps} style={{ flex: 1 }}>
+      <App device={device} signInFooter={<DemoLogins />} />
+    </View>
+  );
+}
+
+registerRootComponent(DevApp);

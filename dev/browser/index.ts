@@ -6,7 +6,7 @@ import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
 
-/** react-native-web resolves start and end from the document's `dir`, which a phone does not have. */
+/** Dialogs are mounted outside the root view, so the document carries the language and direction too. */
 function applyDocumentLanguage(language: string): void {
   document.documentElement.lang = language;
   document.documentElement.dir = isLanguage(language) ? getDirection(language) : 'ltr';
