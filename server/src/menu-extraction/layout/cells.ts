@@ -7,7 +7,7 @@ import { CURRENCY_SOURCE, isSizeLabel } from './vocabulary.js';
 
 /** In ems: the widest gap between the pieces of a phrase, and between the phrases of a line. */
 const MAX_PIECE_GAP = 0.45;
-const MAX_PHRASE_GAP = 1;
+const MAX_PHRASE_GAP = 1.35;
 const CURRENCY_ONLY_PATTERN = new RegExp(`^${CURRENCY_SOURCE}$`, 'iu');
 
 export interface PriceCell extends TextSpan {

@@ -147,6 +147,15 @@ export function findPricedRows(cells: PageCells): PricedRow[] {
     (first, second) => first.left - second.left || first.top - second.top,
   );
   for (const price of orderedPrices.filter((candidate) => !assignToRow(candidate))) {
+    const previousPrice = findPreceding(price, index.findPrices(getCenterY(price), price.fontSize * 0.5));
+    const previousRow =
+      previousPrice &&
+      price.left - previousPrice.right < price.fontSize * 2 &&
+      rowsByPrice.get(previousPrice);
+    if (previousRow && previousRow.isStacked) {
+      addPrice(previousRow.line, price, true);
+      continue;
+    }
     const followingName = price.isMarked ? findFollowingName(price) : undefined;
     const line = followingName ?? findStackedLine(price, index);
     const isTaken = line && rowsByLine.get(line)?.isStacked === false;

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { createCanvas } from '@napi-rs/canvas';
+import type { Canvas } from '@napi-rs/canvas';
 import { getDocument, type PDFPageProxy, Util, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { ExtractionError } from '../errors.js';
 import type { OcrEngine } from '../ocr/engine.js';
@@ -61,10 +61,15 @@ function isUsableTextLayer(spans: TextPage): boolean {
   return countMatches(/\p{Nd}/u) >= 3 && countMatches(/\p{L}/u) >= 6 && unmappedShare < 0.1;
 }
 
-async function renderPage(page: PDFPageProxy): Promise<Buffer> {
+interface CanvasFactory {
+  create(width: number, height: number): { canvas: Canvas };
+}
+
+/** The canvas must come from pdf.js's factory: mixing it with another copy of @napi-rs/canvas crashes the process. */
+async function renderPage(page: PDFPageProxy, canvasFactory: CanvasFactory): Promise<Buffer> {
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({ scale: OCR_IMAGE_SIZE / Math.max(width, height) });
-  const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
+  const { canvas } = canvasFactory.create(Math.ceil(viewport.width), Math.ceil(viewport.height));
   await page.render({ canvas, viewport }).promise;
   return canvas.encode('jpeg', 95);
 }
@@ -91,7 +96,11 @@ export async function readPdf(
       pages.push(
         isUsableTextLayer(spans)
           ? spans
-          : await readImage(engine, await renderPage(page), reportPageProgress),
+          : await readImage(
+              engine,
+              await renderPage(page, document.canvasFactory as CanvasFactory),
+              reportPageProgress,
+            ),
       );
       page.cleanup();
       reportPageProgress(1);
