@@ -22,3 +22,8 @@ export function normalizeInput(text: string): string {
 export function normalizeIdentifier(text: string): string {
   return normalizeInput(text).toLowerCase();
 }
+
+/** Canonical form of a code of digits, which people type or paste in groups such as `048 213` or `048-213`. */
+export function normalizeCode(text: string): string {
+  return normalizeInput(text).replace(/[\s\p{Pd}]/gu, '');
+}

@@ -1,0 +1,5 @@
+export const DEMO_ACCOUNTS = {
+  buyer: 'yasmine@perkade.example',
+  owner: 'karim@perkade.example',
+  staff: 'nour@perkade.example',
+};

@@ -1,0 +1,3 @@
+export const accountErrorStatuses = {
+  unpaid_charges: 409,
+} as const;

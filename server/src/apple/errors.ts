@@ -1,0 +1,3 @@
+export const appleErrorStatuses = {
+  apple_token_invalid: 422,
+} as const;

@@ -1,0 +1,3 @@
+import type { OperatorCommand } from '../commands/operator-command.js';
+
+export const billingCommands: OperatorCommand[] = [];

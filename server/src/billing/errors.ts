@@ -1,0 +1,3 @@
+export const billingErrorStatuses = {
+  payment_overdue: 402,
+} as const;

@@ -1,0 +1,3 @@
+export const brandErrorStatuses = {
+  brand_exists: 409,
+} as const;

@@ -1,0 +1,45 @@
+import { queryOptionalRow, queryRows, type Database } from '../database/query.js';
+import type { Brand, BrandInput, PartnerStore } from './schemas.js';
+
+const BRAND_COLUMNS = 'id, name, category, logo_url';
+
+/** Returns null when the user already owns a brand. */
+export function insertBrand(
+  database: Database,
+  ownerId: string,
+  brand: BrandInput,
+  timeZone: string,
+  now: Date,
+) {
+  return queryOptionalRow<Brand>(
+    database,
+    `INSERT INTO brands (owner_id, name, category, logo_url, time_zone, created_at) VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (owner_id) DO NOTHING RETURNING ${BRAND_COLUMNS}`,
+    [ownerId, brand.name, brand.category, brand.logoUrl, timeZone, now],
+  );
+}
+
+export function findOwnedBrand(database: Database, userId: string) {
+  return queryOptionalRow<Brand>(database, `SELECT ${BRAND_COLUMNS} FROM brands WHERE owner_id = $1`, [
+    userId,
+  ]);
+}
+
+/** The open stores that the user owns or works at, oldest first. */
+export function listPartnerStores(database: Database, userId: string) {
+  return queryRows<Omit<PartnerStore, 'exponent' | 'redemptionFee'>>(
+    database,
+    `SELECT stores.id, stores.name, brand_id, brands.name AS brand_name, country, currency, stores.time_zone,
+       CASE WHEN owner_id = $1 THEN 'owner' ELSE 'staff' END AS role
+     FROM (
+       SELECT stores.id FROM stores JOIN brands ON brands.id = brand_id WHERE owner_id = $1
+       UNION
+       SELECT store_id FROM staff_members JOIN users USING (email) WHERE users.id = $1
+     ) AS accessible
+     JOIN stores USING (id)
+     JOIN brands ON brands.id = brand_id
+     WHERE closed_at IS NULL
+     ORDER BY role, stores.created_at, stores.name`,
+    [userId],
+  );
+}

@@ -1,0 +1,3 @@
+export const catalogueErrorStatuses = {
+  catalogue_full: 422,
+} as const;

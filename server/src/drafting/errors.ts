@@ -1,0 +1,3 @@
+export const draftingErrorStatuses = {
+  draft_failed: 502,
+} as const;

@@ -1,0 +1,3 @@
+export const listErrorStatuses = {
+  list_full: 422,
+} as const;

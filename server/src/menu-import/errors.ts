@@ -1,0 +1,3 @@
+export const menuImportErrorStatuses = {
+  extraction_failed: 422,
+} as const;

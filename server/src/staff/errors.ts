@@ -1,0 +1,3 @@
+export const staffErrorStatuses = {
+  staff_limit_reached: 422,
+} as const;

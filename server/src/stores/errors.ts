@@ -1,0 +1,3 @@
+export const storeErrorStatuses = {
+  store_limit_reached: 422,
+} as const;
