@@ -1,4 +1,4 @@
-import { getWidth } from '../geometry.js';
+import { getHorizontalOverlap, getWidth } from '../geometry.js';
 import { computeShare } from '../statistics.js';
 import type { TextPage, TextSpan } from '../types.js';
 import { groupAdjacentSpans, isRightToLeft, joinSpans, mirrorSpan, orderForReading } from './lines.js';
@@ -97,6 +97,36 @@ function findFalsePrices(prices: PriceCell[]): Set<PriceCell> {
   return new Set(prices.filter((price) => isMostlyMarked && price.isInline && !price.isMarked));
 }
 
+/** Finds item numbers: integers that count up in a column, on a page that has as many other prices. */
+function findItemNumbers(prices: PriceCell[]): Set<PriceCell> {
+  const integers = prices
+    .filter((price) => !price.isMarked && !price.isInline)
+    .sort((first, second) => first.top - second.top);
+  const numbers = new Set<PriceCell>();
+  for (const [index, price] of integers.entries()) {
+    const successor = integers
+      .slice(index + 1, index + 7)
+      .find(
+        (other) =>
+          getHorizontalOverlap(price, other) > 0 && Number(other.amountText) === Number(price.amountText) + 1,
+      );
+    if (successor) numbers.add(price).add(successor);
+  }
+  const distinctCount = new Set([...numbers].map((price) => price.amountText)).size;
+  const share = numbers.size / prices.length;
+  const columnShare = computeShare(
+    integers,
+    (price) => numbers.has(price) || ![...numbers].some((number) => getHorizontalOverlap(price, number) > 0),
+  );
+  return distinctCount >= 4 &&
+    distinctCount > numbers.size * 0.8 &&
+    share > 0.25 &&
+    share < 0.6 &&
+    columnShare > 0.9
+    ? numbers
+    : new Set();
+}
+
 export function findCells(page: TextPage): PageCells {
   const isMirrored = isRightToLeft(page.map((span) => span.text).join(''));
   const lines = groupAdjacentSpans(page, MAX_PIECE_GAP)
@@ -108,7 +138,9 @@ export function findCells(page: TextPage): PageCells {
     }))
     .filter((line) => line.text !== '');
   const lineCells = lines.map(splitLine);
-  const prices = lineCells.flatMap((cells) => cells.prices);
+  const numbers = lineCells.flatMap((cells) => cells.prices);
+  const itemNumbers = findItemNumbers(numbers);
+  const prices = numbers.filter((number) => !itemNumbers.has(number));
   const falsePrices = findFalsePrices(prices);
   const phrases = [...lineCells.flatMap((cells) => cells.texts), ...falsePrices].filter(
     ({ text }) => /[\p{L}\p{N}]/u.test(text) && !CURRENCY_ONLY_PATTERN.test(text),

@@ -14,6 +14,8 @@ export interface Neighbour {
 export interface ColumnLinks {
   findAbove: (line: TextSpan) => Neighbour | undefined;
   findBelow: (line: TextSpan) => Neighbour | undefined;
+  /** The previous line on the same row. */
+  findBefore: (line: TextSpan) => TextSpan | undefined;
 }
 
 /** Links each line to the lines over and under it. Columns follow from these links and need no gutter detection. */
@@ -39,5 +41,15 @@ export function linkColumns(lines: TextSpan[], prices: TextSpan[]): ColumnLinks 
     return { line: neighbour, gap: space / Math.min(line.fontSize, neighbour.fontSize) };
   }
 
-  return { findAbove: (line) => findNeighbour(line, -1), findBelow: (line) => findNeighbour(line, 1) };
+  function findBefore(line: TextSpan): TextSpan | undefined {
+    return findMinimum(findLines(getCenterY(line), line.fontSize), (other) =>
+      other.right <= line.left && isSameRow(line, other) ? line.left - other.right : Infinity,
+    );
+  }
+
+  return {
+    findBefore,
+    findAbove: (line) => findNeighbour(line, -1),
+    findBelow: (line) => findNeighbour(line, 1),
+  };
 }

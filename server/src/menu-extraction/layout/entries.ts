@@ -69,6 +69,7 @@ function isWrapped(upper: TextSpan, lower: TextSpan, row: PricedRow, context: Co
   if (startsInLowerCase(lower.text)) return !startsInLowerCase(upper.text);
   if (isDescriptive(upper.text) || isDescriptive(lower.text)) return false;
   if (row.isStacked) return gap < 0.5 && upper.fontId === null;
+  if (row.prices[0]?.cell.isInline) return false;
   const availableWidth = (row.prices[0]?.cell.left ?? Infinity) - lower.left;
   return getWidth(upper) > availableWidth * 0.65 && gap < 0.6;
 }
@@ -80,6 +81,12 @@ function hasPricesAfterDescriptions(rows: PricedRow[], context: Context): boolea
     return nameLine !== undefined && nameLine !== line && !isSameStyle(nameLine, line);
   });
   return share >= 0.55;
+}
+
+/** In a table of name, description and price, the name is the cell before the priced one. */
+function findNameCell(line: TextSpan, context: Context): TextSpan | undefined {
+  const cell = context.findBefore(line);
+  return cell && !context.pricedLines.has(cell) && !isMoreProminent(line, cell) ? cell : undefined;
 }
 
 function createEntry(row: PricedRow, isNameAbove: boolean, context: Context): Entry {
@@ -114,7 +121,8 @@ function isInList(line: TextSpan, context: Context): boolean {
 function isNameRemainder(line: TextSpan, { nameLines, prices }: Entry): boolean {
   const [lastLine, price] = [nameLines.at(-1), prices[0]?.cell];
   if (!lastLine || !price) return false;
-  const fillsRow = price.left > lastLine.right && getWidth(lastLine) > (price.left - lastLine.left) * 0.5;
+  const fillsRow =
+    !price.isInline && price.left > lastLine.right && getWidth(lastLine) > (price.left - lastLine.left) * 0.5;
   const isFragment =
     startsInLowerCase(line.text) && /^\S+(?: \S+)?$/.test(line.text) && !line.text.includes(',');
   return endsWithConnector(lastLine.text) || (fillsRow && isFragment);
@@ -157,6 +165,7 @@ export function findEntries(rows: PricedRow[], headings: Set<TextSpan>, links: C
     rows.filter((row) => !row.isStacked && !isSizeLabel(row.line.text)),
     context,
   );
+  const isTable = computeShare(rows, (row) => findNameCell(row.line, context) !== undefined) >= 0.7;
   const entries: Entry[] = [];
   const entriesByLine = new Map<TextSpan, Entry>();
 
@@ -172,7 +181,9 @@ export function findEntries(rows: PricedRow[], headings: Set<TextSpan>, links: C
     const isSize = isSizeLabel(row.line.text);
     const parentLine =
       isSize || VARIANT_PATTERN.test(row.line.text) ? findParentLine(row.line, context) : undefined;
-    if (!parentLine) {
+    const nameCell = isTable ? findNameCell(row.line, context) : undefined;
+    if (nameCell) addEntry({ nameLines: [nameCell], descriptionLines: [row.line], prices: row.prices });
+    else if (!parentLine) {
       if (!isSize) addEntry(createEntry(row, isNameAbove, context));
     } else if (!isSize)
       addEntry({ nameLines: [parentLine, row.line], descriptionLines: [], prices: row.prices });

@@ -28,7 +28,8 @@ function canBeHeading({ text, confidence }: TextSpan): boolean {
  */
 export function findLargeLines(lines: TextSpan[], rows: PricedRow[]): Set<TextSpan> {
   const sizes = lines.map((line) => line.fontSize).sort((first, second) => second - first);
-  const rowCount = rows.filter((row) => !isSizeLabel(row.line.text)).length;
+  const sizeRowCount = rows.filter((row) => isSizeLabel(row.line.text)).length;
+  const rowCount = rows.length - Math.ceil(sizeRowCount * 0.6);
   const nameSize = sizes[Math.max(rowCount - 1, 0)] ?? 0;
   const pricedLines = new Set(rows.map((row) => row.line));
   return new Set(

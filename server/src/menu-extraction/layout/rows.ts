@@ -1,5 +1,5 @@
 import { getCenterX, getCenterY, getHorizontalOverlap, getWidth } from '../geometry.js';
-import { findMinimum } from '../statistics.js';
+import { computeShare, findMinimum } from '../statistics.js';
 import type { TextSpan } from '../types.js';
 import type { PageCells, PriceCell } from './cells.js';
 import { createRowIndex, isSameRow } from './lines.js';
@@ -8,7 +8,7 @@ import { isSizeLabel } from './vocabulary.js';
 /** Distances in ems. */
 const MAX_ROW_OFFSET = 0.85;
 const MAX_MATRIX_GAP = 8;
-const MAX_LEADING_PRICE_GAP = 4;
+const MAX_LEADING_PRICE_GAP = 7;
 const MAX_STACK_GAP = 2.5;
 const MAX_SIZE_HEADER_DISTANCE = 40;
 
@@ -62,7 +62,7 @@ function findStackedLine(price: PriceCell, index: PageIndex): TextSpan | undefin
     // A line that fills its column pushes the price to the end of the next row.
     const isAligned = offset === 0 || (isAbove && line.left < price.left && gap < 0.8 && offset < 6);
     if (!isAligned || isSameRow(line, price) || gap > MAX_STACK_GAP) return Infinity;
-    return gap + offset + (isAbove ? 0 : 0.35);
+    return gap + offset + (isAbove ? 0 : 0.15);
   });
 }
 
@@ -96,6 +96,7 @@ function findSizeLabel(price: PriceCell, rowStart: number, index: PageIndex): Te
 /** Assigns each price to the line that it belongs to. A size label on its own counts as a line. */
 export function findPricedRows(cells: PageCells): PricedRow[] {
   const index = createPageIndex(cells);
+  const hasBarePrices = computeShare(cells.prices, (price) => price.isMarked) < 0.7;
   const rowsByLine = new Map<TextSpan, PricedRow>();
   const rowsByPrice = new Map<PriceCell, PricedRow>();
 
@@ -156,7 +157,7 @@ export function findPricedRows(cells: PageCells): PricedRow[] {
       addPrice(previousRow.line, price, true);
       continue;
     }
-    const followingName = price.isMarked ? findFollowingName(price) : undefined;
+    const followingName = price.isMarked || hasBarePrices ? findFollowingName(price) : undefined;
     const line = followingName ?? findStackedLine(price, index);
     const isTaken = line && rowsByLine.get(line)?.isStacked === false;
     const isSpeck = price.confidence !== null && price.text.length === 1;

@@ -48,7 +48,8 @@ function inferFont(element: Element, parentFont: Font): Font {
   const font = { ...parentFont, fontId: `${element.name}.${classNames[0]}` };
   font.fontSize = HEADING_FONT_SIZES[element.name] ?? font.fontSize;
   if (isLeaf && hasClass(CATEGORY_CLASS_PATTERN)) return { ...font, fontSize: Math.max(font.fontSize, 1.8) };
-  if (isLeaf && hasClass(SECONDARY_CLASS_PATTERN)) return { ...font, fontSize: 0.85 };
+  if (element.name === 'small' || (isLeaf && hasClass(SECONDARY_CLASS_PATTERN)))
+    return { ...font, fontSize: 0.85 };
   if (BOLD_TAGS.has(element.name) || (isLeaf && hasClass(NAME_CLASS_PATTERN)))
     return { ...font, fontWeight: 1.8 };
   return font;
@@ -58,6 +59,7 @@ function inferFont(element: Element, parentFont: Font): Font {
 function isOwnLine(element: Element, parent: Element): boolean {
   if (!INLINE_TAGS.has(element.name)) return true;
   if (isPriceText(getText(parent))) return false;
+  if (element.name === 'small' && !(parent.name in HEADING_FONT_SIZES)) return true;
   const siblings = parent.children.filter((node) => getText(node).trim() !== '');
   const isLeadingName = BOLD_TAGS.has(element.name) && siblings[0] === element;
   const isField =

@@ -13,6 +13,14 @@ const MAX_PAGE_COUNT = 30;
 const ASCENT_PER_EM = 0.8;
 const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
+/** PDF writers map some Chinese characters to look-alike radicals, which NFKC does not convert back. */
+const RADICALS = '⻄⻅⻆⻉⻋⻓⻔⻘⻙⻚⻛⻜⻝⻢⻣⻤⻥⻦⻧⻨⻩⻬⻮⻰⻳⺠';
+const RADICAL_CHARACTERS = '西见角贝车长门青韦页风飞食马骨鬼鱼鸟卤麦黄齐齿龙龟民';
+
+function replaceRadicals(text: string): string {
+  return text.replace(/\p{Radical}/gu, (radical) => RADICAL_CHARACTERS[RADICALS.indexOf(radical)] ?? radical);
+}
+
 async function openDocument(path: string) {
   const data = new Uint8Array(await readFile(path));
   try {
@@ -47,7 +55,14 @@ async function readTextLayer(page: PDFPageProxy): Promise<TextPage> {
       const fontSize = Math.abs(scaleY);
       const top = baseline - fontSize * ASCENT_PER_EM;
       const box = { left, right: left + item.width, top, bottom: top + fontSize };
-      return { ...box, text: item.str, fontSize, fontWeight: 1, fontId: item.fontName, confidence: null };
+      return {
+        ...box,
+        text: replaceRadicals(item.str),
+        fontSize,
+        fontWeight: 1,
+        fontId: item.fontName,
+        confidence: null,
+      };
     });
   });
   return findMinimum(rotatedPages, (spans) => -spans.length) ?? [];
