@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { FeeOverridesSchema } from './billing/fees.js';
+import { ocrDataDirectorySchema } from './menu-extraction/settings.js';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -36,7 +37,7 @@ const ConfigSchema = z.object({
   REDEMPTION_FEES: FeeOverridesSchema.default({}),
   PAYMENT_INSTRUCTIONS: z.string().optional(),
 
-  OCR_DATA_DIRECTORY: z.string().default('/usr/share/tesseract-ocr/5/tessdata'),
+  OCR_DATA_DIRECTORY: ocrDataDirectorySchema,
   LANGUAGE_MODEL_URL: HttpUrlSchema.optional(),
   LANGUAGE_MODEL_NAME: z.string().optional(),
 
