@@ -6,8 +6,12 @@ import { ConfirmDialog } from '../components/ui';
 /**
  * Asks before the screen closes while `isDirty`, also on Android's back button and the iOS swipe.
  * Render `discardDialog`, and call `allowLeaving()` before navigating away after a successful save.
+ * `text` replaces the wording about unsaved changes.
  */
-export function useDiscardGuard(isDirty: boolean) {
+export function useDiscardGuard(
+  isDirty: boolean,
+  text?: Record<'title' | 'message' | 'confirm' | 'cancel', string>,
+) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -26,10 +30,10 @@ export function useDiscardGuard(isDirty: boolean) {
     <ConfirmDialog
       visible
       isDestructive
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
+      title={text?.title ?? t('discard.title')}
+      message={text?.message ?? t('discard.message')}
+      confirmLabel={text?.confirm ?? t('discard.confirm')}
+      cancelLabel={text?.cancel ?? t('discard.cancel')}
       onCancel={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null);

@@ -1,16 +1,17 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
+import type { ImageSize } from '../../services/api/mediaUrl';
 import { categoryStyles, type CategoryName, type IconName } from '../../themes';
 import { Icon } from './Icon';
-import { MediaImage, type MediaSize } from './MediaImage';
+import { MediaImage } from './MediaImage';
 import { useMirrorStyle } from './useMirrorStyle';
 
 interface ArtworkProps {
   category: CategoryName;
   /** A media path from the API. The drawing shows without one, and while it loads. */
   imageUrl?: string | null;
-  imageSize?: MediaSize;
+  imageSize?: ImageSize;
   /** Replaces the category's colours, with an entry of `formatStyles` for example. */
   tones?: { color: string; shade: string };
   icon?: IconName;

@@ -1,11 +1,10 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
-
-export type MediaSize = 'thumbnail' | 'list';
+import { resolveMediaUrl, type ImageSize } from '../../services/api/mediaUrl';
 
 /** An uploaded image that covers its parent. `url` is a media path from the API. */
-export function MediaImage({ url, size }: { url: string; size?: MediaSize }) {
-  const uri = size ? `${url}?size=${size}` : url;
+export function MediaImage({ url, size }: { url: string; size?: ImageSize }) {
+  const uri = resolveMediaUrl(url, size);
   return (
     <Image
       alt=""

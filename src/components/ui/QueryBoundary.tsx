@@ -1,7 +1,8 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../services/api';
 import { spacing } from '../../themes';
 import { ErrorState } from './ErrorState';
 import { OfflineBanner } from './OfflineBanner';
@@ -24,7 +25,7 @@ interface QueryBoundaryProps<Data> {
 /** Renders the skeleton, the error state, the offline state, or the data, under a banner when it is stale. */
 export function QueryBoundary<Data>({ query, skeleton, children }: QueryBoundaryProps<Data>) {
   const { t } = useTranslation('ui');
-  const isOffline = !useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isOffline = !useIsOnline();
   const hasFailed = isOffline || query.error !== null;
   const retryQuery = () => void query.refetch();
 
@@ -39,7 +40,14 @@ export function QueryBoundary<Data>({ query, skeleton, children }: QueryBoundary
     );
   }
   if (hasFailed)
-    return <ErrorState isOffline={isOffline} isRetrying={query.isFetching} onRetry={retryQuery} />;
+    return (
+      <ErrorState
+        message={isOffline ? undefined : getErrorMessage(query.error)}
+        isOffline={isOffline}
+        isRetrying={query.isFetching}
+        onRetry={retryQuery}
+      />
+    );
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeleton}>
       {skeleton}
