@@ -42,6 +42,7 @@ const ConfigSchema = z.object({
   LANGUAGE_MODEL_NAME: z.string().optional(),
 
   IOS_BUNDLE_ID: z.string().optional(),
+  APPLE_AUTH_URL: HttpUrlSchema.refine(isSecureUrl).default('https://appleid.apple.com'),
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
   APPLE_PRIVATE_KEY: z.string().optional(),

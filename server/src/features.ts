@@ -1,3 +1,4 @@
+import { accountCommands } from './accounts/commands.js';
 import { accountJobs } from './accounts/jobs.js';
 import { accountRoutes } from './accounts/routes.js';
 import { analyticsJobs } from './analytics/jobs.js';
@@ -77,4 +78,8 @@ export const JOBS: readonly Job[] = [
   ...accountJobs,
 ];
 
-export const OPERATOR_COMMANDS: readonly OperatorCommand[] = [...billingCommands, ...moderationCommands];
+export const OPERATOR_COMMANDS: readonly OperatorCommand[] = [
+  ...accountCommands,
+  ...billingCommands,
+  ...moderationCommands,
+];

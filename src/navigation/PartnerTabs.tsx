@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../components/ui';
+import { useAppMode } from '../context/AppModeContext';
 import { AnalyticsScreen } from '../screens/analytics/AnalyticsScreen';
 import { BillingScreen } from '../screens/billing/BillingScreen';
 import { CampaignsScreen } from '../screens/campaigns/CampaignsScreen';
@@ -20,8 +21,10 @@ const ICONS = {
 
 export function PartnerTabs() {
   const { t } = useTranslation();
+  const { initialPartnerTab } = useAppMode();
   return (
     <Tab.Navigator
+      initialRouteName={initialPartnerTab}
       tabBar={(props) => <TabBar {...props} icons={ICONS} />}
       screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
     >

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 import { useSession } from '../context/SessionContext';
+import type { AppleSignInAdapter } from '../device/types';
 import { getLanguage } from '../i18n';
 import { api } from './api';
 
@@ -20,5 +21,18 @@ export function useEmailCodeSignIn() {
   return useMutation({
     mutationFn: async (credentials: { email: string; code: string }) =>
       signIn(await api.post('/auth/sessions', { body: { ...credentials, country: getDeviceCountry() } })),
+  });
+}
+
+/** Does nothing when the user cancels Apple's sheet. */
+export function useAppleSignIn(adapter: AppleSignInAdapter) {
+  const { signIn } = useSession();
+  return useMutation({
+    mutationFn: async () => {
+      const credential = await adapter.requestCredential();
+      if (!credential) return;
+      const body = { ...credential, locale: getLanguage(), country: getDeviceCountry() };
+      await signIn(await api.post('/auth/apple-sessions', { body }));
+    },
   });
 }

@@ -1,5 +1,62 @@
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  EnterView,
+  Icon,
+  Numeral,
+  Panel,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  SkeletonRows,
+} from '../../components/ui';
+import type { ScreenProps } from '../../navigation/types';
+import { useLegalDocument } from '../../services/legal';
+import { spacing } from '../../themes';
 
-export function LegalScreen() {
-  return <View />;
+export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
+  const { document } = route.params;
+  const { t } = useTranslation('legal');
+  const query = useLegalDocument(document);
+  return (
+    <Screen header={<ScreenHeader title={t(`titles.${document}`)} onBack={navigation.goBack} />}>
+      <QueryBoundary query={query} skeleton={<SkeletonRows count={4} height={120} />}>
+        {({ summary, sections }) => (
+          <EnterView style={styles.document}>
+            <Panel fill="surfaceRaised" shadow="secondary" style={styles.row}>
+              <Icon
+                name={document === 'privacy' ? 'shield-lock' : 'scale-balance'}
+                size={40}
+                color="primary"
+              />
+              <AppText variant="bodyBold" style={styles.text}>
+                {summary}
+              </AppText>
+            </Panel>
+            {sections.map(({ heading, body }, index) => (
+              <View key={heading} style={styles.section}>
+                <View style={styles.row}>
+                  <Numeral value={index + 1} digitCount={2} size={30} color="primary" />
+                  <AppText role="heading" variant="heading" size={24} style={styles.text}>
+                    {heading}
+                  </AppText>
+                </View>
+                <AppText selectable color="textMuted">
+                  {body}
+                </AppText>
+              </View>
+            ))}
+          </EnterView>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  document: { gap: spacing.xl },
+  section: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,8 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppleSignIn } from '../../components/onboarding/AppleSignIn';
 import { StepIntro } from '../../components/onboarding/StepIntro';
 import { AppText, Banner, Button, FormTextField, Screen, ScreenHeader } from '../../components/ui';
+import { useDevice } from '../../context/DeviceContext';
 import type { ScreenProps } from '../../navigation/types';
 import { getFieldErrorMessage, setFormErrors } from '../../services/api';
 import { useRequestEmailCode } from '../../services/auth';
@@ -11,6 +13,7 @@ import { isEmailAddress, normalizeInput } from '../../utils/text';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation(['onboarding', 'legal']);
+  const { appleSignIn } = useDevice();
   const form = useForm({ defaultValues: { email: '' } });
   const requestCode = useRequestEmailCode();
   const formError = form.formState.errors.root?.message;
@@ -42,6 +45,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       />
       {formError && <Banner color="error" icon="alert-circle" message={formError} />}
       <Button label={t('signIn.sendCode')} isLoading={requestCode.isPending} onPress={submitEmail} />
+      {appleSignIn && <AppleSignIn adapter={appleSignIn} />}
       <View style={styles.legal}>
         <AppText size={13} color="textMuted" align="center">
           {t('signIn.consent')}

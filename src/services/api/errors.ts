@@ -1,21 +1,12 @@
 import { i18n } from '../../i18n';
 import { NAMESPACES } from '../../i18n/resources';
 import { formatNumber } from '../../utils/numbers';
+import type { Schemas } from './types';
 
-export interface FieldProblem {
-  field: string;
-  code: string;
-  limit?: number;
-}
+export type FieldProblem = Schemas['FieldError'];
 
-/** An `application/problem+json` body. `status` is 0 when no response arrived. */
-export interface Problem {
-  status: number;
-  code: string;
-  detail: string;
-  errors?: FieldProblem[];
-  [extra: string]: unknown;
-}
+/** An `application/problem+json` body. When no response arrived, `status` is 0 and `code` is the client's own. */
+export type Problem = Omit<Schemas['Problem'], 'code'> & { code: string };
 
 export class ApiError extends Error {
   readonly problem: Problem;
@@ -44,8 +35,12 @@ export function isConnectionError(error: unknown): boolean {
 /** Each feature keeps the messages for its own codes, so `key` is looked up in every namespace. */
 function findMessage(key: string, values: Record<string, unknown>): string | undefined {
   const namespace = NAMESPACES.find((ns) => i18n.exists(key, { ns }));
-  const replace =
-    typeof values.limit === 'number' ? { ...values, limit: formatNumber(values.limit) } : values;
+  const { limit, retryAfterSec } = values;
+  const replace = {
+    ...values,
+    limit: typeof limit === 'number' ? formatNumber(limit) : undefined,
+    retryAfterMin: typeof retryAfterSec === 'number' ? Math.ceil(retryAfterSec / 60) : undefined,
+  };
   return namespace && i18n.t(`${namespace}:${key}`, { defaultValue: key, replace });
 }
 
