@@ -2,6 +2,8 @@ import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../http/api-error.js';
 import type { ImageSize } from './schemas.js';
 
+export const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+export const MAX_IMAGE_MEGABYTES = 15;
 const MAX_MEGAPIXELS = 50;
 
 /** The longest side of each stored size, in pixels. */

@@ -19,7 +19,7 @@ export function createFileSizeError(maxMegabytes: number): ApiError {
   return new ApiError('file_too_large', `A file exceeds ${maxMegabytes} MB.`, { limit: maxMegabytes });
 }
 
-function getIncomingDirectory({ config }: AppContext): string {
+export function getIncomingDirectory({ config }: AppContext): string {
   return join(config.MEDIA_DIRECTORY, 'incoming');
 }
 

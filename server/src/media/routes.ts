@@ -6,12 +6,11 @@ import { ApiError } from '../http/api-error.js';
 import { consumeRateLimit, type RateLimit } from '../http/rate-limit.js';
 import { defineRoute } from '../http/route.js';
 import { createValidationError } from '../http/validation.js';
+import { IMAGE_MIME_TYPES, MAX_IMAGE_MEGABYTES } from './images.js';
 import { createFileSizeError, MEGABYTE_BYTES, receiveFiles } from './receive-files.js';
 import { ImageSizeSchema, MediaSchema, UploadSchema, type Media } from './schemas.js';
 import { getMediaFileName, storeImage, storeVideo } from './storage.js';
 
-const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
-const MAX_IMAGE_MEGABYTES = 15;
 const MAX_VIDEO_MEGABYTES = 50;
 const UPLOADED_MEGABYTES: RateLimit = { name: 'uploaded_megabytes', maxCount: 2000, windowSec: 86_400 };
 const MEDIA_FILE_PATTERN = /^[0-9a-f-]{36}\.(webp|mp4)$/;
