@@ -1,3 +1,3 @@
 export const listErrorStatuses = {
-  list_full: 422,
+  list_item_not_found: 404,
 } as const;
