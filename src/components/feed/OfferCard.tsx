@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
 import { formatStyles, spacing } from '../../themes';
+import { getAvailability } from '../../utils/availability';
 import { formatRelativeTime } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
 import { getRewardSummary } from '../../utils/rewards';
-import { AppText, BrandLogo, Icon, Numeral, ProgressBar, Shape, Touchable } from '../ui';
+import { AppText, BrandLogo, Numeral, ProgressBar, Shape, Touchable } from '../ui';
 import { OfferHero, type OfferHeroProps } from './OfferHero';
+import { PlayStatusStrip } from './PlayStatusStrip';
+
+const STATUS_REFRESH_MS = 30_000;
 
 interface OfferCardProps extends OfferHeroProps {
   brandName: string;
@@ -16,6 +21,8 @@ interface OfferCardProps extends OfferHeroProps {
   distanceMeters?: number | null;
   /** When a buyer who has played may play again. */
   nextPlayAt?: string | null;
+  resumableUntil?: string | null;
+  isOpenNow?: boolean | null;
   onPress?: () => void;
 }
 
@@ -27,14 +34,22 @@ export function OfferCard({
   isVisited,
   distanceMeters,
   nextPlayAt,
+  resumableUntil,
+  isOpenNow,
   onPress,
   ...hero
 }: OfferCardProps) {
   const { t } = useTranslation(['feed', 'ui', 'common']);
   const { color } = formatStyles[hero.format];
-  const cooldownText = nextPlayAt ? t('playAgain', { time: formatRelativeTime(nextPlayAt) }) : undefined;
+  const now = useNow(STATUS_REFRESH_MS);
+  const availability = getAvailability({ nextPlayAt, resumableUntil }, now);
+  const statusText =
+    availability.state === 'cooldown'
+      ? t('playAgain', { time: formatRelativeTime(availability.nextPlayAt) })
+      : availability.state === 'resumable' && t('inProgress');
+  const storeText = isOpenNow ? t('openNow') : t(`common:categories.${hero.category}`);
   const caption = [
-    isVisited ? t('visited') : t(`common:categories.${hero.category}`),
+    isVisited ? t('visited') : storeText,
     typeof distanceMeters === 'number' && formatDistance(distanceMeters),
   ]
     .filter(Boolean)
@@ -43,14 +58,7 @@ export function OfferCard({
   const card = (
     <>
       <OfferHero {...hero} />
-      {cooldownText !== undefined && (
-        <Shape kind="wedge" edgeSize={0} fill="surfaceRaised" style={styles.cooldown}>
-          <Icon name="timer-sand" size={16} color="warning" />
-          <AppText variant="label" size={14} color="warning" style={styles.fill}>
-            {cooldownText}
-          </AppText>
-        </Shape>
-      )}
+      {statusText && <PlayStatusStrip text={statusText} />}
       <Shape kind="cut" style={styles.footer}>
         <BrandLogo name={brandName} logoUrl={logoUrl} />
         <View style={styles.fill}>
@@ -81,7 +89,7 @@ export function OfferCard({
     t(`ui:formats.${hero.format}`),
     caption,
     t('stockLeft', { count: stockLeft }),
-    cooldownText,
+    statusText,
   ];
   return (
     <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={() => onPress()} pressedScale={0.98}>
@@ -92,13 +100,6 @@ export function OfferCard({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  cooldown: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 6,
-  },
   footer: {
     minHeight: 66,
     flexDirection: 'row',

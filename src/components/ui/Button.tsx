@@ -18,7 +18,7 @@ const VARIANT_COLORS = {
   danger: { fill: 'error', content: 'textOnAccent', shadow: 'surfaceRaised' },
   ghost: { fill: 'transparent', content: 'primary' },
 } satisfies Record<string, ButtonColors>;
-const DISABLED_COLORS: ButtonColors = { fill: 'surfaceRaised', content: 'outline' };
+const DISABLED_COLORS: ButtonColors = { fill: 'surface', content: 'textMuted' };
 
 interface ButtonProps {
   label: string;

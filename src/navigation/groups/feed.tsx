@@ -9,10 +9,13 @@ export type FeedRoutes = {
   MomentPreview: { campaignId: string };
 };
 
+// A scratch or a drag must not be taken for the iOS back swipe.
+const GAME_OPTIONS = { gestureEnabled: false };
+
 export const feedScreens = (
   <Stack.Group>
     <Stack.Screen name="Offer" component={OfferScreen} />
-    <Stack.Screen name="Moment" component={MomentScreen} />
-    <Stack.Screen name="MomentPreview" component={MomentPreviewScreen} />
+    <Stack.Screen name="Moment" component={MomentScreen} options={GAME_OPTIONS} />
+    <Stack.Screen name="MomentPreview" component={MomentPreviewScreen} options={GAME_OPTIONS} />
   </Stack.Group>
 );

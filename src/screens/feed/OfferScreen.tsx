@@ -1,5 +1,39 @@
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { OfferCardSkeleton } from '../../components/feed/OfferCardSkeleton';
+import { OfferDetails } from '../../components/feed/OfferDetails';
+import { PlayButton } from '../../components/feed/PlayButton';
+import { QueryBoundary, Screen, ScreenHeader, Skeleton, SkeletonRows } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/types';
+import { useOffer } from '../../services/offers';
 
-export function OfferScreen() {
-  return <View />;
+export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>) {
+  const { t } = useTranslation('feed');
+  const { campaignId } = route.params;
+  const query = useOffer(campaignId);
+  const skeleton = (
+    <>
+      <OfferCardSkeleton />
+      <Skeleton width="70%" height={30} />
+      <SkeletonRows count={3} height={64} />
+    </>
+  );
+  return (
+    <Screen
+      header={<ScreenHeader title={t('offer.title')} onBack={navigation.goBack} />}
+      footer={
+        query.data && (
+          <PlayButton
+            offer={query.data}
+            label={t('offer.play')}
+            onPress={() => navigation.navigate('Moment', { campaignId })}
+          />
+        )
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryBoundary query={query} skeleton={skeleton}>
+        {(offer) => <OfferDetails offer={offer} />}
+      </QueryBoundary>
+    </Screen>
+  );
 }

@@ -1,5 +1,70 @@
-import { View } from 'react-native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MomentFlow } from '../../components/moments/MomentFlow';
+import { MomentPlaceholder } from '../../components/moments/MomentPlaceholder';
+import { MomentResult } from '../../components/result/MomentResult';
+import { Button } from '../../components/ui';
+import type { RootNavigation, ScreenProps } from '../../navigation/types';
+import { useOffer, type Offer } from '../../services/offers';
+import {
+  getInterruptedPlay,
+  resumePlay,
+  startPlay,
+  stopReopeningPlay,
+  type Outcome,
+} from '../../services/plays';
 
-export function MomentScreen() {
-  return <View />;
+function PlayResult({
+  offer,
+  outcome,
+  navigation,
+}: {
+  offer: Offer;
+  outcome: Outcome;
+  navigation: RootNavigation;
+}) {
+  const { t } = useTranslation('moments');
+  const { coupon } = outcome;
+  useEffect(stopReopeningPlay, []);
+
+  function showCoupon(couponId: string) {
+    navigation.popTo('BuyerTabs', { screen: 'Wallet' });
+    navigation.navigate('Coupon', { couponId });
+  }
+
+  const actions = (
+    <>
+      {coupon && (
+        <Button icon="qrcode" label={t('result.showCoupon')} onPress={() => showCoupon(coupon.id)} />
+      )}
+      <Button
+        variant={coupon ? 'secondary' : 'primary'}
+        label={t('result.backToOffers')}
+        onPress={() => navigation.popTo('BuyerTabs', { screen: 'Feed' })}
+      />
+    </>
+  );
+  return <MomentResult offer={offer} outcome={outcome} actions={actions} />;
+}
+
+export function MomentScreen({ route, navigation }: ScreenProps<'Moment'>) {
+  const { campaignId } = route.params;
+  const queryClient = useQueryClient();
+  const query = useOffer(campaignId);
+  const [interruptedPlay] = useState(getInterruptedPlay);
+  const playId = interruptedPlay?.campaignId === campaignId ? interruptedPlay.playId : undefined;
+  // The cleanup runs when the buyer leaves, and not when the system closes the app.
+  useEffect(() => stopReopeningPlay, []);
+
+  const offer = query.data;
+  if (!offer) return <MomentPlaceholder query={query} />;
+  return (
+    <MomentFlow
+      offer={offer}
+      isResuming={playId !== undefined}
+      startRound={() => (playId ? resumePlay(queryClient, playId) : startPlay(queryClient, campaignId))}
+      renderResult={(outcome) => <PlayResult offer={offer} outcome={outcome} navigation={navigation} />}
+    />
+  );
 }

@@ -7,13 +7,15 @@ const RATINGS = [1, 2, 3, 4, 5];
 
 interface RatingInputProps {
   label: string;
-  value: number | undefined;
+  /** A rating of 1 to 5 is the index 0 to 4. */
+  selectedIndex: number | undefined;
   color: string;
-  onChange: (rating: number) => void;
+  onSelect: (index: number) => void;
 }
 
-export function RatingInput({ label, value = 0, color, onChange }: RatingInputProps) {
+export function RatingInput({ label, selectedIndex = -1, color, onSelect }: RatingInputProps) {
   const { t } = useTranslation('moments');
+  const value = selectedIndex + 1;
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {RATINGS.map((rating) => (
@@ -24,7 +26,7 @@ export function RatingInput({ label, value = 0, color, onChange }: RatingInputPr
           aria-checked={rating === value}
           onPress={() => {
             void selectionAsync();
-            onChange(rating);
+            onSelect(rating - 1);
           }}
           style={styles.target}
         >

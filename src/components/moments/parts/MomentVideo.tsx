@@ -1,0 +1,69 @@
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
+import { createContext, useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../../context/ThemeContext';
+import { resolveMediaUrl } from '../../../services/api';
+import { Banner, Spinner } from '../../ui';
+
+const TIME_UPDATE_INTERVAL_SEC = 0.2;
+
+export interface MomentVideo {
+  player: VideoPlayer;
+  status: VideoPlayer['status'];
+  reloadVideo: () => void;
+}
+
+const MomentVideoContext = createContext<MomentVideo | null>(null);
+
+/** Null in a moment that has no video. */
+export function useMomentVideo(): MomentVideo | null {
+  return useContext(MomentVideoContext);
+}
+
+/** Holds one player for the introduction and the game, so that what buffered before the clock started is kept. */
+export function MomentVideoProvider({ url, children }: { url: string; children: ReactNode }) {
+  const uri = resolveMediaUrl(url);
+  const player = useVideoPlayer(uri, (newPlayer) => {
+    newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
+  });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const reloadVideo = () => void player.replaceAsync(uri);
+  return <MomentVideoContext value={{ player, status, reloadVideo }}>{children}</MomentVideoContext>;
+}
+
+/** The picture without controls, so that nothing can be skipped. */
+export function VideoFrame({ video, children }: { video: MomentVideo; children?: ReactNode }) {
+  const { t } = useTranslation(['moments', 'common']);
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.frame, { backgroundColor: colors.ink, boxShadow: `5px 5px 0 ${colors.secondary}` }]}>
+      <VideoView
+        aria-label={t('watch.video')}
+        player={video.player}
+        nativeControls={false}
+        contentFit="contain"
+        playsInline
+        style={styles.video}
+      />
+      {video.status === 'loading' && <Spinner size="large" />}
+      {video.status === 'error' && (
+        <View style={styles.error}>
+          <Banner
+            color="error"
+            message={t('watch.failed')}
+            action={{ label: t('common:retry'), onPress: video.reloadVideo }}
+          />
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, minHeight: 110, alignItems: 'center', justifyContent: 'center' },
+  video: { position: 'absolute', width: '100%', height: '100%' },
+  error: { width: '92%' },
+});

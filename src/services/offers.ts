@@ -1,0 +1,33 @@
+import { useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
+import type { Position } from '../device/types';
+import type { CategoryName } from '../themes';
+import { api, cursorPagination, flattenPages, type Schemas } from './api';
+
+export type Offer = Schemas['Offer'];
+
+const feedKey = ['feed'];
+const offersKey = ['offers'];
+
+export function useFeed(filter: Partial<Position> & { category?: CategoryName }, isEnabled: boolean) {
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: [...feedKey, filter],
+    queryFn: ({ pageParam, signal }) => api.get('/feed', { query: { ...filter, cursor: pageParam }, signal }),
+    select: flattenPages,
+    enabled: isEnabled,
+    meta: { persist: true },
+  });
+}
+
+export function useOffer(campaignId: string) {
+  return useQuery({
+    queryKey: [...offersKey, campaignId],
+    queryFn: ({ signal }) => api.get('/offers/{campaignId}', { path: { campaignId }, signal }),
+    meta: { persist: true },
+  });
+}
+
+/** Refreshes everything that shows an offer's stock or the buyer's cooldown. */
+export function invalidateOffers(queryClient: QueryClient): void {
+  for (const queryKey of [feedKey, offersKey]) void queryClient.invalidateQueries({ queryKey });
+}
