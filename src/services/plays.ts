@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { api, type Schemas } from './api';
 import { invalidateOffers } from './offers';
 import { getStoredValue, setStoredValue } from './storage';
-import { addCouponToWallet } from './wallet';
+import { saveCoupon } from './wallet';
 
 export type Answers = Schemas['Answers'];
 export type Challenge = Schemas['Challenge'];
@@ -50,7 +50,7 @@ export function stopReopeningPlay(): void {
 
 /** Resolves once a won coupon is on disk, so that it shows offline from the moment the buyer learns of it. */
 async function storeOutcome(queryClient: QueryClient, outcome: Outcome): Promise<Outcome> {
-  if (outcome.coupon) await addCouponToWallet(queryClient, outcome.coupon);
+  if (outcome.coupon) await saveCoupon(queryClient, outcome.coupon);
   invalidateOffers(queryClient);
   return outcome;
 }
