@@ -1,4 +1,4 @@
-import { queryOptionalRow, queryRows, type Database } from '../database/query.js';
+import { executeStatement, queryOptionalRow, queryRow, queryRows, type Database } from '../database/query.js';
 import type { Brand, BrandInput, PartnerStore } from './schemas.js';
 
 const BRAND_COLUMNS = 'id, name, category, logo_url';
@@ -41,5 +41,31 @@ export function listPartnerStores(database: Database, userId: string) {
      WHERE closed_at IS NULL
      ORDER BY role, stores.created_at, stores.name`,
     [userId],
+  );
+}
+
+/** Serializes changes to a brand and its stores. This lock mode does not block the foreign keys of new coupons. */
+export function lockBrand(transaction: Database, brandId: string) {
+  return queryRow<Brand>(transaction, `SELECT ${BRAND_COLUMNS} FROM brands WHERE id = $1 FOR NO KEY UPDATE`, [
+    brandId,
+  ]);
+}
+
+export function updateBrand(database: Database, brandId: string, brand: BrandInput) {
+  return queryRow<Brand>(
+    database,
+    `UPDATE brands SET name = $2, category = $3, logo_url = $4 WHERE id = $1 RETURNING ${BRAND_COLUMNS}`,
+    [brandId, brand.name, brand.category, brand.logoUrl],
+  );
+}
+
+/** Copies the time zone of the oldest open store to the brand. */
+export async function refreshBrandTimeZone(database: Database, brandId: string): Promise<void> {
+  await executeStatement(
+    database,
+    `UPDATE brands SET time_zone = (
+       SELECT time_zone FROM stores WHERE brand_id = $1 AND closed_at IS NULL ORDER BY created_at, id LIMIT 1
+     ) WHERE id = $1`,
+    [brandId],
   );
 }

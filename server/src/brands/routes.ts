@@ -2,8 +2,15 @@ import { getRedemptionFee } from '../billing/fees.js';
 import { defineRoute } from '../http/route.js';
 import { CURRENCY_EXPONENTS } from '../money/currencies.js';
 import { createBrand } from './create-brand.js';
+import { editBrand } from './edit-brand.js';
 import { findOwnedBrand, listPartnerStores } from './queries.js';
-import { CreatedBrandSchema, NewBrandSchema, PartnerSchema } from './schemas.js';
+import {
+  BrandInputSchema,
+  BrandSchema,
+  CreatedBrandSchema,
+  NewBrandSchema,
+  PartnerSchema,
+} from './schemas.js';
 
 export const brandRoutes = [
   defineRoute({
@@ -15,6 +22,15 @@ export const brandRoutes = [
     response: CreatedBrandSchema,
     status: 201,
     handle: ({ context, user, body, now }) => createBrand(context.pool, user.id, body, now),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/brands/:brandId',
+    summary: 'Replace the name, category and logo of a brand',
+    access: 'brandOwner',
+    body: BrandInputSchema,
+    response: BrandSchema,
+    handle: ({ context, params, body }) => editBrand(context.pool, params.brandId, body),
   }),
   defineRoute({
     method: 'get',

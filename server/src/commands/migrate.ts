@@ -1,8 +1,11 @@
+import { importCitiesOnce } from '../cities/import-cities.js';
 import { loadEnvironment, parseDatabaseUrl } from '../config.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { runEntryPoint } from './entry-point.js';
 
 await runEntryPoint(async () => {
-  const appliedNames = await migrateDatabase(parseDatabaseUrl(loadEnvironment()));
+  const databaseUrl = parseDatabaseUrl(loadEnvironment());
+  const appliedNames = await migrateDatabase(databaseUrl);
+  await importCitiesOnce(databaseUrl);
   console.log(appliedNames.length > 0 ? `Applied ${appliedNames.join(', ')}` : 'The database is up to date.');
 });
