@@ -13,7 +13,8 @@ await runEntryPoint(async () => {
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'perkade-media-'));
   const server = await startDevelopmentServer(
     { ...environment, DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory },
-    { hasDemoData: process.argv.includes('--seed') },
+    // Importing only the larger cities saves several seconds on every run.
+    { hasDemoData: process.argv.includes('--seed'), minCityPopulation: 60_000 },
   );
   stopOnSignal(async () => {
     await server.stop();

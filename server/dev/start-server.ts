@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express from 'express';
 import { createApp } from '../src/app.js';
+import { importCitiesOnce } from '../src/cities/import-cities.js';
 import { parseConfig, type Environment } from '../src/config.js';
 import { createContext } from '../src/context.js';
 import { migrateDatabase } from '../src/database/migrate.js';
@@ -13,7 +14,7 @@ import { createDevelopmentSettings } from './settings.js';
 /** Runs the production API and worker with a local inbox, demo logins and CORS for the browser preview. */
 export async function startDevelopmentServer(
   environment: Environment,
-  { hasDemoData }: { hasDemoData: boolean },
+  { hasDemoData, minCityPopulation }: { hasDemoData: boolean; minCityPopulation?: number },
 ) {
   const inbox = await startInbox({ onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`) });
   const config = parseConfig({
@@ -22,6 +23,7 @@ export async function startDevelopmentServer(
     SMTP_URL: inbox.smtpUrl,
   });
   await migrateDatabase(config.DATABASE_URL);
+  await importCitiesOnce(config.DATABASE_URL, minCityPopulation);
 
   const context = createContext(config);
   if (hasDemoData) await seedDemoDataOnce(context);
