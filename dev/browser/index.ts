@@ -2,6 +2,7 @@ import { i18n } from '../../src/i18n';
 import { getDirection, isLanguage } from '../../src/i18n/languages';
 import type { Device } from '../../src/device/types';
 import { camera } from './camera';
+import { DateTimeDialog } from './DateTimeDialog';
 import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
@@ -25,6 +26,7 @@ export const browserDevice: Device = {
   camera,
   files,
   documents,
+  DateTimeDialog,
   appleSignIn: null,
   openSettings: async () => console.info('A phone opens its Settings app here.'),
 };

@@ -8,6 +8,7 @@ export interface Device {
   camera: CameraAdapter;
   files: FilePicker;
   documents: DocumentAdapter;
+  DateTimeDialog: ComponentType<DateTimeDialogProps>;
   appleSignIn: AppleSignInAdapter | null;
   openSettings: () => Promise<void>;
 }
@@ -76,6 +77,15 @@ export interface DocumentAdapter {
   printHtml: (html: string) => Promise<void>;
   shareHtmlAsPdf: (document: { html: string; fileName: string }) => Promise<void>;
   shareTextFile: (file: { text: string; fileName: string; mimeType: string }) => Promise<void>;
+}
+
+/** The platform's date and time picker, open for as long as it is mounted. */
+export interface DateTimeDialogProps {
+  title: string;
+  initialDate: Date;
+  minimumDate: Date;
+  onConfirm: (date: Date) => void;
+  onCancel: () => void;
 }
 
 export interface AppleCredential {

@@ -23,3 +23,8 @@ export function useBrand(): Brand {
   if (!brand) throw new Error('useBrand() requires a loaded brand; call usePartner() outside owner screens.');
   return brand;
 }
+
+/** The open stores of the user's brand, without those where the user is only staff. */
+export function useOwnedStores(): PartnerStore[] {
+  return usePartner().data?.stores.filter(({ role }) => role === 'owner') ?? [];
+}

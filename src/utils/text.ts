@@ -27,3 +27,8 @@ const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]{2,}$/;
 export function isEmailAddress(text: string): boolean {
   return EMAIL_PATTERN.test(normalizeInput(text));
 }
+
+/** Ignores case, accents and Arabic diacritics. */
+export function normalizeSearchText(text: string): string {
+  return normalizeInput(text).normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+}

@@ -48,6 +48,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}): Device {
       shareHtmlAsPdf: jest.fn(async () => {}),
       shareTextFile: jest.fn(async () => {}),
     },
+    DateTimeDialog: (props) => <View testID="date-time-dialog" {...props} />,
     appleSignIn: null,
     openSettings: jest.fn(async () => {}),
     ...overrides,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../../themes';
-import { normalizeInput } from '../../utils/text';
+import { normalizeSearchText } from '../../utils/text';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 import { Field, useInputFrameStyle } from './Field';
@@ -11,11 +11,6 @@ import { TextField } from './TextField';
 import { Touchable } from './Touchable';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
-
-/** Ignores case, accents and Arabic diacritics. */
-function normalizeSearchText(text: string): string {
-  return normalizeInput(text).normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}
 
 interface SelectionProps<Value> {
   label: string;

@@ -2,6 +2,7 @@ import { Linking, Platform } from 'react-native';
 import type { Device } from '../types';
 import { appleSignIn } from './appleSignIn';
 import { camera } from './camera';
+import { DateTimeDialog } from './DateTimeDialog';
 import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
@@ -13,6 +14,7 @@ export const nativeDevice: Device = {
   camera,
   files,
   documents,
+  DateTimeDialog,
   appleSignIn: Platform.OS === 'ios' ? appleSignIn : null,
   openSettings: () => Linking.openSettings(),
 };
