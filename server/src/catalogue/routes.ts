@@ -2,6 +2,7 @@ import { runInTransaction } from '../database/query.js';
 import { defineRoute } from '../http/route.js';
 import { CURRENCY_EXPONENTS } from '../money/currencies.js';
 import { normalizeCode } from '../text/normalize.js';
+import { publicCatalogueRoutes } from './public-routes.js';
 import { deleteItem, findStoreBySlug, listCategories, updateItemIndex, upsertVisit } from './queries.js';
 import { assertStoreOpen, getItem, getItemPage, getItemRow, getOpenStore } from './read-items.js';
 import { addItem, changeItem, copyCatalogue, countItems, editCatalogue, moveCategory } from './save-items.js';
@@ -140,4 +141,5 @@ export const catalogueRoutes = [
       return { store };
     },
   }),
+  ...publicCatalogueRoutes,
 ];
