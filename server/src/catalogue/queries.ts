@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { executeStatement, queryOptionalRow, queryRows, type Database } from '../database/query.js';
+import { createMatchKey } from '../deals/product-name.js';
 import { createSearchVector } from '../text/search.js';
 import { createNameKey } from './names.js';
 import { createPositionAllocator, type CategoryRow, type ItemPosition } from './positions.js';
@@ -95,6 +96,7 @@ export function writeItems(database: Database, storeId: string, items: ItemRecor
   const records = items.map((item) => ({
     ...item,
     nameKey: createNameKey(item.name),
+    matchKey: createMatchKey(item.name),
     searchVector: createSearchVector(
       [item.name, item.categoryName, item.description, item.barcode].join(' '),
     ),
@@ -103,18 +105,19 @@ export function writeItems(database: Database, storeId: string, items: ItemRecor
     database,
     `INSERT INTO catalogue_items AS stored (
        id, name, description, category_name, price_minor, image_url, barcode, is_sold_out, category_index,
-       sort_index, name_key, search_vector, store_id, price_updated_at
+       sort_index, name_key, match_key, search_vector, store_id, price_updated_at
      )
      SELECT item.*, $1::uuid, $3::timestamptz FROM jsonb_to_recordset($2) AS item (
        id uuid, name text, description text, "categoryName" text, "priceMinor" integer, "imageUrl" text,
        barcode text, "isSoldOut" boolean, "categoryIndex" integer, "sortIndex" integer, "nameKey" text,
-       "searchVector" tsvector
+       "matchKey" text, "searchVector" tsvector
      )
      ON CONFLICT (id) DO UPDATE SET
        name = excluded.name, description = excluded.description, category_name = excluded.category_name,
        price_minor = excluded.price_minor, image_url = excluded.image_url, barcode = excluded.barcode,
        is_sold_out = excluded.is_sold_out, category_index = excluded.category_index,
-       sort_index = excluded.sort_index, name_key = excluded.name_key, search_vector = excluded.search_vector,
+       sort_index = excluded.sort_index, name_key = excluded.name_key, match_key = excluded.match_key,
+       search_vector = excluded.search_vector,
        price_updated_at = CASE WHEN stored.price_minor = excluded.price_minor THEN stored.price_updated_at ELSE $3 END`,
     [storeId, JSON.stringify(records), now],
   );
