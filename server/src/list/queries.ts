@@ -12,6 +12,8 @@ export interface ProductRow {
   storeId: string;
   storeName: string;
   brandName: string;
+  lat: number;
+  lng: number;
 }
 
 export type ListItemRow = Omit<ListItem, 'product'> & (ProductRow | Record<keyof ProductRow, null>);
@@ -24,7 +26,7 @@ export function selectListItemRows(database: Database, userId: string, itemId: s
      FROM list_items
      LEFT JOIN LATERAL (
        SELECT item.id AS catalogue_item_id, item.name AS item_name, price_minor, currency, image_url, is_sold_out,
-         barcode, store_id, stores.name AS store_name, brands.name AS brand_name
+         barcode, store_id, lat, lng, stores.name AS store_name, brands.name AS brand_name
        FROM catalogue_items AS item
        JOIN stores ON stores.id = store_id AND closed_at IS NULL
        JOIN brands ON brands.id = brand_id

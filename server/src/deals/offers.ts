@@ -1,0 +1,156 @@
+import type { Database } from '../database/query.js';
+import type { ListItemRow } from '../list/queries.js';
+import { MAX_LIST_QUANTITY } from '../list/schemas.js';
+import type { Currency } from '../money/currencies.js';
+import { createDealCoupon, isTargetedProduct, type DealCoupon } from './coupon-rules.js';
+import type { PackSize } from './pack-size.js';
+import { isSameProduct, parseProductName, type ProductName } from './product-name.js';
+import {
+  selectCandidates,
+  selectComparedStores,
+  selectUsableCoupons,
+  type CandidateRow,
+  type StoreRow,
+} from './queries.js';
+
+/** One way to buy one entry of the list. */
+export interface Offer {
+  entryId: string;
+  item: CandidateRow;
+  store: StoreRow;
+  packSize: PackSize | null;
+  /** The packs that cover the entry: two 500 ml packs for 1 l. */
+  packCount: number;
+  subtotalMinor: number;
+  /** The amount that the entry asks for, divided by the amount in `packCount` packs. */
+  amountRatio: number;
+  /** The coupons that this store accepts for this item. */
+  coupons: DealCoupon[];
+}
+
+export interface OfferSearch {
+  userId: string;
+  entries: ListItemRow[];
+  /** Without it, the search is centred on the store of the newest entry that has one. */
+  position: { lat: number; lng: number } | null;
+  now: Date;
+}
+
+interface Candidate {
+  item: CandidateRow;
+  store: StoreRow;
+  name: ProductName;
+  coupons: DealCoupon[];
+}
+
+function findMostFrequent<Value>(values: Value[]): Value | undefined {
+  const counts = new Map<string, { value: Value; count: number }>();
+  for (const value of values) {
+    const key = JSON.stringify(value);
+    counts.set(key, { value, count: (counts.get(key)?.count ?? 0) + 1 });
+  }
+  return [...counts.values()].sort((first, second) => second.count - first.count)[0]?.value;
+}
+
+function normalizeBarcode(barcode: string | null): string | null {
+  return barcode?.replace(/^0+/, '') ?? null;
+}
+
+/** Sizes in different units, and a missing weight or volume, cannot be converted and count as equal. */
+function getPacksPerReference(referenceSize: PackSize | null, packSize: PackSize | null): number {
+  const { amount, unit } = referenceSize ?? { amount: 1, unit: 'piece' };
+  return packSize?.unit === unit ? amount / packSize.amount : 1;
+}
+
+function createOffers(entry: ListItemRow, entryName: ProductName, matches: Candidate[]): Offer[] {
+  const barcode = normalizeBarcode(entry.barcode);
+  // Free text without a size means the size that most stores sell.
+  const referenceSize =
+    entryName.packSize ??
+    (entry.catalogueItemId ? null : findMostFrequent(matches.map(({ name }) => name.packSize))) ??
+    null;
+
+  return matches.map(({ item, store, name: { packSize }, coupons }) => {
+    const isSameBarcode = barcode !== null && barcode === normalizeBarcode(item.barcode);
+    const exactPackCount =
+      entry.quantity * (isSameBarcode ? 1 : getPacksPerReference(referenceSize, packSize));
+    // toFixed removes the floating-point excess that would round 3.0000000000000004 packs up to 4.
+    const packCount = Math.min(MAX_LIST_QUANTITY, Math.max(1, Math.ceil(Number(exactPackCount.toFixed(6)))));
+    const subtotalMinor = packCount * item.priceMinor;
+    return {
+      entryId: entry.id,
+      item,
+      store,
+      packSize,
+      packCount,
+      subtotalMinor,
+      amountRatio: exactPackCount / packCount,
+      coupons,
+    };
+  });
+}
+
+/** Stores often spell a product alike, so each distinct name is parsed and compared once. */
+function groupCandidatesByName(items: CandidateRow[], stores: StoreRow[], coupons: DealCoupon[]) {
+  const storesById = new Map(stores.map((store) => [store.storeId, store]));
+  const groups = new Map<string, { name: ProductName; candidates: Candidate[] }>();
+  for (const item of items) {
+    const store = storesById.get(item.storeId);
+    if (!store) continue;
+    const { name, candidates } = groups.get(item.name) ?? {
+      name: parseProductName(item.name),
+      candidates: [],
+    };
+    const acceptedCoupons = coupons.filter(
+      ({ storeIds, target }) =>
+        storeIds.includes(item.storeId) && (!target || isTargetedProduct(target, name, item.categoryName)),
+    );
+    candidates.push({ item, store, name, coupons: acceptedCoupons });
+    groups.set(item.name, { name, candidates });
+  }
+  return [...groups.values()];
+}
+
+function matchEntries(
+  entries: { entry: ListItemRow; name: ProductName }[],
+  groups: ReturnType<typeof groupCandidatesByName>,
+): Offer[] {
+  const barcodedCandidates = groups
+    .flatMap((group) => group.candidates)
+    .flatMap((candidate) =>
+      candidate.item.barcode ? [{ candidate, barcode: normalizeBarcode(candidate.item.barcode) }] : [],
+    );
+  return entries.flatMap(({ entry, name }) => {
+    const entryBarcode = normalizeBarcode(entry.barcode);
+    const matches = new Set([
+      ...barcodedCandidates
+        .filter(({ barcode }) => barcode === entryBarcode)
+        .map(({ candidate }) => candidate),
+      ...groups.filter((group) => isSameProduct(name, group.name)).flatMap((group) => group.candidates),
+    ]);
+    return createOffers(entry, name, [...matches]);
+  });
+}
+
+/** Finds the offers for `entries` in nearby stores, all in the currency that most of the entries have. */
+export async function findOffers(database: Database, { userId, entries, position, now }: OfferSearch) {
+  const products = entries.filter((entry) => entry.catalogueItemId !== null);
+  const currency: Currency | null = findMostFrequent(products.map((product) => product.currency)) ?? null;
+  const comparedProducts = products.filter((product) => product.currency === currency);
+  const centre = position ?? comparedProducts[0];
+  if (!centre || entries.length === 0) return [];
+
+  const listedStoreIds = comparedProducts.map((product) => product.storeId);
+  const stores = await selectComparedStores(database, { userId, position: centre, currency, listedStoreIds });
+  const storeIds = stores.map((store) => store.storeId);
+  const namedEntries = entries.map((entry) => ({ entry, name: parseProductName(entry.name) }));
+  const [items, couponRows] = await Promise.all([
+    selectCandidates(database, storeIds, {
+      prefixKeys: namedEntries.map(({ name }) => name.blockingKeys[0]),
+      consonantKeys: namedEntries.map(({ name }) => name.blockingKeys[1]),
+      barcodes: products.flatMap((product) => normalizeBarcode(product.barcode) ?? []),
+    }),
+    selectUsableCoupons(database, userId, storeIds, now),
+  ]);
+  return matchEntries(namedEntries, groupCandidatesByName(items, stores, couponRows.map(createDealCoupon)));
+}

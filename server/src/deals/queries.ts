@@ -1,0 +1,112 @@
+import type { RewardInput } from '../campaigns/reward.js';
+import { queryRows, type Database } from '../database/query.js';
+import type { ProductRow } from '../list/queries.js';
+import type { Currency } from '../money/currencies.js';
+import { SEARCH_RADIUS_METERS } from '../regions/distance.js';
+
+/** Bounds the work of a comparison, however many stores lie within the radius. */
+export const MAX_COMPARED_STORE_COUNT = 100;
+const MAX_COMPARED_COUPON_COUNT = 50;
+
+export interface StoreRow extends Pick<
+  ProductRow,
+  'storeId' | 'storeName' | 'brandName' | 'currency' | 'lat' | 'lng'
+> {
+  chordMeters: number;
+}
+
+interface StoreSearch {
+  userId: string;
+  position: { lat: number; lng: number };
+  /** Null selects the currency of the nearest store. */
+  currency: Currency | null;
+  /** Compared even when they are not among the nearest. */
+  listedStoreIds: string[];
+}
+
+const DISTANCE = 'earth_point <-> (SELECT to_earth_point($2, $3))';
+const IS_OPEN_NEARBY = `closed_at IS NULL
+  AND earth_point <@ (SELECT cube_enlarge(to_earth_point($2, $3), ${SEARCH_RADIUS_METERS}, 3))`;
+
+// A nearest-neighbour index scan with every filter inside it, so that it stops at the limit.
+const STORE_QUERY = `
+  WITH store_ids AS (
+    (
+      SELECT id FROM stores
+      WHERE ${IS_OPEN_NEARBY}
+        AND currency = coalesce($4, (SELECT currency FROM stores WHERE ${IS_OPEN_NEARBY} ORDER BY ${DISTANCE} LIMIT 1))
+        AND brand_id <> ALL (ARRAY(SELECT brand_id FROM hidden_brands WHERE user_id = $1))
+        AND EXISTS (SELECT FROM catalogue_items WHERE store_id = stores.id OFFSET 0)
+      ORDER BY ${DISTANCE} LIMIT ${MAX_COMPARED_STORE_COUNT}
+    )
+    UNION SELECT unnest($5::uuid[])
+  )
+  SELECT id AS store_id, name AS store_name, currency, lat, lng, ${DISTANCE} AS chord_meters,
+    (SELECT name FROM brands WHERE id = brand_id) AS brand_name
+  FROM stores WHERE id = ANY (ARRAY(SELECT id FROM store_ids)) AND ${DISTANCE} <= ${SEARCH_RADIUS_METERS}`;
+
+export function selectComparedStores(database: Database, search: StoreSearch) {
+  const { userId, position, currency, listedStoreIds } = search;
+  return queryRows<StoreRow>(database, STORE_QUERY, [
+    userId,
+    position.lat,
+    position.lng,
+    currency,
+    listedStoreIds,
+  ]);
+}
+
+export interface CandidateRow extends Pick<
+  ProductRow,
+  'catalogueItemId' | 'storeId' | 'priceMinor' | 'imageUrl' | 'isSoldOut' | 'barcode'
+> {
+  name: string;
+  categoryName: string;
+  priceUpdatedAt: Date;
+}
+
+interface CandidateKeys {
+  prefixKeys: string[];
+  consonantKeys: string[];
+  /** Without leading zeros. */
+  barcodes: string[];
+}
+
+/** The items in stock that share a blocking key or a barcode with an entry. Each branch has its own index. */
+export function selectCandidates(database: Database, storeIds: string[], keys: CandidateKeys) {
+  const selectItems = `SELECT id AS catalogue_item_id, store_id, name, category_name, price_minor, price_updated_at,
+      image_url, is_sold_out, barcode
+    FROM catalogue_items WHERE store_id = ANY ($1) AND NOT is_sold_out`;
+  return queryRows<CandidateRow>(
+    database,
+    `${selectItems} AND split_part(match_key, ' ', 1) = ANY ($2)
+     UNION ${selectItems} AND split_part(match_key, ' ', 2) = ANY ($3)
+     UNION ${selectItems} AND barcode IS NOT NULL AND ltrim(barcode, '0') = ANY ($4)`,
+    [storeIds, keys.prefixKeys, keys.consonantKeys, keys.barcodes],
+  );
+}
+
+export interface CouponRow {
+  id: string;
+  reward: RewardInput;
+  currency: Currency;
+  storeIds: string[];
+}
+
+/** The user's active coupons that lower a price in one of `storeIds`, soonest expiry first. */
+export function selectUsableCoupons(database: Database, userId: string, storeIds: string[], now: Date) {
+  return queryRows<CouponRow>(
+    database,
+    `SELECT coupons.id, reward, currency, store_ids
+     FROM coupons
+     JOIN campaigns ON campaigns.id = campaign_id
+     CROSS JOIN LATERAL (
+       SELECT json_agg(store_id) AS store_ids FROM campaign_stores
+       WHERE campaign_id = campaigns.id AND store_id = ANY ($2)
+     ) AS accepting
+     WHERE holder_id = $1 AND status = 'active' AND expires_at > $3
+       AND reward ->> 'type' <> 'perk' AND store_ids IS NOT NULL
+     ORDER BY expires_at, coupons.id LIMIT ${MAX_COMPARED_COUPON_COUNT}`,
+    [userId, storeIds, now],
+  );
+}
