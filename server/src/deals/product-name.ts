@@ -32,7 +32,13 @@ const SPELLING_REPLACEMENTS: [RegExp, string][] = [
 const VOWEL_PATTERN = /[aeiouhаиуыюяьъاوي]/gu;
 const EXACT_WORD_PATTERN = /[\d\p{Script=Han}]/u;
 /** Shorter words that differ by one letter are usually different products: beef and beer, pasta and paste. */
-const MIN_TYPO_WORD_LENGTH = 6;
+const MIN_VOWEL_TYPO_LENGTH = 6;
+/** A changed consonant makes another word more often than a changed vowel: cereza and cerveza. */
+const MIN_CONSONANT_TYPO_LENGTH = 8;
+
+function getDistinctConsonants(text: string): string {
+  return [...new Set(text.replace(VOWEL_PATTERN, ''))].sort().join('');
+}
 
 function normalizeSpelling(word: string): string {
   return SPELLING_REPLACEMENTS.reduce((text, [pattern, letters]) => text.replace(pattern, letters), word);
@@ -49,8 +55,7 @@ export function parseProductName(name: string): ProductName {
     .filter((word, index) => !CONNECTING_WORDS.has(word) || index === foldedWords.length - 1)
     .map(normalizeSpelling);
   const prefixes = words.map((word) => [...word].slice(0, 2).join(''));
-  const consonants = new Set(words.join('').replace(VOWEL_PATTERN, ''));
-  return { words, packSize, blockingKeys: [prefixes.sort().join(''), [...consonants].sort().join('')] };
+  return { words, packSize, blockingKeys: [prefixes.sort().join(''), getDistinctConsonants(words.join(''))] };
 }
 
 /** The value of `catalogue_items.match_key` for an item named `name`. */
@@ -77,7 +82,9 @@ function isWithinOneEdit(first: string, second: string): boolean {
 function isSameWord(first: string, second: string): boolean {
   if (first === second) return true;
   if (EXACT_WORD_PATTERN.test(first + second)) return false;
-  return Math.max(first.length, second.length) >= MIN_TYPO_WORD_LENGTH && isWithinOneEdit(first, second);
+  const hasSameConsonants = getDistinctConsonants(first) === getDistinctConsonants(second);
+  const minLength = hasSameConsonants ? MIN_VOWEL_TYPO_LENGTH : MIN_CONSONANT_TYPO_LENGTH;
+  return Math.max(first.length, second.length) >= minLength && isWithinOneEdit(first, second);
 }
 
 /** Word order is ignored, except that chocolate milk is not milk chocolate. */
