@@ -7,6 +7,7 @@ import { DEMO_ACCOUNTS } from './accounts.js';
 import { DEMO_BRANDS, type DemoBrandKey } from './brands.js';
 import { DEMO_CAMPAIGNS, type DemoCampaign } from './campaigns.js';
 import { HISTORY_DAY_COUNT, seedActivity } from './seed-activity.js';
+import { seedList } from './seed-list.js';
 import { seedBrand, seedCampaign } from './seed-partners.js';
 
 async function mapValues<Key extends string, Value, Result>(
@@ -39,6 +40,7 @@ export async function seedDemoDataOnce(context: AppContext): Promise<void> {
   );
   const ownerIdsByBrandId = new Map(Object.values(brands).map(({ id, ownerId }) => [id, ownerId]));
   await seedActivity({ context, campaigns, ownerIdsByBrandId });
+  await seedList(pool, now);
 
   await setCampaignState({ pool, campaignId: campaigns.paused.id, now }, 'paused');
   await setCampaignState({ pool, campaignId: campaigns.ended.id, now }, 'ended');
