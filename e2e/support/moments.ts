@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { FormatName } from '../../src/themes/formats';
+import { createBrand, createLiveCampaign, createUser } from './api';
 import type { App } from './app';
 
 type Phone = Pick<App, 'page' | 't' | 'pressButton'>;
@@ -141,4 +142,11 @@ export async function winMoment(
   await startMoment(phone, cardName);
   await MOMENT_SOLVERS[format](phone, config);
   await phone.page.getByRole('heading', { name: phone.t('moments:result.won'), exact: true }).waitFor();
+}
+
+/** Publishes one campaign of a new brand named Café Jasmin, at a position where the feed holds nothing else. */
+export async function createOffer(overrides = {}) {
+  const owner = await createUser();
+  const brand = await createBrand(owner);
+  return { owner, position: brand.position, campaign: await createLiveCampaign(owner, brand, overrides) };
 }

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { isApiError, isConnectionError } from '../services/api';
 import type { Answers, Round } from '../services/plays';
+import { useIsOnline } from './useIsOnline';
 
 const AUTOMATIC_RETRY_COUNT = 2;
 const RETRY_DELAY_MS = 1000;
@@ -39,6 +40,18 @@ export function useRound(round: Round, durationSec: number) {
     submitOnce({ answers, minElapsedSec });
   }
 
+  function retrySubmission() {
+    if (submission.variables) submitOnce(submission.variables);
+  }
+
+  const isOnline = useIsOnline();
+  const retryUnanswered = useEffectEvent(() => {
+    if (isConnectionError(submission.error)) retrySubmission();
+  });
+  useEffect(() => {
+    if (isOnline) retryUnanswered();
+  }, [isOnline]);
+
   // Also when a wrong code that was sent in time comes back late and leaves the play open.
   const isOverdue = hasTimedOut && (submission.isIdle || isApiError(submission.error, 'wrong_code'));
   const { mutate } = submission;
@@ -61,8 +74,6 @@ export function useRound(round: Round, durationSec: number) {
     requestOutcome: () => submitOnce({ answers: {} }),
     finishRound,
     finishAtTimeout: () => setHasTimedOut(true),
-    retrySubmission() {
-      if (submission.variables) submitOnce(submission.variables);
-    },
+    retrySubmission,
   };
 }

@@ -8,6 +8,11 @@ export type Offer = Schemas['Offer'];
 const feedKey = ['feed'];
 const offersKey = ['offers'];
 
+/** In the other formats the odds apply only once the buyer has completed the task. */
+export function isDrawOnlyFormat(format: Offer['format']): boolean {
+  return format === 'fortune' || format === 'reveal';
+}
+
 export function useFeed(filter: Partial<Position> & { category?: CategoryName }, isEnabled: boolean) {
   return useInfiniteQuery({
     ...cursorPagination,

@@ -79,7 +79,7 @@ const typefaces: Record<Script, Record<FontRole, Typeface>> = {
   },
 };
 
-export const defaultFontSizes: Record<FontRole, number> = {
+const defaultFontSizes: Record<FontRole, number> = {
   title: 30,
   heading: 22,
   label: 13,
@@ -108,4 +108,11 @@ export function getFontStyle(role: FontRole, text: string, size = defaultFontSiz
     letterSpacing: fontSize * (typeface.letterSpacingRatio ?? 0),
     textTransform: typeface.isUppercase ? 'uppercase' : 'none',
   } satisfies TextStyle;
+}
+
+const DISPLAY_GLYPH_WIDTHS: Record<Script, number> = { latin: 0.5, cyrillic: 0.55, arabic: 0.5, han: 0.84 };
+
+/** A high estimate of the width of `text` in the title or numeral role, per unit of nominal size. */
+export function estimateTextWidth(text: string): number {
+  return text.replace(/[\p{Cf}\p{M}]/gu, '').length * DISPLAY_GLYPH_WIDTHS[detectScript(text)];
 }

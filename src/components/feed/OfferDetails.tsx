@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Offer } from '../../services/offers';
+import { isDrawOnlyFormat, type Offer } from '../../services/offers';
 import { formatStyles, spacing } from '../../themes';
 import { formatDateTime } from '../../utils/dates';
 import { formatNumber, formatPercent } from '../../utils/numbers';
@@ -46,7 +46,6 @@ export function OfferDetails({ offer }: { offer: Offer }) {
   const { t } = useTranslation('feed');
   const navigation = useNavigation();
   const { id: campaignId, brand, format } = offer;
-  const isDrawOnly = format === 'fortune' || format === 'reveal';
   return (
     <>
       <OfferCard
@@ -66,7 +65,7 @@ export function OfferDetails({ offer }: { offer: Offer }) {
       <View style={styles.metrics}>
         <Metric
           value={formatPercent(offer.winProbability * 100)}
-          label={t(isDrawOnly ? 'offer.odds' : 'offer.oddsAfterTask')}
+          label={t(isDrawOnlyFormat(format) ? 'offer.odds' : 'offer.oddsAfterTask')}
           color={formatStyles[format].color}
         />
         <Metric

@@ -42,7 +42,11 @@ export function MomentRound({ offer, round, isPreview, onResult }: MomentRoundPr
 
   const header = (
     <Countdown endsAt={round.endsAt} durationSec={offer.durationSec} onTimeout={controls.finishAtTimeout}>
-      <IconButton icon="close" label={t('common:close')} onPress={navigation.goBack} />
+      <IconButton
+        icon="close"
+        label={t('common:close')}
+        onPress={outcome ? () => controls.finishRound({}) : navigation.goBack}
+      />
       <Badge color={color} icon={icon} label={t(`ui:formats.${offer.format}`)} style={styles.badge} />
     </Countdown>
   );

@@ -2,12 +2,11 @@ import { useEvent, useEventListener } from 'expo';
 import { impactAsync } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { formatStyles } from '../../themes';
 import { IconButton, InfoLine } from '../ui';
 import { useMomentVideo, VideoFrame, type MomentVideo } from './parts/MomentVideo';
 import { ProgressCaption } from './parts/ProgressCaption';
-import { QuestionCard } from './parts/QuestionSteps';
+import { QuestionCard } from './parts/QuestionCard';
 import type { PlayerProps } from './types';
 
 function Checkpoints({
@@ -75,15 +74,7 @@ function Checkpoints({
         color={color}
       />
       {isAsking && checkpoint ? (
-        <View style={styles.question}>
-          <QuestionCard
-            key={number}
-            question={checkpoint}
-            color={color}
-            choiceIndex={undefined}
-            onChoose={answerQuestion}
-          />
-        </View>
+        <QuestionCard key={number} question={checkpoint} format="watch" onChoose={answerQuestion} />
       ) : (
         <InfoLine
           icon={checkpoint ? 'eye' : 'timer-sand'}
@@ -99,7 +90,3 @@ export function WatchPlayer(props: PlayerProps<'watch'>) {
   const video = useMomentVideo();
   return video && <Checkpoints {...props} video={video} />;
 }
-
-const styles = StyleSheet.create({
-  question: { flexShrink: 1 },
-});

@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
 import { useDirection } from '../../hooks/useDirection';
+import { estimateTextWidth } from '../../themes';
 import { AppText, EnterView } from '../ui';
 
 const OVERHANG = 60;
-const GLYPH_WIDTH_RATIO = 0.56;
 
 /** The tilted full-width banner that sweeps in from the start edge. */
 export function ResultBanner({ title, isWon }: { title: string; isWon: boolean }) {
@@ -20,7 +20,7 @@ export function ResultBanner({ title, isWon }: { title: string; isWon: boolean }
   }));
   const bannerHeight = Math.min(136, height * 0.16);
   const size = isWon
-    ? Math.min(bannerHeight * 0.7, (width - 48) / (title.length * GLYPH_WIDTH_RATIO))
+    ? Math.min(bannerHeight * 0.7, (width - 72) / estimateTextWidth(title))
     : bannerHeight * 0.3;
   const bannerColors = {
     backgroundColor: isWon ? colors.primary : colors.surfaceRaised,

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  spacious: { paddingVertical: 48, gap: spacing.md },
+  spacious: { paddingTop: 64, paddingBottom: spacing.xxl, gap: spacing.md },
   emblem: {
     alignItems: 'center',
     justifyContent: 'center',

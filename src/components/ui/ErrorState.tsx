@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyState } from './EmptyState';
 import { useAnnouncement } from './useAnnouncement';
+import { useBottomClearance } from './useBottomClearance';
 
 interface ErrorStateProps {
   onRetry: () => void;
@@ -13,14 +15,17 @@ interface ErrorStateProps {
 export function ErrorState({ onRetry, title, message, isOffline = false, isRetrying }: ErrorStateProps) {
   const { t } = useTranslation(['ui', 'common']);
   const heading = title ?? t(isOffline ? 'offlineTitle' : 'errorTitle');
+  const paddingBottom = useBottomClearance();
   useAnnouncement(heading);
   return (
-    <EmptyState
-      icon={isOffline ? 'wifi-off' : 'alert-rhombus'}
-      color={isOffline ? 'warning' : 'error'}
-      title={heading}
-      message={message ?? t(isOffline ? 'offlineMessage' : 'errorMessage')}
-      action={{ label: t('common:retry'), icon: 'refresh', onPress: onRetry, isLoading: isRetrying }}
-    />
+    <View style={{ flexGrow: 1, paddingBottom }}>
+      <EmptyState
+        icon={isOffline ? 'wifi-off' : 'alert-rhombus'}
+        color={isOffline ? 'warning' : 'error'}
+        title={heading}
+        message={message ?? t(isOffline ? 'offlineMessage' : 'errorMessage')}
+        action={{ label: t('common:retry'), icon: 'refresh', onPress: onRetry, isLoading: isRetrying }}
+      />
+    </View>
   );
 }

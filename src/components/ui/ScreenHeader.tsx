@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../themes';
@@ -14,11 +14,17 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, onBack, onClose, trailing }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const [titleWidth, setTitleWidth] = useState<number>();
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
       {onClose && <IconButton icon="close" label={t('close')} onPress={onClose} />}
-      <View style={styles.title}>{title !== undefined && <TitleBanner title={title} />}</View>
+      <View
+        style={styles.title}
+        onLayout={(event) => setTitleWidth(event.nativeEvent.layout.width || undefined)}
+      >
+        {title !== undefined && <TitleBanner title={title} maxWidth={titleWidth} />}
+      </View>
       {trailing}
     </View>
   );

@@ -1,20 +1,32 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDirection } from '../../hooks/useDirection';
+import { estimateTextWidth } from '../../themes';
 import { AppText } from './AppText';
 import { Shape } from './Shape';
+
+const TITLE_SIZE = 28;
+const MIN_TITLE_SIZE = 15;
+const START_PADDING = 20;
+const END_PADDING = 32;
 
 function useTiltStyle() {
   return { transform: [{ rotate: useDirection() === 'rtl' ? '2.5deg' : '-2.5deg' }] };
 }
 
-const SHORT_TITLE_LENGTH = 11;
-
-export function TitleBanner({ title }: { title: string }) {
-  const baseSize = useWindowDimensions().width < 360 ? 23 : 28;
-  const size = title.length > SHORT_TITLE_LENGTH ? baseSize - 5 : baseSize;
+/** A title that would not fit `maxWidth` is set smaller, and takes two lines at the smallest size. */
+export function TitleBanner({ title, maxWidth = Infinity }: { title: string; maxWidth?: number }) {
+  const fittingSize = (maxWidth - START_PADDING - END_PADDING) / estimateTextWidth(title);
+  const size = Math.max(MIN_TITLE_SIZE, Math.min(TITLE_SIZE, Math.floor(fittingSize)));
   return (
     <Shape kind="arrow" fill="primary" shadow="secondary" style={[styles.banner, useTiltStyle()]}>
-      <AppText role="heading" variant="title" size={size} color="textOnAccent" shrinksToFit>
+      <AppText
+        role="heading"
+        variant="title"
+        size={size}
+        color="textOnAccent"
+        shrinksToFit
+        numberOfLines={fittingSize < MIN_TITLE_SIZE ? 2 : 1}
+      >
         {title}
       </AppText>
     </Shape>
@@ -44,8 +56,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: 50,
     justifyContent: 'center',
-    paddingStart: 20,
-    paddingEnd: 34,
+    paddingStart: START_PADDING,
+    paddingEnd: END_PADDING,
   },
   label: {
     alignSelf: 'flex-start',

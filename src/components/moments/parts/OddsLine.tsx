@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Offer } from '../../../services/offers';
+import { isDrawOnlyFormat, type Offer } from '../../../services/offers';
 import { MIN_TOUCH_SIZE, spacing } from '../../../themes';
 import { formatPercent } from '../../../utils/numbers';
 import { AppText, Touchable } from '../../ui';
+
+function getOddsKey({ format, winProbability }: Offer) {
+  if (isDrawOnlyFormat(format)) return 'offer.oddsLine';
+  return winProbability === 1 ? 'offer.certainLine' : 'offer.oddsAfterTaskLine';
+}
 
 export function OddsLine({ offer }: { offer: Offer }) {
   const { t } = useTranslation('feed');
@@ -12,7 +17,7 @@ export function OddsLine({ offer }: { offer: Offer }) {
   return (
     <View style={styles.line}>
       <AppText size={13} color="textMuted" align="center" style={styles.text}>
-        {t('offer.oddsLine', { percent: formatPercent(offer.winProbability * 100) })} ·{' '}
+        {t(getOddsKey(offer), { percent: formatPercent(offer.winProbability * 100) })} ·{' '}
         {t('stockLeft', { count: offer.stockLeft })}
       </AppText>
       <Touchable

@@ -1,56 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { spacing } from '../../../themes';
-import { AppText, Button, EnterView, IconButton, Panel, useAnnouncement } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { formatStyles, spacing, type FormatName } from '../../../themes';
+import { Button, IconButton } from '../../ui';
 import type { PlayerProps } from '../types';
-import { AnswerOptions } from './AnswerOptions';
 import { ProgressCaption } from './ProgressCaption';
-import { RatingInput } from './RatingInput';
+import { QuestionCard, type Question } from './QuestionCard';
 
-interface Question {
-  text: string;
-  choices: string[];
-  kind?: 'choice' | 'rating';
-}
-
-interface QuestionCardProps {
-  question: Question;
-  color: string;
-  choiceIndex: number | undefined;
-  onChoose: (choiceIndex: number) => void;
-}
-
-export function QuestionCard({ question, color, choiceIndex, onChoose }: QuestionCardProps) {
-  useAnnouncement(question.text);
-  return (
-    <ScrollView style={styles.scroller} contentContainerStyle={styles.card}>
-      <EnterView>
-        <Panel accent={color}>
-          <AppText role="heading" variant="bodyBold" size={19}>
-            {question.text}
-          </AppText>
-        </Panel>
-      </EnterView>
-      {question.kind === 'rating' ? (
-        <RatingInput label={question.text} color={color} selectedIndex={choiceIndex} onSelect={onChoose} />
-      ) : (
-        <AnswerOptions
-          label={question.text}
-          options={question.choices}
-          color={color}
-          selectedIndex={choiceIndex}
-          onSelect={onChoose}
-        />
-      )}
-    </ScrollView>
-  );
-}
-
-type QuestionStepsProps = Pick<PlayerProps, 'round' | 'controls'> & { questions: Question[]; color: string };
+type QuestionStepsProps = Pick<PlayerProps, 'round' | 'controls'> & {
+  questions: Question[];
+  format: FormatName;
+};
 
 /** One question at a time; an answer can be changed until the last one is sent. */
-export function QuestionSteps({ questions, color, round, controls }: QuestionStepsProps) {
+export function QuestionSteps({ questions, format, round, controls }: QuestionStepsProps) {
   const { t } = useTranslation('moments');
   const [choiceIndexes, setChoiceIndexes] = useState(round.savedAnswers.choiceIndexes ?? []);
   const [questionIndex, setQuestionIndex] = useState(Math.min(choiceIndexes.length, questions.length - 1));
@@ -71,19 +34,18 @@ export function QuestionSteps({ questions, color, round, controls }: QuestionSte
         text={t('question.progress', { number: questionIndex + 1, total: questions.length })}
         doneCount={choiceIndexes.length}
         totalCount={questions.length}
-        color={color}
+        color={formatStyles[format].color}
       />
-      <View style={styles.fill}>
-        {question && (
-          <QuestionCard
-            key={questionIndex}
-            question={question}
-            color={color}
-            choiceIndex={choiceIndex}
-            onChoose={chooseAnswer}
-          />
-        )}
-      </View>
+      {question && (
+        <QuestionCard
+          key={questionIndex}
+          fillsSpace
+          question={question}
+          format={format}
+          choiceIndex={choiceIndex}
+          onChoose={chooseAnswer}
+        />
+      )}
       <View style={styles.actions}>
         {questionIndex > 0 && (
           <IconButton
@@ -108,7 +70,6 @@ export function QuestionSteps({ questions, color, round, controls }: QuestionSte
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scroller: { flexGrow: 0 },
-  card: { gap: spacing.md },
+
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,0 +1,65 @@
+import {
+  createEmail,
+  createIsolatedPosition,
+  createUser,
+  expect,
+  findAccessibilityViolations,
+  readInbox,
+  test,
+} from './support';
+import { createOffer, openOffer } from './support/moments';
+
+test('acceptance 1: a new account sees an empty feed and an empty wallet', async ({ openApp }) => {
+  const { page, pressButton, openTab, t } = await openApp({ position: createIsolatedPosition() });
+  const email = createEmail();
+  await pressButton('Continue');
+  await page.getByLabel(t('onboarding:signIn.email'), { exact: true }).fill(email);
+  await pressButton(t('onboarding:signIn.sendCode'));
+  await expect.poll(() => readInbox(email)).toHaveLength(1);
+  const [mail] = await readInbox(email);
+  await page
+    .getByRole('textbox', { name: t('onboarding:code.label') })
+    .fill(mail?.subject.match(/\d{6}/)?.[0] ?? '');
+  await pressButton(t('onboarding:location.allow'));
+
+  await expect(page.getByText('No offers near you yet')).toBeVisible();
+  await openTab('Wallet');
+  await expect(page.getByText('No coupons yet')).toBeVisible();
+});
+
+test('shows the odds, stores, permit and rules before the play', async ({ openApp }) => {
+  const { position } = await createOffer({ winProbability: 0.125, permitNumber: 'TN-2027-14' });
+  const app = await openApp({ user: await createUser(), position });
+  await openOffer(app, 'Café Jasmin');
+
+  for (const text of ['12.5%', 'Café Jasmin Centre', 'Permit no. TN-2027-14', 'No purchase is needed']) {
+    await expect(app.page.getByText(text)).toBeVisible();
+  }
+  await expect.poll(() => findAccessibilityViolations(app.page)).toEqual([]);
+});
+
+test('restarted offline, the feed is marked stale and play is disabled', async ({ openApp }) => {
+  const { position } = await createOffer();
+  const app = await openApp({ user: await createUser(), position });
+  await openOffer(app, 'Café Jasmin');
+  await expect(app.page.getByRole('button', { name: 'Play', exact: true })).toBeEnabled();
+
+  await app.goOffline();
+  await app.restart();
+  await expect(app.page.getByText('Offline. Last updated')).toBeVisible();
+  await openOffer(app, 'Café Jasmin');
+
+  await expect(app.page.getByRole('button', { name: 'Needs a connection' })).toBeDisabled();
+});
+
+test('reports a card that was on screen as a view', async ({ openApp }) => {
+  const { position, campaign } = await createOffer();
+  const { page } = await openApp({ user: await createUser(), position });
+
+  const response = await page.waitForResponse(
+    (candidate) => candidate.url().endsWith('/campaign-views') && candidate.request().method() === 'POST',
+  );
+
+  expect(response.ok()).toBe(true);
+  expect(response.request().postDataJSON()).toEqual({ campaignIds: [campaign.id] });
+});

@@ -1,0 +1,63 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatStyles, spacing, type FormatName } from '../../../themes';
+import { AppText, EnterView, Icon, Panel, useAnnouncement } from '../../ui';
+import { AnswerOptions } from './AnswerOptions';
+import { RatingInput } from './RatingInput';
+
+export interface Question {
+  text: string;
+  choices: string[];
+  kind?: 'choice' | 'rating';
+}
+
+interface QuestionCardProps {
+  question: Question;
+  format: FormatName;
+  choiceIndex?: number;
+  onChoose: (choiceIndex: number) => void;
+  /** Grows into the free space, which moves the answers within reach of the thumb. */
+  fillsSpace?: boolean;
+}
+
+export function QuestionCard({
+  question,
+  format,
+  choiceIndex,
+  onChoose,
+  fillsSpace = false,
+}: QuestionCardProps) {
+  const { color, shade, icon } = formatStyles[format];
+  const isLarge = useWindowDimensions().height >= 700 && fillsSpace;
+  const answerProps = { label: question.text, color, selectedIndex: choiceIndex, onSelect: onChoose };
+  useAnnouncement(question.text);
+  return (
+    <ScrollView style={fillsSpace ? styles.fill : styles.shrink} contentContainerStyle={styles.card}>
+      <EnterView style={styles.grow}>
+        <Panel fill={color} style={styles.panel}>
+          {isLarge && (
+            <View style={styles.watermark}>
+              <Icon name={icon} size={190} color={shade} />
+            </View>
+          )}
+          <AppText role="heading" variant="bodyBold" size={isLarge ? 25 : 17} color="textOnAccent">
+            {question.text}
+          </AppText>
+        </Panel>
+      </EnterView>
+      {question.kind === 'rating' ? (
+        <RatingInput {...answerProps} />
+      ) : (
+        <AnswerOptions {...answerProps} options={question.choices} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexGrow: 0, flexShrink: 1 },
+  grow: { flexGrow: 1 },
+  card: { flexGrow: 1, gap: spacing.md },
+  panel: { flexGrow: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  watermark: { position: 'absolute', top: -24, end: -24, opacity: 0.22, transform: [{ rotate: '12deg' }] },
+});
