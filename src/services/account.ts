@@ -57,12 +57,13 @@ export function useDeletionPreview() {
   });
 }
 
-export function useDeleteAccount() {
+/** `onDeleted` is a parameter because the calling screen has unmounted by then, which drops `mutate` callbacks. */
+export function useDeleteAccount(onDeleted: () => void) {
   const queryClient = useQueryClient();
   const { clearSession } = useSession();
   return useMutation({
     mutationFn: () => api.delete('/me'),
-    onSuccess: clearSession,
+    onSuccess: () => clearSession().then(onDeleted),
     onError: () => void queryClient.invalidateQueries({ queryKey: deletionPreviewKey }),
   });
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
 import { DeletionSummary } from '../../components/profile/DeletionSummary';
 import { ExportRow } from '../../components/profile/ExportRow';
 import {
@@ -24,7 +25,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const { email } = useUser();
   const { setMode } = useAppMode();
   const previewQuery = useDeletionPreview();
-  const deleteAccount = useDeleteAccount();
+  const deleteAccount = useDeleteAccount(() => toast.success(t('deletion.done')));
   const [isConfirming, setIsConfirming] = useState(false);
   const brand = previewQuery.data?.brand;
   const isBlocked = Boolean(brand?.unpaidTotals.length);

@@ -1,0 +1,89 @@
+import { createBrand, createLiveCampaign, createUser, winCoupon } from '../support/api';
+import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+
+/** Opens Profile and presses the row whose title has translation key `key`. */
+function createRowOpener(key: string) {
+  return async ({ page, t, openTab }: SceneContext) => {
+    await openTab('Profile');
+    await page.getByRole('button', { name: t(key) }).click();
+  };
+}
+
+const openDeletion = createRowOpener('profile:deletion.title');
+const openHiddenBrands = createRowOpener('profile:hiddenBrands.title');
+const openPrivacy = createRowOpener('legal:titles.privacy');
+
+/** Gives the scene's user a brand with two customers' coupons, and returns one of them. */
+async function createCustomers({ user }: SceneContext) {
+  if (!user) throw new Error('The scene has no user.');
+  const brand = await createBrand(user);
+  const campaign = await createLiveCampaign(user, brand);
+  await winCoupon(await createUser(), campaign);
+  return { storeId: brand.storeId, code: (await winCoupon(await createUser(), campaign)).code6 };
+}
+
+export const scenes: Scene[] = [
+  { name: 'top', run: ({ openTab }) => openTab('Profile') },
+  { name: 'sign-out', run: createRowOpener('profile:signOut.action') },
+  { name: 'language', run: createRowOpener('profile:language') },
+  { name: 'edit', run: createRowOpener('profile:edit.title') },
+  {
+    name: 'edit-errors',
+    async run(context) {
+      const { page, t, pressButton } = context;
+      await createRowOpener('profile:edit.title')(context);
+      await page.getByRole('textbox', { name: t('profile:edit.displayName'), exact: true }).fill('');
+      await page.getByRole('textbox', { name: t('profile:edit.handle'), exact: true }).fill('ab');
+      await pressButton(t('save'));
+    },
+  },
+  {
+    name: 'hidden-brands',
+    prepare: ({ page }) =>
+      stubResponse(page, '/me/hidden-brands', {
+        items: [
+          { id: '1', name: 'Maison Blé', category: 'restaurant', logoUrl: null },
+          { id: '2', name: 'صالون الياسمين', category: 'beauty', logoUrl: null },
+        ],
+        nextCursor: null,
+      }),
+    run: openHiddenBrands,
+  },
+  { name: 'hidden-brands-empty', account: 'new', run: openHiddenBrands },
+  { name: 'privacy', run: openPrivacy },
+  {
+    name: 'privacy-loading',
+    prepare: ({ page }) => stallRequests(page, '/legal-documents'),
+    run: openPrivacy,
+  },
+  { name: 'rules', run: createRowOpener('legal:titles.rules') },
+  { name: 'deletion', run: openDeletion },
+  {
+    name: 'deletion-error',
+    prepare: ({ page }) => failRequests(page, '/me/deletion-preview'),
+    run: openDeletion,
+  },
+  {
+    name: 'deletion-offline',
+    async run(context) {
+      await context.goOffline();
+      await openDeletion(context);
+    },
+  },
+  {
+    name: 'deletion-confirm',
+    account: 'new',
+    prepare: createCustomers,
+    async run(context) {
+      await openDeletion(context);
+      await context.pressButton(context.t('profile:deletion.action'));
+    },
+  },
+  {
+    name: 'deletion-blocked',
+    account: 'new',
+    prepare: async (context) => context.user?.post('/redemptions', await createCustomers(context)),
+    run: openDeletion,
+  },
+  { name: 'partner-loading', mode: 'partner', prepare: ({ page }) => stallRequests(page, '/me/partner') },
+];
