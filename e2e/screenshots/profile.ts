@@ -1,4 +1,4 @@
-import { createBrand, createLiveCampaign, createUser, winCoupon } from '../support/api';
+import { createBrand, createLiveCampaign, createUser, DEMO_POSITION, winCoupon } from '../support/api';
 import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
 
 /** Opens Profile and presses the row whose title has translation key `key`. */
@@ -84,6 +84,14 @@ export const scenes: Scene[] = [
     account: 'new',
     prepare: async (context) => context.user?.post('/redemptions', await createCustomers(context)),
     run: openDeletion,
+  },
+  {
+    name: 'report',
+    async run({ page, t, user, start }) {
+      const { items } = await user?.get(`/feed?lat=${DEMO_POSITION.lat}&lng=${DEMO_POSITION.lng}`);
+      await start(`/offers/${items[0].id}`);
+      await page.getByRole('button', { name: t('feed:offer.report') }).click();
+    },
   },
   { name: 'partner-loading', mode: 'partner', prepare: ({ page }) => stallRequests(page, '/me/partner') },
 ];

@@ -3,6 +3,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import { createApp, type App, type AppOptions } from './app';
 
 export * from './api';
+export * from './signUp';
 export type { App };
 export { expect };
 

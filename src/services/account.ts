@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useDevice } from '../context/DeviceContext';
 import { useSession } from '../context/SessionContext';
 import { api, type Schemas } from './api';
+import { invalidateOffers } from './offers';
 
 const accountKey = ['account'] as const;
 const deletionPreviewKey = ['deletionPreview'] as const;
@@ -28,8 +29,8 @@ export function useUpdateProfile() {
     onMutate: () => queryClient.cancelQueries({ queryKey: accountKey }),
     onSuccess: async (user, changes) => {
       await updateUser(user);
-      // Without a position, the feed and other lists depend on the country.
-      if (changes.country !== undefined) void queryClient.invalidateQueries();
+      // Without a position, the feed depends on the country.
+      if (changes.country !== undefined) invalidateOffers(queryClient);
     },
   });
 }

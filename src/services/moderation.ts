@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 import { api, cursorPagination, flattenPages, type Schemas } from './api';
+import { invalidateOffers } from './offers';
 
 export type ReportReason = Schemas['ReportReason'];
 
@@ -24,8 +25,10 @@ export function useSetBrandHidden() {
         ? api.put('/me/hidden-brands/{brandId}', request)
         : api.delete('/me/hidden-brands/{brandId}', request);
     },
-    // Several lists leave out hidden brands, so all queries are refreshed.
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess: () => {
+      invalidateOffers(queryClient);
+      void queryClient.invalidateQueries({ queryKey: hiddenBrandsKey });
+    },
   });
 }
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Button } from '../../src/components/ui';
 import { EmailCodeScreen } from '../../src/screens/onboarding/EmailCodeScreen';
 import { SignInScreen } from '../../src/screens/onboarding/SignInScreen';
 import { createProblem, renderScreen, TEST_USER } from '../support';
@@ -52,4 +53,26 @@ test('shows the remaining attempts after a wrong code', async () => {
   await renderCodeScreen(createProblem(422, 'email_code_wrong', { remainingAttemptCount: 4 }));
   fireEvent.changeText(screen.getByLabelText('6-digit code'), '111111');
   expect(await screen.findByText('That code is not right. Tries left: 4.')).toBeOnTheScreen();
+});
+
+test("signs in with Apple's credential where the device offers it", async () => {
+  const credential = {
+    identityToken: 'token',
+    authorizationCode: 'code',
+    nonce: 'nonce',
+    displayName: 'Amira',
+  };
+  const appleSignIn = {
+    Button: ({ onPress }) => <Button label="Continue with Apple" onPress={onPress} />,
+    requestCredential: async () => credential,
+  };
+  const routes = { 'POST /auth/apple-sessions': { token: 'new-token', user: TEST_USER } };
+  const { api, sessionStore } = await renderScreen(SignInScreen, {
+    user: null,
+    device: { appleSignIn },
+    routes,
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'Continue with Apple' }));
+  await waitFor(() => expect(sessionStore.getUser()).toEqual(TEST_USER));
+  expect(api.requests[0].body).toMatchObject(credential);
 });

@@ -14,13 +14,16 @@ export const EXPORT_QUERIES = {
     FROM plays JOIN campaigns ON campaigns.id = campaign_id WHERE user_id = $1 ORDER BY started_at`,
   playCooldowns:
     'SELECT campaign_id, next_play_at FROM play_cooldowns JOIN users USING (email_hash) WHERE users.id = $1',
-  coupons: `SELECT coupons.id, brands.name AS brand_name, reward, currency, status, is_gift, issued_at, expires_at,
+  coupons: `SELECT coupons.id, brands.name AS brand_name, reward, campaigns.currency, status, is_gift, issued_at, expires_at,
       redeemed_at, stores.name AS redeemed_store_name
     FROM coupons JOIN campaigns ON campaigns.id = campaign_id JOIN brands ON brands.id = coupons.brand_id
       LEFT JOIN redemptions ON coupon_id = coupons.id AND undone_at IS NULL LEFT JOIN stores ON stores.id = store_id
     WHERE holder_id = $1 ORDER BY issued_at`,
   sentTransfers: 'SELECT from_coupon_id AS coupon_id, transferred_at FROM transfers WHERE from_user_id = $1',
   receivedTransfers: 'SELECT to_coupon_id AS coupon_id, transferred_at FROM transfers WHERE to_user_id = $1',
+  listItems:
+    'SELECT name, quantity, is_checked, added_at FROM list_items WHERE user_id = $1 ORDER BY added_at',
+  listEdits: 'SELECT received_at, refusal_code FROM list_edits WHERE user_id = $1',
   visits:
     'SELECT name AS store_name, visited_at FROM visits JOIN stores ON stores.id = store_id WHERE user_id = $1',
   notices: 'SELECT kind, coupon_id, created_at, read_at FROM notices WHERE user_id = $1 ORDER BY id',

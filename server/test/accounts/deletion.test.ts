@@ -71,7 +71,7 @@ describe('deleting a member', () => {
   test('withdraws a mailed code', async () => {
     const { email, ...user } = await createUser(server);
     await readBody(server.anonymous.post('/auth/email-codes', { email }));
-    const [code] = server.inbox.listMessages(email)[0].subject.match(/\d{6}/);
+    const [code] = server.inbox.listMails(email)[0].subject.match(/\d{6}/);
     await deleteAccount(user);
     expect((await server.anonymous.post('/auth/sessions', { email, code })).body.code).toBe(
       'email_code_expired',

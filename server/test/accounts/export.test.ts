@@ -21,7 +21,7 @@ test('exports the profile and the history', async () => {
 
 test('exports nothing that identifies another member or redeems a coupon', async () => {
   const { member, friend, partner, activeCoupon } = await createMemberWithHistory(server);
-  const { text } = await member.get('/me/export');
+  const text = JSON.stringify(await readBody(member.get('/me/export')));
   for (const secret of [friend.id, friend.email, partner.owner.id, activeCoupon.qrPayload, member.token]) {
     expect(text).not.toContain(secret);
   }

@@ -11,12 +11,14 @@ import {
   Screen,
   ScreenHeader,
   SectionLabel,
+  Select,
 } from '../../components/ui';
 import { useUser } from '../../context/SessionContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { useUpdateProfile } from '../../services/account';
-import { setFormErrors, type Schemas } from '../../services/api';
+import { getErrorMessage, setFormErrors, type Schemas } from '../../services/api';
+import { useCountries } from '../../services/cities';
 import { isolateLeftToRight } from '../../utils/text';
 
 const AGE_BANDS: Schemas['AgeBand'][] = ['18-24', '25-34', '35-44', '45-54', '55+'];
@@ -35,6 +37,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   });
   const { discardDialog, allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const updateProfile = useUpdateProfile();
+  const countries = useCountries();
   const formError = form.formState.errors.root?.message;
 
   // The server holds the rules for every field, and its errors appear beside them.
@@ -84,6 +87,21 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
         autoCapitalize="none"
         autoCorrect={false}
         keyboardType="ascii-capable"
+      />
+      <Controller
+        control={form.control}
+        name="country"
+        render={({ field }) => (
+          <Select
+            label={t('edit.country')}
+            hint={t('edit.countryHint')}
+            error={countries.error && !countries.data ? getErrorMessage(countries.error) : undefined}
+            options={countries.data?.map(({ code, name }) => ({ value: code, label: name })) ?? []}
+            placeholder={field.value ?? undefined}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
       <SectionLabel title={t('edit.optional')} />
       <InfoLine icon="shield-lock" color="success" text={t('edit.anonymity')} />
