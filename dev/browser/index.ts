@@ -1,11 +1,13 @@
 import { i18n } from '../../src/i18n';
 import { getDirection, isLanguage } from '../../src/i18n/languages';
 import type { Device } from '../../src/device/types';
+import { scriptedPush } from '../scriptedPush';
 import { camera } from './camera';
 import { DateTimeDialog } from './DateTimeDialog';
 import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
+import { notifications } from './notifications';
 
 /** Dialogs are mounted outside the root view, so the document carries the language and direction too. */
 function applyDocumentLanguage(language: string): void {
@@ -27,6 +29,12 @@ export const browserDevice: Device = {
   files,
   documents,
   DateTimeDialog,
+  display: {
+    maximizeBrightness: async () => console.info('A phone raises its brightness here.'),
+    restoreBrightness: async () => console.info('A phone restores its brightness here.'),
+  },
+  notifications,
+  push: scriptedPush,
   appleSignIn: null,
   openSettings: async () => console.info('A phone opens its Settings app here.'),
 };

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { NotificationAdapter, PushGateway } from './notificationTypes';
 
 /** Everything that needs a phone. The entry point passes one implementation to <App>; read it with `useDevice()`. */
 export interface Device {
@@ -9,6 +10,10 @@ export interface Device {
   files: FilePicker;
   documents: DocumentAdapter;
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
+  display: DisplayAdapter;
+  notifications: NotificationAdapter;
+  /** Null until a push vendor is chosen. */
+  push: PushGateway | null;
   appleSignIn: AppleSignInAdapter | null;
   openSettings: () => Promise<void>;
 }
@@ -47,6 +52,12 @@ export interface ScannerViewProps {
 export interface CameraAdapter extends PermissionAdapter {
   /** The live preview. Mount it only while the permission is granted and the screen is focused. */
   ScannerView: ComponentType<ScannerViewProps>;
+}
+
+export interface DisplayAdapter {
+  /** Also keeps the screen awake, until `restoreBrightness`. */
+  maximizeBrightness: () => Promise<void>;
+  restoreBrightness: () => Promise<void>;
 }
 
 export interface PickedFile {

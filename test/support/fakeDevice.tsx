@@ -23,6 +23,14 @@ export function createFakeCamera(status: PermissionStatus = 'granted', answer = 
   return { ...createFakePermission(status, answer), ScannerView };
 }
 
+export function createFakeNotifications(status: PermissionStatus = 'granted', answer = status) {
+  return {
+    ...createFakePermission(status, answer),
+    replaceReminders: jest.fn(async () => {}),
+    onReminderPress: () => () => {},
+  };
+}
+
 export function createFakeFile(name: string, type: string): PickedFile {
   const uri = `file:///cache/${name}`;
   return { uri, name, sizeBytes: 1024, formPart: { uri, name, type } };
@@ -49,6 +57,9 @@ export function createFakeDevice(overrides: Partial<Device> = {}): Device {
       shareTextFile: jest.fn(async () => {}),
     },
     DateTimeDialog: (props) => <View testID="date-time-dialog" {...props} />,
+    display: { maximizeBrightness: jest.fn(async () => {}), restoreBrightness: jest.fn(async () => {}) },
+    notifications: createFakeNotifications(),
+    push: null,
     appleSignIn: null,
     openSettings: jest.fn(async () => {}),
     ...overrides,

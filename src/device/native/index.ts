@@ -3,9 +3,11 @@ import type { Device } from '../types';
 import { appleSignIn } from './appleSignIn';
 import { camera } from './camera';
 import { DateTimeDialog } from './DateTimeDialog';
+import { display } from './display';
 import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
+import { notifications } from './notifications';
 import { tokenStorage } from './tokenStorage';
 
 export const nativeDevice: Device = {
@@ -15,6 +17,9 @@ export const nativeDevice: Device = {
   files,
   documents,
   DateTimeDialog,
+  display,
+  notifications,
+  push: null,
   appleSignIn: Platform.OS === 'ios' ? appleSignIn : null,
   openSettings: () => Linking.openSettings(),
 };

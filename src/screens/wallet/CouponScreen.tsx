@@ -1,5 +1,87 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonRows,
+} from '../../components/ui';
+import { CouponTerms } from '../../components/wallet/CouponTerms';
+import { CouponTicket } from '../../components/wallet/CouponTicket';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useMaximumBrightness } from '../../hooks/useMaximumBrightness';
+import { useNow } from '../../hooks/useNow';
+import type { ScreenProps } from '../../navigation/types';
+import { isApiError } from '../../services/api';
+import { useCoupon } from '../../services/wallet';
+import { getCouponStatus } from '../../utils/coupons';
 
-export function CouponScreen() {
-  return <View />;
+const EXPIRY_CHECK_INTERVAL_MS = 5000;
+
+const skeleton = (
+  <>
+    <Skeleton height={440} />
+    <SkeletonRows count={3} height={22} />
+  </>
+);
+
+export function CouponScreen({ route, navigation }: ScreenProps<'Coupon'>) {
+  const { t } = useTranslation(['wallet', 'common']);
+  const { couponId } = route.params;
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const query = useCoupon(couponId, { isPolling: isFocused && isOnline });
+  const now = useNow(EXPIRY_CHECK_INTERVAL_MS);
+  const isMissing = isApiError(query.error, 'coupon_not_found', 'validation_failed');
+  const coupon = isMissing ? undefined : query.data;
+  const status = coupon && getCouponStatus(coupon, now);
+  const isActive = status === 'active';
+  useMaximumBrightness(isActive && isFocused);
+
+  const offlineBadge = isActive && (
+    <View>
+      <Badge icon="check" color="success" label={t('coupon.worksOffline')} />
+    </View>
+  );
+  const transferButton = isActive && !coupon?.isGift && (
+    <Button
+      variant="secondary"
+      icon="gift-outline"
+      label={t('transfer.title')}
+      onPress={() => navigation.navigate('CouponTransfer', { couponId })}
+    />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader onBack={navigation.goBack} trailing={offlineBadge} />}
+      footer={transferButton}
+    >
+      {isMissing && (
+        <EmptyState
+          icon="ticket-outline"
+          title={t('coupon.missingTitle')}
+          message={t('coupon.missingMessage')}
+          action={{ label: t('common:back'), onPress: navigation.goBack }}
+        />
+      )}
+      {/* A stored coupon is valid as it is, so a failed poll shows no banner that would move the QR code. */}
+      {coupon && status && (
+        <>
+          <CouponTicket coupon={coupon} status={status} />
+          <CouponTerms coupon={coupon} isActive={isActive} />
+        </>
+      )}
+      {!isMissing && !coupon && (
+        <QueryBoundary query={query} skeleton={skeleton}>
+          {() => null}
+        </QueryBoundary>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,122 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../context/DeviceContext';
+import { useCounter } from '../../hooks/useCounter';
+import { usePermission } from '../../hooks/usePermission';
+import type { Redemption } from '../../services/redemptions';
+import { spacing } from '../../themes';
+import { AppText, Button, Screen, Spinner } from '../ui';
+import { CounterHeader, type CounterExit, type StoreChoice } from './CounterHeader';
+import { CounterSheet } from './CounterSheet';
+import { IdlePanel } from './IdlePanel';
+import { FailureOverlay, RedeemedOverlay } from './OutcomeOverlay';
+import { TypedEntry } from './TypedEntry';
+import { UndoDialog } from './UndoDialog';
+import { ValidCoupon } from './ValidCoupon';
+import { Viewfinder } from './Viewfinder';
+
+export function Counter(props: StoreChoice & { exit: CounterExit }) {
+  const { t } = useTranslation('counter');
+  const { state, handleScan, lookUpCode, confirmRedemption, resetCounter, ...progress } = useCounter(
+    props.store.id,
+  );
+  const permission = usePermission(useDevice().camera);
+  const { status: permissionStatus, request: requestPermission } = permission;
+  const isFocused = useIsFocused();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  // Null while the cashier has not chosen to type.
+  const [typedCode, setTypedCode] = useState<string | null>(null);
+  const [undoTarget, setUndoTarget] = useState<Redemption | null>(null);
+  const isCameraDenied = permissionStatus === 'denied' || permissionStatus === 'blocked';
+  const isTyping = typedCode !== null || isCameraDenied;
+  const isCameraOn = permissionStatus === 'granted' && isFocused && !isTyping && !undoTarget;
+  const hasOutcome = state.step === 'redeemed' || state.step === 'failed';
+
+  useEffect(() => {
+    if (permissionStatus === 'undetermined') void requestPermission();
+  }, [permissionStatus, requestPermission]);
+
+  function submitTypedCode(code: string) {
+    setTypedCode(null);
+    void lookUpCode(code);
+  }
+
+  function correctCode(code: string) {
+    setTypedCode(code);
+    resetCounter();
+  }
+
+  const torch = isCameraOn ? { isOn: isTorchOn, onToggle: () => setIsTorchOn(!isTorchOn) } : undefined;
+  return (
+    <View style={styles.fill}>
+      <View aria-hidden={hasOutcome} style={styles.fill}>
+        <Screen
+          layout="list"
+          header={<CounterHeader {...props} torch={torch} isStoreLocked={state.step !== 'idle'} />}
+        >
+          {isTyping && state.step === 'idle' ? (
+            <TypedEntry
+              code={typedCode ?? ''}
+              cameraPermission={permission}
+              onChangeCode={setTypedCode}
+              onSubmit={submitTypedCode}
+              onUseCamera={() => setTypedCode(null)}
+            />
+          ) : (
+            <Viewfinder isCameraOn={isCameraOn} isTorchOn={isTorchOn} onScan={handleScan} />
+          )}
+          {!isTyping && state.step === 'idle' && (
+            <Button
+              variant="ghost"
+              size="small"
+              icon="dialpad"
+              label={t('typeInstead')}
+              onPress={() => setTypedCode('')}
+            />
+          )}
+          {state.step === 'idle' && typedCode === null && (
+            <CounterSheet>
+              <IdlePanel storeId={props.store.id} onUndo={setUndoTarget} />
+            </CounterSheet>
+          )}
+          {state.step === 'checking' && (
+            <CounterSheet>
+              <View accessible role="progressbar" aria-label={t('checking')} style={styles.checking}>
+                <Spinner />
+                <AppText variant="heading">{t('checking')}</AppText>
+              </View>
+            </CounterSheet>
+          )}
+          {state.step === 'valid' && (
+            <CounterSheet>
+              <ValidCoupon
+                {...progress}
+                coupon={state.coupon}
+                confirmError={state.confirmError}
+                onConfirm={() => void confirmRedemption()}
+                onCancel={resetCounter}
+              />
+            </CounterSheet>
+          )}
+        </Screen>
+      </View>
+      {state.step === 'redeemed' && <RedeemedOverlay redemption={state.redemption} onClose={resetCounter} />}
+      {state.step === 'failed' && (
+        <FailureOverlay
+          error={state.error}
+          onRetry={() => void lookUpCode(state.code)}
+          onCorrect={/^\d{6}$/.test(state.code) ? () => correctCode(state.code) : undefined}
+          onClose={resetCounter}
+        />
+      )}
+      {undoTarget && <UndoDialog redemption={undoTarget} onClose={() => setUndoTarget(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  checking: { height: 200, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+});

@@ -1,0 +1,121 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { isApiError } from '../../services/api';
+import { isRefusal, type Redemption } from '../../services/redemptions';
+import { spacing, type IconName } from '../../themes';
+import { formatCouponCode } from '../../utils/coupons';
+import { formatTime } from '../../utils/dates';
+import { describeRefusal } from '../../utils/refusals';
+import { AppText, Button, EnterView, Icon, Shape, useAnnouncement, useBottomClearance } from '../ui';
+import { RewardInstruction } from './RewardInstruction';
+
+/** The redemption and its Undo button stay on the scanner afterwards. */
+const REDEEMED_DISPLAY_MS = 6000;
+const GLYPH_WIDTH_RATIO = 0.58;
+
+interface OverlayProps {
+  color: 'success' | 'error' | 'warning';
+  icon: IconName;
+  title: string;
+  detail: string;
+  action?: { label: string; icon: IconName; onPress: () => void };
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Not a modal, so that the camera below keeps running and the next coupon can be scanned at once. */
+function Overlay({ color, icon, title, detail, action, onClose, children }: OverlayProps) {
+  const { t } = useTranslation('counter');
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const padding = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomClearance() };
+  const longestWordLength = Math.max(...title.split(' ').map((word) => word.length));
+  const titleSize = Math.min(56, height * 0.07, (width - 96) / (longestWordLength * GLYPH_WIDTH_RATIO));
+  useAnnouncement(`${title}. ${detail}`);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, padding, { backgroundColor: colors[color] }]}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <EnterView style={styles.outcome}>
+          <Icon name={icon} size={height < 700 ? 56 : 136} color="textOnAccent" />
+          <Shape fill="background" shadow="paper" shadowOffset={6} edgeSize={18} style={styles.banner}>
+            <AppText role="heading" variant="title" size={titleSize} color={color} align="center">
+              {title}
+            </AppText>
+          </Shape>
+          <AppText variant="bodyBold" size={19} color="textOnAccent" align="center">
+            {detail}
+          </AppText>
+        </EnterView>
+        {children}
+      </ScrollView>
+      <View style={styles.actions}>
+        {action && <Button variant="secondary" size="small" {...action} />}
+        <Button variant="secondary" icon="qrcode-scan" label={t('next')} onPress={onClose} />
+      </View>
+    </View>
+  );
+}
+
+export function RedeemedOverlay({ redemption, onClose }: { redemption: Redemption; onClose: () => void }) {
+  const { t } = useTranslation('counter');
+  useEffect(() => {
+    const timer = setTimeout(onClose, REDEEMED_DISPLAY_MS);
+    return () => clearTimeout(timer);
+  }, [onClose]);
+  const detail = `${formatCouponCode(redemption.code6)} · ${formatTime(redemption.redeemedAt)}`;
+  return (
+    <Overlay color="success" icon="check-decagram" title={t('redeemed')} detail={detail} onClose={onClose}>
+      <RewardInstruction reward={redemption.reward} isOnAccent />
+    </Overlay>
+  );
+}
+
+interface FailureOverlayProps {
+  error: unknown;
+  onRetry: () => void;
+  /** Present when the code was typed. */
+  onCorrect?: () => void;
+  onClose: () => void;
+}
+
+/** Red is the server's refusal. Amber means that the coupon could not be checked and may well be valid. */
+export function FailureOverlay({ error, onRetry, onCorrect, onClose }: FailureOverlayProps) {
+  const { t } = useTranslation(['counter', 'common']);
+  const props = { ...describeRefusal(error), onClose };
+  if (!isRefusal(error)) {
+    const action = { label: t('common:retry'), icon: 'refresh', onPress: onRetry } as const;
+    return <Overlay {...props} color="warning" icon="wifi-off" action={action} />;
+  }
+  const canCorrect = onCorrect && isApiError(error, 'coupon_not_found');
+  const action = canCorrect
+    ? ({ label: t('correctCode'), icon: 'dialpad', onPress: onCorrect } as const)
+    : undefined;
+  return <Overlay {...props} color="error" icon="close-octagon" action={action} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.screen },
+  outcome: { alignItems: 'center', gap: spacing.screen },
+  banner: {
+    alignSelf: 'stretch',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    transform: [{ rotate: '-4deg' }],
+  },
+  actions: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm, gap: spacing.md },
+});

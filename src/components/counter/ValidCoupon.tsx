@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { getErrorMessage, isApiError } from '../../services/api';
+import type { CounterCoupon } from '../../services/redemptions';
+import { spacing } from '../../themes';
+import { formatCouponCode } from '../../utils/coupons';
+import { getRewardSummary } from '../../utils/rewards';
+import { AppText, Badge, Banner, Button, useAnnouncement } from '../ui';
+import { RewardInstruction } from './RewardInstruction';
+
+interface ValidCouponProps {
+  coupon: CounterCoupon;
+  confirmError: unknown;
+  isConfirming: boolean;
+  isRetrying: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ValidCoupon({
+  coupon,
+  confirmError,
+  isConfirming,
+  isRetrying,
+  onConfirm,
+  onCancel,
+}: ValidCouponProps) {
+  const { t } = useTranslation(['counter', 'common']);
+  const isUnconfirmed = confirmError !== undefined && !isConfirming;
+  useAnnouncement(`${t('validHere')}. ${getRewardSummary(coupon.reward)}`);
+  return (
+    <>
+      <View style={styles.status}>
+        <View style={styles.badge}>
+          <Badge icon="check" color="success" label={t('validHere')} />
+        </View>
+        <AppText variant="numeral" size={28} color="textMuted">
+          {formatCouponCode(coupon.code6)}
+        </AppText>
+      </View>
+      <ScrollView contentContainerStyle={styles.reward}>
+        <RewardInstruction reward={coupon.reward} />
+      </ScrollView>
+      {isRetrying && <Banner icon="timer-sand" message={t('retrying')} />}
+      {isUnconfirmed && (
+        <Banner
+          message={isApiError(confirmError, 'offline') ? getErrorMessage(confirmError) : t('unconfirmed')}
+        />
+      )}
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          label={t('common:cancel')}
+          disabled={isConfirming}
+          onPress={onCancel}
+          style={styles.cancel}
+        />
+        <Button
+          icon={isUnconfirmed ? 'refresh' : 'check-bold'}
+          label={isUnconfirmed ? t('common:retry') : t('confirm')}
+          isLoading={isConfirming}
+          onPress={onConfirm}
+          style={styles.confirm}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  badge: { flex: 1 },
+  reward: { paddingBottom: spacing.xl },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cancel: { flexGrow: 1 },
+  confirm: { flexGrow: 3 },
+});

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useActiveCoupons, usePastCoupons, type PastCouponStatus } from '../../services/wallet';
+import { getCouponStatus } from '../../utils/coupons';
+import { ReminderPrompt } from '../notices/ReminderPrompt';
+import { EmptyState, QueryBoundary, SkeletonRows } from '../ui';
+import { CouponList } from './CouponList';
+
+const EMPTY_ICONS = {
+  redeemed: 'check-decagram',
+  expired: 'clock-outline',
+  'transferred-out': 'gift-outline',
+} as const;
+
+const skeleton = <SkeletonRows count={4} height={96} />;
+
+export function ActiveGroup({ now }: { now: number }) {
+  const { t } = useTranslation('wallet');
+  const navigation = useNavigation();
+  const query = useActiveCoupons();
+  const coupons = query.data?.filter((coupon) => getCouponStatus(coupon, now) === 'active') ?? [];
+  return (
+    <QueryBoundary query={query} skeleton={skeleton}>
+      {() => (
+        <CouponList
+          coupons={coupons}
+          now={now}
+          query={query}
+          footer={coupons.length > 0 ? <ReminderPrompt /> : undefined}
+          empty={
+            <EmptyState
+              icon="ticket-confirmation"
+              title={t('empty.active.title')}
+              message={t('empty.active.message')}
+              action={{
+                label: t('empty.findOffers'),
+                icon: 'lightning-bolt',
+                onPress: () => navigation.navigate('BuyerTabs', { screen: 'Feed' }),
+              }}
+            />
+          }
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+export function PastGroup({ status, now }: { status: PastCouponStatus; now: number }) {
+  const { t } = useTranslation('wallet');
+  const query = usePastCoupons(status);
+  // A coupon that expired since the last fetch is still in the active list, possibly for days when offline.
+  const newlyExpiredCoupons = (useActiveCoupons().data ?? [])
+    .filter((coupon) => getCouponStatus(coupon, now) === status)
+    .filter((coupon) => !query.data?.some(({ id }) => id === coupon.id))
+    .reverse();
+  const data = newlyExpiredCoupons.length > 0 ? [...newlyExpiredCoupons, ...(query.data ?? [])] : query.data;
+  return (
+    <QueryBoundary query={{ ...query, data, dataUpdatedAt: query.dataUpdatedAt || now }} skeleton={skeleton}>
+      {(coupons) => (
+        <CouponList
+          coupons={coupons}
+          now={now}
+          query={query}
+          empty={
+            <EmptyState
+              icon={EMPTY_ICONS[status]}
+              title={t(`empty.${status}.title`)}
+              message={t(`empty.${status}.message`)}
+            />
+          }
+        />
+      )}
+    </QueryBoundary>
+  );
+}
