@@ -1,7 +1,10 @@
 import type { SessionStore, User } from '../services/sessionStore';
 import { createRequiredContext } from './createRequiredContext';
 
-type SessionContextValue = Pick<SessionStore, 'signIn' | 'signOut' | 'updateUser' | 'clearSession'> & {
+type SessionContextValue = Pick<
+  SessionStore,
+  'getUser' | 'subscribeToUser' | 'signIn' | 'signOut' | 'updateUser' | 'clearSession'
+> & {
   user: User | null;
 };
 
