@@ -4,6 +4,7 @@ import { parseAmount } from './price-syntax.js';
 
 /** A price this many times above or below the page's median is unusual. */
 const OUTLIER_RATIO = 12;
+const ODD_FONT_SIZE_RATIO = 1.3;
 /** In a currency with three decimals, menus that list integers from this size count in millimes or fils. */
 const MIN_MINOR_UNIT_AMOUNT = 250;
 
@@ -20,6 +21,7 @@ export function createAmountReader(
   const isInteger = (price: PriceCell) => /^\d+$/.test(price.amountText);
   const parsePrice = (price: PriceCell) => parseAmount(price.amountText, exponent);
   const median = computeMedian(prices.map(parsePrice));
+  const medianFontSize = computeMedian(prices.map((price) => price.fontSize));
   const decimalShare = computeShare(prices, (price) => !isInteger(price));
   const markedShare = computeShare(prices, (price) => price.isMarked);
   const isInMinorUnits = exponent === 3 && median >= MIN_MINOR_UNIT_AMOUNT * 10 ** exponent;
@@ -38,7 +40,10 @@ export function createAmountReader(
     }
     const isOutlier = isTooHigh || priceMinor < median / OUTLIER_RATIO;
     const lacksMark = markedShare >= 0.8 && !price.isMarked;
-    if (isOutlier && (lacksMark || (price.confidence !== null && price.text.length === 1))) return null;
+    const maybeSpeck = price.confidence !== null && price.text.length === 1;
+    const hasOddFontSize =
+      Math.abs(Math.log(price.fontSize / medianFontSize)) > Math.log(ODD_FONT_SIZE_RATIO);
+    if ((isOutlier || hasOddFontSize) && (lacksMark || maybeSpeck)) return null;
     return { priceMinor, isDoubtful: isOutlier || lacksMark };
   };
 }

@@ -1,5 +1,5 @@
 import { getWidth } from '../geometry.js';
-import { computeShare, findMinimum } from '../statistics.js';
+import { computeQuantile, computeShare, findMinimum } from '../statistics.js';
 import type { TextSpan } from '../types.js';
 import type { ColumnLinks } from './columns.js';
 import type { PricedRow, RowPrice } from './rows.js';
@@ -12,8 +12,9 @@ import {
 } from './typography.js';
 import { endsWithConnector, isSizeLabel } from './vocabulary.js';
 
-/** The widest gap, in ems, between two lines of one entry. */
-const MAX_LINE_GAP = 1.1;
+/** In ems: the widest gap between two lines of one entry is in this range, by the page's line spacing. */
+const MIN_GAP_LIMIT = 1.1;
+const MAX_GAP_LIMIT = 1.8;
 const MAX_LINE_COUNT = 6;
 const VARIANT_PATTERN = /^[-–•]\s*\p{Ll}/u;
 
@@ -25,6 +26,7 @@ export interface Entry {
 }
 
 interface Context extends ColumnLinks {
+  maxLineGap: number;
   pricedLines: Set<TextSpan>;
   headings: Set<TextSpan>;
   usedLines: Set<TextSpan>;
@@ -38,7 +40,12 @@ function isFree(line: TextSpan, context: Context): boolean {
 function collectBlock(line: TextSpan, context: Context): TextSpan[] {
   const block = [line];
   let above = context.findAbove(line);
-  while (above && above.gap <= MAX_LINE_GAP && isFree(above.line, context) && block.length < MAX_LINE_COUNT) {
+  while (
+    above &&
+    above.gap <= context.maxLineGap &&
+    isFree(above.line, context) &&
+    block.length < MAX_LINE_COUNT
+  ) {
     block.unshift(above.line);
     above = context.findAbove(above.line);
   }
@@ -54,7 +61,9 @@ function findNameLine(block: TextSpan[], context: Context): TextSpan | undefined
   return findMinimum(block.toReversed(), (line) => {
     const penalty = (isDescriptive(line.text) ? 1.5 : 0) + (isSizeLabel(line.text) ? 10 : 0);
     return (
-      penalty - 6 * Math.log(getProminence(line)) - 3 * Math.min(getGapAbove(line, context), MAX_LINE_GAP)
+      penalty -
+      6 * Math.log(getProminence(line)) -
+      3 * Math.min(getGapAbove(line, context), context.maxLineGap)
     );
   });
 }
@@ -135,7 +144,7 @@ function appendFollowingLines(entry: Entry, context: Context): void {
   if (!nameLine || !lastLine) return;
   for (let below = context.findBelow(lastLine); below; below = context.findBelow(below.line)) {
     const { line, gap } = below;
-    if (gap > MAX_LINE_GAP || !isFree(line, context) || isMoreProminent(line, nameLine)) return;
+    if (gap > context.maxLineGap || !isFree(line, context) || isMoreProminent(line, nameLine)) return;
     const hasNameStyle = isSameStyle(line, nameLine);
     const isUnfinishedName = entry.descriptionLines.length === 0 && isNameRemainder(line, entry);
     if (hasNameStyle && !isUnfinishedName && !isDescriptive(line.text) && gap > 0.45) return;
@@ -155,8 +164,14 @@ function findParentLine(line: TextSpan, context: Context): TextSpan | undefined 
 
 /** Builds an entry around each priced row. */
 export function findEntries(rows: PricedRow[], headings: Set<TextSpan>, links: ColumnLinks): Entry[] {
+  const typicalGap = computeQuantile(
+    rows.map((row) => links.findAbove(row.line)?.gap ?? 0),
+    0.4,
+  );
+  const maxLineGap = Math.min(Math.max(typicalGap * 1.2, MIN_GAP_LIMIT), MAX_GAP_LIMIT);
   const context = {
     ...links,
+    maxLineGap,
     headings,
     pricedLines: new Set(rows.map((row) => row.line)),
     usedLines: new Set<TextSpan>(),

@@ -77,7 +77,8 @@ export function joinSpans(spans: TextSpan[]): TextSpan[] {
 export function orderForReading(spans: TextSpan[]): TextSpan[] {
   if (!isRightToLeft(spans.map((span) => span.text).join(''))) return spans;
   const runs: TextSpan[][] = [];
-  const isLeftToRight = (span: TextSpan) => !/(?=\p{L})\p{Script=Arabic}/u.test(span.text);
+  const isLeftToRight = (span: TextSpan) =>
+    /[\p{Nd}\p{Script=Latin}]|^[.,٫٬]$/u.test(span.text) && !/(?=\p{L})\p{Script=Arabic}/u.test(span.text);
   for (const span of spans) {
     const run = runs.at(-1);
     if (run?.every(isLeftToRight) && isLeftToRight(span)) run.push(span);

@@ -160,7 +160,7 @@ export function findPricedRows(cells: PageCells): PricedRow[] {
     const followingName = price.isMarked || hasBarePrices ? findFollowingName(price) : undefined;
     const line = followingName ?? findStackedLine(price, index);
     const isTaken = line && rowsByLine.get(line)?.isStacked === false;
-    const isSpeck = price.confidence !== null && price.text.length === 1;
+    const isSpeck = price.confidence !== null && price.text.length === 1 && !followingName;
     if (line && !isTaken && !isSpeck) addPrice(line, price, !followingName);
   }
   return [...rowsByLine.values()].map(removeStrayNumbers);

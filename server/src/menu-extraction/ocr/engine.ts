@@ -29,7 +29,6 @@ export interface LineFormat {
   height: number;
   /** Skips Tesseract's own line detection, which discards some isolated digits. */
   isRaw?: boolean;
-  allowedCharacters?: string;
 }
 
 function locatePack(language: Locale, ocrDataDirectory: string) {
@@ -56,7 +55,6 @@ export class OcrEngine {
     const worker = await this.getWorker(format.language);
     await worker.setParameters({
       tessedit_pageseg_mode: format.isRaw ? PSM.RAW_LINE : PSM.SINGLE_LINE,
-      tessedit_char_whitelist: format.allowedCharacters ?? '',
     });
     const image = await openBitmap(bitmap)
       .resize({ height: format.height })

@@ -62,6 +62,7 @@ function isLegible(region: TextRegion, { text, confidence }: Reading): boolean {
 /** The recognized text tells which share of the glyphs is as tall as a capital. */
 function estimateFontSize({ glyphs }: TextRegion, text: string): number {
   const heights = glyphs.map(getHeight);
+  if (/\p{Script=Arabic}/u.test(text)) return Math.max(...heights) / CAP_HEIGHT_PER_EM;
   const tallShare = computeShare(
     text.match(/[\p{L}\p{N}]/gu) ?? [],
     (letter) => !SHORT_LETTER_PATTERN.test(letter),

@@ -35,7 +35,7 @@ async function findBestReading(engine: OcrEngine, region: TextRegion): Promise<R
 
 /** Tesseract overlooks a small decimal point. Restores it where the image has a dot between the last digits. */
 function restoreDecimalPoint(text: string, { glyphs, marks }: TextRegion): string {
-  const [, digits = '', suffix = ''] = /(?<![\d.,])(\d{2,5})( ?\p{Sc})?$/u.exec(text) ?? [];
+  const [, digits = '', suffix = ''] = /(?<![\d.,:])(\d{2,5})( ?\p{Sc})?$/u.exec(text) ?? [];
   const lastGlyphs = glyphs.toSorted((first, second) => second.left - first.left).slice(suffix ? 1 : 0);
   for (const decimalCount of [1, 2].filter((count) => count < digits.length)) {
     const [after, before] = lastGlyphs.slice(decimalCount - 1);

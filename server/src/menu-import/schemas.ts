@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import {
+  AmountMinorSchema,
+  createTextSchema,
+  CurrencySchema,
+  IdSchema,
+  LocaleSchema,
+  MoneySchema,
+} from '../http/schemas.js';
+import { FAILURE_CODES } from './errors.js';
+
+export const MAX_ITEM_COUNT = 5000;
+const MAX_STORE_COUNT = 1000;
+
+/** People paste addresses without a scheme, as in "example.com/menu". */
+export const PageUrlSchema = createTextSchema(2000)
+  .min(1)
+  .overwrite((text) => (/^[a-z][a-z\d+.-]*:(?!\d)/i.test(text) ? text : `https://${text}`))
+  .check(z.url({ protocol: /^https?$/ }));
+
+export const ExtractionQuerySchema = z.object({ storeId: IdSchema, language: LocaleSchema });
+
+export const ExtractionUploadSchema = z.object({
+  file: z
+    .array(z.string().meta({ format: 'binary' }))
+    .optional()
+    .meta({ description: 'Up to 10 photos, or one PDF' }),
+  url: z.string().optional().meta({ description: 'A web page, when no file is sent' }),
+});
+
+const ImportedItemSchema = z
+  .object({
+    name: z.string(),
+    description: z.string(),
+    categoryName: z.string(),
+    price: MoneySchema,
+    isDoubtful: z.boolean(),
+    existingPrice: MoneySchema.nullable().meta({
+      description: 'The current price, if the store has this item',
+    }),
+  })
+  .meta({ id: 'ImportedItem' });
+
+export const MenuImportSchema = z
+  .object({
+    id: IdSchema,
+    status: z.enum(['queued', 'running', 'succeeded', 'failed']),
+    progress: z.number(),
+    failureCode: z.enum(FAILURE_CODES).nullable(),
+    items: z.array(ImportedItemSchema),
+  })
+  .meta({ id: 'MenuImport' });
+
+export type MenuImport = z.output<typeof MenuImportSchema>;
+
+export const ReviewedImportSchema = z.object({
+  storeIds: z.array(IdSchema).min(1).max(MAX_STORE_COUNT),
+  currency: CurrencySchema,
+  items: z
+    .array(
+      z.object({
+        name: createTextSchema(120).min(1),
+        description: createTextSchema(500).default(''),
+        categoryName: createTextSchema(60).default(''),
+        priceMinor: AmountMinorSchema,
+      }),
+    )
+    .min(1)
+    .max(MAX_ITEM_COUNT),
+});
+
+export type ReviewedImport = z.output<typeof ReviewedImportSchema>;
+
+export const ImportSummarySchema = z
+  .object({ createdCount: z.int(), updatedCount: z.int() })
+  .meta({ id: 'ImportSummary' });
