@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { PickedFile } from '../device/types';
 import type { Language } from '../i18n/languages';
 import { api, uploadFiles, type RequestBody, type Schemas } from './api';
-import { catalogueKey } from './catalogue';
+import { refreshCatalogue } from './catalogue';
 
 export type MenuImport = Schemas['MenuImport'];
 export type ImportedItem = Schemas['ImportedItem'];
@@ -88,6 +88,8 @@ export function useSaveImport(brandId: string) {
   return useMutation({
     mutationFn: (body: RequestBody<'post', '/brands/{brandId}/imported-items'>) =>
       api.post('/brands/{brandId}/imported-items', { path: { brandId }, body, timeoutMs: 60_000 }),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: catalogueKey }),
+    onSuccess(_counts, { storeIds }) {
+      for (const storeId of storeIds) void refreshCatalogue(queryClient, storeId);
+    },
   });
 }

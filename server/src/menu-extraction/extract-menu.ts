@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { ExtractionError } from './errors.js';
+import { finalizeItems } from './finalize-items.js';
 import { parsePages } from './layout/parse-pages.js';
 import { OcrEngine } from './ocr/engine.js';
 import { readImage } from './ocr/read-image.js';
@@ -38,12 +39,6 @@ async function readItems(
   }
 }
 
-/** Pages often repeat a menu for small and large screens, and photos overlap. */
-function removeDuplicates(items: ExtractedItem[]): ExtractedItem[] {
-  const getKey = (item: ExtractedItem) => JSON.stringify([item.name, item.categoryName, item.priceMinor]);
-  return [...new Map(items.map((item) => [getKey(item), item])).values()];
-}
-
 /** Reads the priced items of a menu. Throws `ExtractionError` when the source is unreadable or has none. */
 export async function extractMenu(
   source: MenuSource,
@@ -52,10 +47,10 @@ export async function extractMenu(
 ): Promise<ExtractedItem[]> {
   const engine = new OcrEngine(options);
   try {
-    const items = await readItems(source, engine, options.currencyExponent, onProgress);
+    const items = finalizeItems(await readItems(source, engine, options.currencyExponent, onProgress));
     if (items.length === 0)
       throw new ExtractionError('no_prices_found', 'The source has no text with a price.');
-    return removeDuplicates(items);
+    return items;
   } finally {
     await engine.close();
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { SaveCountsSchema } from '../catalogue/schemas.js';
 import type { AppContext } from '../context.js';
 import { runInTransaction } from '../database/query.js';
 import { ApiError } from '../http/api-error.js';
@@ -15,7 +16,6 @@ import { saveImport } from './save-import.js';
 import {
   ExtractionQuerySchema,
   ExtractionUploadSchema,
-  ImportSummarySchema,
   MenuImportSchema,
   PageUrlSchema,
   ReviewedImportSchema,
@@ -82,7 +82,7 @@ export const menuImportRoutes: Route[] = [
     access: 'brandOwner',
     body: ReviewedImportSchema,
     maxBodyBytes: 2 * MEGABYTE_BYTES,
-    response: ImportSummarySchema,
+    response: SaveCountsSchema,
     handle: ({ context, params, body, now }) => saveImport(context.pool, params.brandId, body, now),
   }),
 ];

@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { MAX_ITEM_COUNT } from '../catalogue/schemas.js';
 import type { AppContext } from '../context.js';
 import type { MenuSource } from '../menu-extraction/types.js';
 import { CURRENCY_EXPONENTS } from '../money/currencies.js';
@@ -13,7 +14,6 @@ import {
   type ImportSource,
   updateProgress,
 } from './queries.js';
-import { MAX_ITEM_COUNT } from './schemas.js';
 
 const HEARTBEAT_INTERVAL_MS = 500;
 

@@ -1,15 +1,8 @@
 import { z } from 'zod';
-import {
-  AmountMinorSchema,
-  createTextSchema,
-  CurrencySchema,
-  IdSchema,
-  LocaleSchema,
-  MoneySchema,
-} from '../http/schemas.js';
+import { MAX_ITEM_COUNT, NewItemSchema } from '../catalogue/schemas.js';
+import { createTextSchema, CurrencySchema, IdSchema, LocaleSchema, MoneySchema } from '../http/schemas.js';
 import { FAILURE_CODES } from './errors.js';
 
-export const MAX_ITEM_COUNT = 5000;
 const MAX_STORE_COUNT = 1000;
 
 /** People paste addresses without a scheme, as in "example.com/menu". */
@@ -57,20 +50,9 @@ export const ReviewedImportSchema = z.object({
   storeIds: z.array(IdSchema).min(1).max(MAX_STORE_COUNT),
   currency: CurrencySchema,
   items: z
-    .array(
-      z.object({
-        name: createTextSchema(120).min(1),
-        description: createTextSchema(500).default(''),
-        categoryName: createTextSchema(60).default(''),
-        priceMinor: AmountMinorSchema,
-      }),
-    )
+    .array(NewItemSchema.pick({ name: true, description: true, categoryName: true, priceMinor: true }))
     .min(1)
     .max(MAX_ITEM_COUNT),
 });
 
 export type ReviewedImport = z.output<typeof ReviewedImportSchema>;
-
-export const ImportSummarySchema = z
-  .object({ createdCount: z.int(), updatedCount: z.int() })
-  .meta({ id: 'ImportSummary' });

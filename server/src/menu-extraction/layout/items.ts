@@ -4,8 +4,9 @@ import type { RowPrice } from './rows.js';
 import { isUpperCase } from './typography.js';
 import { isNonItemText, isSizeLabel, splitTrailingSize } from './vocabulary.js';
 
+/** A longer text is a paragraph that happens to end in a number. */
 const MAX_NAME_LENGTH = 120;
-const MAX_DESCRIPTION_LENGTH = 500;
+
 const LONG_NAME_LENGTH = 50;
 /** Footnote marks such as "(2)" or "(a, c, 11)". */
 const ALLERGEN_PATTERN = /\s*\((?:\d{1,2}|[a-z]{1,2})(?:\s?[,.]\s?(?:\d{1,2}|[a-z]{1,2}))*\)/giu;
@@ -59,9 +60,7 @@ export function nameEntryPrices(entry: Entry): NamedPrice[] {
   const firstSize = hasSizes && !entry.prices[0]?.sizeLabel ? splitTrailingSize(fullName) : null;
   const name = cleanText(firstSize?.name ?? fullName);
   if (!/\p{L}.*\p{L}|\p{Script=Han}/u.test(name) || name.length > MAX_NAME_LENGTH) return [];
-  const description = `${inlineDescription} ${joinLines(entry.descriptionLines)}`
-    .trim()
-    .slice(0, MAX_DESCRIPTION_LENGTH);
+  const description = `${inlineDescription} ${joinLines(entry.descriptionLines)}`.trim();
   const listedSizes = findListedSizes(entry);
   return entry.prices.map(({ cell, sizeLabel }, index) => {
     const size = listedSizes[index] ?? sizeLabel ?? (index === 0 ? firstSize?.size : undefined);
