@@ -1,0 +1,54 @@
+import { expect, test } from 'vitest';
+import { useTestServer } from '../support/server.js';
+import { createArea } from './support.js';
+
+const server = useTestServer();
+
+const getBrandNames = (plan) => plan.baskets.map((basket) => basket.lines[0].product.brandName);
+
+test('the single store is the cheapest of those that sell the most, and names what it lacks', async () => {
+  const area = await createArea(server);
+  await area.addShop('Partial', { Milk: 100 });
+  await area.addShop('Expensive', { Milk: 1500, Bread: 900 });
+  await area.addShop('Cheap', { Milk: 1400, Bread: 800 });
+  const { singleStore } = await area.getPlans('Milk', 'Bread', 'Saffron');
+  expect(singleStore).toMatchObject({ total: { amountMinor: 2200 }, missingItems: [{ name: 'Saffron' }] });
+});
+
+test('the per-item plan buys each entry where it is cheapest', async () => {
+  const area = await createArea(server);
+  await area.addShop('A', { Milk: 1000, Bread: 900 });
+  await area.addShop('B', { Milk: 1400, Bread: 800 }, { distanceKm: 1 });
+  const { perItem } = await area.getPlans('Milk', 'Bread');
+  expect([perItem.total.amountMinor, getBrandNames(perItem)]).toEqual([1800, ['A', 'B']]);
+});
+
+test('a coupon is used once across the list', async () => {
+  const area = await createArea(server);
+  const shop = await area.addShop('A', { Milk: 3000, Bread: 3000 });
+  await area.winCoupon(shop, { type: 'amount', amountMinor: 1000 });
+  expect((await area.getPlans('Milk', 'Bread')).perItem.total.amountMinor).toBe(5000);
+});
+
+test('entries move to one store when that reaches a minimum spend', async () => {
+  const area = await createArea(server);
+  await area.addShop('A', { Milk: 1000, Bread: 1000, Cheese: 1000 });
+  const shop = await area.addShop('B', { Milk: 1100, Bread: 1100, Cheese: 5000 });
+  await area.winCoupon(shop, { type: 'amount', amountMinor: 1000, minimumSpendMinor: 2000 });
+  expect((await area.getPlans('Milk', 'Bread', 'Cheese')).perItem.total.amountMinor).toBe(2200);
+});
+
+test('two coupons of one store apply to different entries', async () => {
+  const area = await createArea(server);
+  const shop = await area.addShop('A', { Milk: 1000, Bread: 2000 });
+  await area.winCoupon(shop, { type: 'freeItem', itemName: 'Milk' });
+  await area.winCoupon(shop, { type: 'percent', percent: 50 });
+  expect((await area.getPlans('Milk', 'Bread')).singleStore.total.amountMinor).toBe(1000);
+});
+
+test('checked entries are not compared', async () => {
+  const area = await createArea(server);
+  await area.addShop('A', { Milk: 1000 });
+  await area.addEntry({ name: 'Milk', isChecked: true });
+  expect(await area.getPlans()).toBeNull();
+});
