@@ -40,6 +40,7 @@ const ConfigSchema = z.object({
   OCR_DATA_DIRECTORY: ocrDataDirectorySchema,
   LANGUAGE_MODEL_URL: HttpUrlSchema.optional(),
   LANGUAGE_MODEL_NAME: z.string().optional(),
+  LANGUAGE_MODEL_TIMEOUT_MS: z.coerce.number().int().min(1).max(55_000).default(45_000),
 
   IOS_BUNDLE_ID: z.string().optional(),
   APPLE_AUTH_URL: HttpUrlSchema.refine(isSecureUrl).default('https://appleid.apple.com'),

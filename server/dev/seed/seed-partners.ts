@@ -73,14 +73,17 @@ export async function seedBrand(
     addMilliseconds(context.clock.getNow(), -2 * DAY_MS),
   );
 
-  const photoPaths = items.map(({ imageUrl }) => getMediaPath(context, imageUrl));
+  const [subjectPhotoPath = null, ...otherPhotoPaths] = items.map(({ imageUrl }) =>
+    getMediaPath(context, imageUrl),
+  );
   return {
     id: brand.id,
     ownerId: owner.id,
     category: brand.category,
     hue: demoBrand.hue,
     storeIds,
-    photoPaths,
+    subjectPhotoPath,
+    otherPhotoPaths,
   };
 }
 

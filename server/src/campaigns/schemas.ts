@@ -12,8 +12,8 @@ export const CampaignStatusSchema = z
 
 export type CampaignStatus = z.output<typeof CampaignStatusSchema>;
 
-const TitleSchema = createTextSchema(80);
-const BodySchema = createTextSchema(500);
+export const TitleSchema = createTextSchema(80);
+export const BodySchema = createTextSchema(500);
 const PermitNumberSchema = createTextSchema(60).nullable();
 
 /** Only types and sizes are checked here, because a draft may be incomplete or invalid. */
@@ -101,3 +101,20 @@ export const CampaignSchema = z
   .meta({ id: 'Campaign' });
 
 export type Campaign = z.output<typeof CampaignSchema>;
+
+/** A draft in a response, which a client can send back as a `CampaignDraft`. */
+export const UnsavedCampaignSchema = z
+  .intersection(
+    CampaignFieldsSchema.omit({
+      id: true,
+      brandId: true,
+      status: true,
+      isReopenable: true,
+      isRemoved: true,
+      currency: true,
+      stockLeft: true,
+      createdAt: true,
+    }),
+    FormatSettingsSchema,
+  )
+  .meta({ id: 'UnsavedCampaign' });

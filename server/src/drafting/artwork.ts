@@ -23,8 +23,10 @@ export interface ArtworkSource {
   category: Category;
   /** Null uses the hue of the category. */
   hue: number | null;
-  /** Files of item photos. The first is the subject, and up to four more fill the corners. */
-  photoPaths: string[];
+  /** Null draws an icon of the category. */
+  subjectPhotoPath: string | null;
+  /** Up to four fill the corners. */
+  otherPhotoPaths: string[];
 }
 
 function formatColor(hue: number, saturation: number, lightness: number): string {
@@ -88,7 +90,8 @@ export async function composeArtwork(source: ArtworkSource, random: RandomSource
   const motif = CATEGORY_MOTIFS[source.category];
   const hue = source.hue ?? motif.hue;
   const shadowFill = formatColor(hue, 70, 12);
-  const [subjectPhotoPath, ...cornerPhotoPaths] = source.photoPaths.slice(0, 5);
+  const { subjectPhotoPath } = source;
+  const cornerPhotoPaths = source.otherPhotoPaths.slice(0, 4);
   const [subjectIconPath = ''] = shuffleItems(random, motif.iconPaths.slice(0, 3));
   const otherIconPaths = shuffleItems(
     random,
@@ -103,7 +106,7 @@ export async function composeArtwork(source: ArtworkSource, random: RandomSource
     OUTER_TILE_CENTERS.map(async ([x, y], index) => {
       const photoPath = cornerPhotoPaths[index];
       const iconPath = otherIconPaths[index % otherIconPaths.length] ?? '';
-      const accentFill = formatColor(hue + 45 * (index + 1), 95, 72);
+      const accentFill = formatColor(hue + 11 * index - 35, 95, index % 2 === 0 ? 70 : 85);
       const panelSize = index < 4 ? 170 : 110;
       const element = photoPath
         ? await drawPhoto(photoPath, panelSize, shadowFill)

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { signInVerifiedUser } from '../../src/auth/sign-in.js';
 import { insertCatalogueItems } from '../../src/catalogue/queries.js';
@@ -117,4 +118,11 @@ export async function createWonCoupon(server, campaignFields = {}) {
 
 export function redeemCoupon({ owner, store }, coupon) {
   return readBody(owner.post('/redemptions', { storeId: store.id, code: coupon.qrPayload }));
+}
+
+export const VIDEO_PATH = join(import.meta.dirname, '../../dev/seed/demo-video.mp4');
+
+export async function uploadVideo(user) {
+  const { url } = await readBody(user.post('/media').attach('file', VIDEO_PATH));
+  return url;
 }
