@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CategorySchema, createTextSchema, CurrencySchema, MoneySchema } from '../http/schemas.js';
+import { allowNull, CategorySchema, createTextSchema, CurrencySchema, MoneySchema } from '../http/schemas.js';
 import { ImageUrlSchema } from '../media/schemas.js';
 import { StoreCountrySchema, StoreInputSchema, StoreSchema } from '../stores/schemas.js';
 
@@ -32,12 +32,12 @@ export const PartnerStoreSchema = z
     currency: CurrencySchema,
     exponent: z.int(),
     timeZone: z.string(),
-    redemptionFee: MoneySchema.nullable().describe('Null for staff'),
+    redemptionFee: allowNull(MoneySchema).describe('Null for staff'),
   })
   .meta({ id: 'PartnerStore' });
 
 export type PartnerStore = z.output<typeof PartnerStoreSchema>;
 
 export const PartnerSchema = z
-  .object({ brand: BrandSchema.nullable(), stores: z.array(PartnerStoreSchema) })
+  .object({ brand: allowNull(BrandSchema), stores: z.array(PartnerStoreSchema) })
   .meta({ id: 'Partner' });

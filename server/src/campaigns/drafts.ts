@@ -7,7 +7,7 @@ import { addMilliseconds } from '../time.js';
 import { changeCampaign, type CampaignRequest } from './lifecycle.js';
 import {
   getCampaign,
-  insertEmptyDraft,
+  upsertEmptyDraft,
   listOpenStores,
   replaceCampaignStores,
   updateDraft,
@@ -30,16 +30,18 @@ async function writeDraft(transaction: Database, brandId: string, campaignId: st
   );
 }
 
+/** A repeated `idempotencyKey` replaces the draft that the key created. */
 export function createDraft(
   pool: pg.Pool,
   brandId: string,
   draft: CampaignDraft,
   now: Date,
+  idempotencyKey: string | null = null,
 ): Promise<Campaign> {
   return runInTransaction(pool, async (transaction) => {
-    const campaignId = await insertEmptyDraft(transaction, brandId, draft.format, now);
-    await writeDraft(transaction, brandId, campaignId, draft);
-    return getCampaign(transaction, campaignId, now);
+    const { id, state } = await upsertEmptyDraft(transaction, brandId, idempotencyKey, now);
+    if (state === 'draft') await writeDraft(transaction, brandId, id, draft);
+    return getCampaign(transaction, id, now);
   });
 }
 

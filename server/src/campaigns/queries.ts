@@ -68,18 +68,21 @@ export async function lockCampaign(transaction: Database, campaignId: string) {
   return row;
 }
 
-export async function insertEmptyDraft(
+/** Returns the campaign that already has `idempotencyKey`, locked, instead of inserting a second one. */
+export function upsertEmptyDraft(
   database: Database,
   brandId: string,
-  format: string,
+  idempotencyKey: string | null,
   now: Date,
-): Promise<string> {
-  const { id } = await queryRow<{ id: string }>(
+) {
+  return queryRow<{ id: string; state: CampaignState }>(
     database,
-    `INSERT INTO campaigns (brand_id, format, config, title, body, created_at) VALUES ($1, $2, '{}', '', '', $3) RETURNING id`,
-    [brandId, format, now],
+    `INSERT INTO campaigns (brand_id, idempotency_key, format, config, title, body, created_at)
+     VALUES ($1, $2, 'fortune', '{}', '', '', $3)
+     ON CONFLICT (brand_id, idempotency_key) WHERE idempotency_key IS NOT NULL DO UPDATE SET idempotency_key = $2
+     RETURNING id, state`,
+    [brandId, idempotencyKey, now],
   );
-  return id;
 }
 
 export async function updateDraft(

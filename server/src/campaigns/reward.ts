@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { FieldError } from '../http/problem-schema.js';
-import { AmountMinorSchema, createTextSchema, MoneySchema } from '../http/schemas.js';
+import { allowNull, AmountMinorSchema, createTextSchema, MoneySchema } from '../http/schemas.js';
 import { findRangeViolations, findRequiredViolations } from '../http/violations.js';
 import { createMoney, type Currency } from '../money/currencies.js';
 
@@ -24,10 +24,10 @@ export const RewardSchema = z
   .object({
     type: RewardTypeSchema,
     percent: z.number().nullable(),
-    amount: MoneySchema.nullable(),
+    amount: allowNull(MoneySchema),
     itemName: z.string().nullable(),
     description: z.string().nullable(),
-    minimumSpend: MoneySchema.nullable(),
+    minimumSpend: allowNull(MoneySchema),
   })
   .meta({ id: 'Reward' });
 

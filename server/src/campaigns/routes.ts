@@ -55,11 +55,13 @@ export const campaignRoutes = [
     method: 'post',
     path: '/brands/:brandId/campaigns',
     summary: 'Create a draft',
+    acceptsIdempotencyKey: true,
     access: 'brandOwner',
     body: CampaignDraftSchema,
     response: CampaignSchema,
     status: 201,
-    handle: ({ context, params, body, now }) => createDraft(context.pool, params.brandId, body, now),
+    handle: ({ context, params, body, now, idempotencyKey }) =>
+      createDraft(context.pool, params.brandId, body, now, idempotencyKey),
   }),
   defineRoute({
     method: 'get',

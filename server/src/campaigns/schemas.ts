@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { FormatSettingsSchema } from '../formats/formats.js';
-import { createTextSchema, CurrencySchema, IdSchema, InstantInputSchema } from '../http/schemas.js';
+import {
+  allowNull,
+  createTextSchema,
+  CurrencySchema,
+  IdSchema,
+  InstantInputSchema,
+} from '../http/schemas.js';
 import { ImageUrlSchema } from '../media/schemas.js';
 import { RewardInputSchema } from './reward.js';
 
@@ -29,7 +35,7 @@ const DraftFieldsSchema = z
       .describe('Null starts the campaign when it is published'),
     endAt: InstantInputSchema.nullable().default(null),
     storeIds: z.array(IdSchema).max(1000).default([]),
-    reward: RewardInputSchema.nullable().default(null),
+    reward: allowNull(RewardInputSchema).default(null),
     couponValidDays: z.int32().nullable().default(null),
     stockTotal: z.int32().nullable().default(null),
     winProbability: z
@@ -85,8 +91,8 @@ const CampaignFieldsSchema = z
     startAt: z.date().nullable(),
     endAt: z.date().nullable(),
     storeIds: z.array(z.string()),
-    reward: RewardInputSchema.nullable(),
-    currency: CurrencySchema.nullable(),
+    reward: allowNull(RewardInputSchema),
+    currency: allowNull(CurrencySchema),
     couponValidDays: z.int().nullable(),
     stockTotal: z.int().nullable(),
     stockLeft: z.int().nullable(),

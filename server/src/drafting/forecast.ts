@@ -11,8 +11,8 @@ export interface TrafficHistory {
 // Starting assumptions, which the history of similar brands and then of the brand itself overrides.
 const DEFAULT_DAILY_PLAY_COUNT = 8;
 const DEFAULT_REDEMPTION_RATE = 0.35;
-/** A prior weighs as much as this many observed days, or this many observed wins. */
-const PRIOR_DAY_COUNT = 2;
+/** A prior weighs as much as this many observed plays or wins. Brands differ widely, so their own data soon prevails. */
+const PRIOR_PLAY_COUNT = 10;
 const PRIOR_WIN_COUNT = 20;
 
 /** The assumed share of plays that meet each format's condition. */
@@ -45,7 +45,12 @@ function shrinkTowardPrior(
 function estimateRates(histories: TrafficHistory[]) {
   return histories.reduce(
     (prior, { playCount, campaignDayCount, redemptionCount, winCount }) => ({
-      dailyPlayCount: shrinkTowardPrior(playCount, campaignDayCount, prior.dailyPlayCount, PRIOR_DAY_COUNT),
+      dailyPlayCount: shrinkTowardPrior(
+        playCount,
+        campaignDayCount,
+        prior.dailyPlayCount,
+        PRIOR_PLAY_COUNT / prior.dailyPlayCount,
+      ),
       redemptionRate: Math.min(
         1,
         shrinkTowardPrior(redemptionCount, winCount, prior.redemptionRate, PRIOR_WIN_COUNT),

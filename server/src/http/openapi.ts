@@ -41,10 +41,29 @@ function describeRoute(route: Route): RouteConfig {
   };
 }
 
+function assertNoNamedNullable(schema: z.ZodType | undefined): void {
+  if (!schema) return;
+  z.toJSONSchema(schema, {
+    io: 'input',
+    unrepresentable: 'any',
+    override({ zodSchema }) {
+      const id =
+        zodSchema instanceof z.ZodNullable ? z.globalRegistry.get(zodSchema.unwrap())?.id : undefined;
+      if (id)
+        throw new Error(
+          `The named schema ${id} is used with .nullable(). Use allowNull from http/schemas.ts.`,
+        );
+    },
+  });
+}
+
 export function createOpenApiDocument(routes: readonly Route[]) {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
-  for (const route of routes) registry.registerPath(describeRoute(route));
+  for (const route of routes) {
+    [route.body, route.response].forEach(assertNoNamedNullable);
+    registry.registerPath(describeRoute(route));
+  }
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Perkade API', version: '1.0.0' },

@@ -16,6 +16,11 @@ export function createTextSchema(maxLength: number) {
     .refine((text) => !UNSTORABLE_CHARACTER_PATTERN.test(text));
 }
 
+/** Use instead of `.nullable()` on a named schema, which zod-to-openapi would turn into a wrong component. */
+export function allowNull<Schema extends z.ZodType>(schema: Schema) {
+  return z.union([z.null(), schema]);
+}
+
 export const IdSchema = z.guid();
 
 export const IdempotencyKeySchema = z.string().regex(/^[\x21-\x7e]{1,100}$/);

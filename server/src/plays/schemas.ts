@@ -3,6 +3,7 @@ import { CouponSchema } from '../coupons/schemas.js';
 import { OfferSchema } from '../feed/schemas.js';
 import { ChallengeSchema } from '../formats/formats.js';
 import { AnswersSchema, LossReasonSchema } from '../formats/rules.js';
+import { allowNull } from '../http/schemas.js';
 
 const PlayResultSchema = z.enum(['won', 'lost', 'abandoned']).meta({ id: 'PlayResult' });
 
@@ -12,8 +13,8 @@ export const PlayOutcomeSchema = z
   .object({
     id: z.string(),
     result: PlayResultSchema,
-    lossReason: LossReasonSchema.nullable(),
-    coupon: CouponSchema.nullable(),
+    lossReason: allowNull(LossReasonSchema),
+    coupon: allowNull(CouponSchema),
     nextPlayAt: z.date().nullable().describe('Null when the play cost no cooldown'),
   })
   .meta({ id: 'PlayOutcome' });
@@ -23,9 +24,9 @@ export type PlayOutcome = z.output<typeof PlayOutcomeSchema>;
 export const PlaySchema = z
   .object({
     ...PlayOutcomeSchema.shape,
-    result: PlayResultSchema.nullable().describe('Null while the play is open'),
+    result: allowNull(PlayResultSchema).describe('Null while the play is open'),
     campaignId: z.string(),
-    challenge: ChallengeSchema.nullable().describe('Null once the play has a result'),
+    challenge: allowNull(ChallengeSchema).describe('Null once the play has a result'),
     remainingAttemptCount: z.int().describe('Tries left at a secret code'),
     startedAt: z.date(),
     deadlineAt: z.date().describe('The end of the countdown plus 20 s for the network'),

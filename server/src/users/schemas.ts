@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, LocaleSchema } from '../http/schemas.js';
+import { allowNull, createTextSchema, LocaleSchema } from '../http/schemas.js';
 import { normalizeIdentifier } from '../text/normalize.js';
 
 export const MAX_DISPLAY_NAME_LENGTH = 50;
@@ -21,7 +21,7 @@ export const UserSchema = z
     locale: LocaleSchema,
     country: z.string().nullable(),
     homeArea: z.string().nullable(),
-    ageBand: AgeBandSchema.nullable(),
+    ageBand: allowNull(AgeBandSchema),
     partnerEnabled: z.boolean(),
     createdAt: z.date(),
   })
@@ -41,7 +41,7 @@ export const ProfileChangesSchema = z
     locale: LocaleSchema,
     country: UserCountrySchema.nullable(),
     homeArea: createTextSchema(80).nullable(),
-    ageBand: AgeBandSchema.nullable(),
+    ageBand: allowNull(AgeBandSchema),
     partnerEnabled: z.boolean(),
   })
   .partial()
