@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { MAX_ITEM_COUNT, NewItemSchema } from '../catalogue/schemas.js';
-import { createTextSchema, CurrencySchema, IdSchema, LocaleSchema, MoneySchema } from '../http/schemas.js';
+import {
+  allowNull,
+  createTextSchema,
+  CurrencySchema,
+  IdSchema,
+  LocaleSchema,
+  MoneySchema,
+} from '../http/schemas.js';
 import { FAILURE_CODES } from './errors.js';
 
 const MAX_STORE_COUNT = 1000;
@@ -28,7 +35,7 @@ const ImportedItemSchema = z
     categoryName: z.string(),
     price: MoneySchema,
     isDoubtful: z.boolean(),
-    existingPrice: MoneySchema.nullable().meta({
+    existingPrice: allowNull(MoneySchema).meta({
       description: 'The current price, if the store has this item',
     }),
   })
