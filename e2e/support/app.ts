@@ -68,6 +68,7 @@ export async function createApp(browser: Browser, options: AppOptions = {}) {
     await page.goto(appUrl + path);
     await page
       .locator('#root :is([role=button], [role=tab], [role=heading])')
+      .filter({ visible: true })
       .first()
       .waitFor({ timeout: 90_000 });
   }

@@ -30,6 +30,7 @@ export const EXPORT_QUERIES = {
   hiddenBrands: 'SELECT name FROM hidden_brands JOIN brands ON brands.id = brand_id WHERE user_id = $1',
   reports: 'SELECT campaign_id, reason, comment, reported_at FROM campaign_reports WHERE reporter_id = $1',
   uploads: 'SELECT url, created_at FROM media WHERE owner_id = $1',
+  menuImports: 'SELECT store_id, source, status, items, updated_at FROM menu_imports WHERE user_id = $1',
   staffRoles: `SELECT name AS store_name, invited_at
     FROM staff_members JOIN users USING (email) JOIN stores ON stores.id = store_id WHERE users.id = $1`,
   confirmedRedemptions: 'SELECT store_id, redeemed_at, undone_at FROM redemptions WHERE staff_id = $1',
