@@ -11,10 +11,11 @@ import {
   type PendingEdit,
 } from '../utils/listEdits';
 import { api, type Schemas } from './api';
-import { getListQueue, listKey, updateListQueue, useListQueue } from './listSync';
+import { getListQueue, listKey, updateListQueue, useListQueue, type ListRefusal } from './listSync';
 
 export const MAX_LIST_ITEM_COUNT = 500;
 export const MAX_LIST_QUANTITY = 99;
+export const MAX_LIST_NAME_LENGTH = 200;
 
 /** `entries` is the server's list with the pending edits applied. */
 export function useList() {
@@ -23,9 +24,16 @@ export function useList() {
     queryFn: async ({ signal }) => (await api.get('/list', { signal })).items,
     meta: { persist: true },
   });
-  const { edits, refusals } = useListQueue();
+  const { edits } = useListQueue();
   const entries = useMemo(() => applyPendingEdits(query.data ?? [], edits), [query.data, edits]);
-  return { query, entries, pendingEditCount: edits.length, refusals };
+  return { query, entries };
+}
+
+interface ProductSwitch {
+  itemId: string;
+  name: string;
+  product: ListProduct;
+  packCount: number;
 }
 
 function createListActions(queryClient: QueryClient) {
@@ -63,9 +71,23 @@ function createListActions(queryClient: QueryClient) {
     enqueueEdits(items.map((item) => ({ id: randomUUID(), type: 'remove', item })));
   }
 
-  const dismissRefusals = () => updateListQueue(queryClient, { refusals: [] });
+  /** Points each entry at the product of its offer, in the number of packs that covers it. */
+  function switchProducts(offers: ProductSwitch[]): void {
+    const entries = getEntries();
+    const edits = offers.flatMap(({ itemId, name, product, packCount }): PendingEdit[] => {
+      const item = entries.find((entry) => entry.id === itemId);
+      if (!item || item.product?.catalogueItemId === product.catalogueItemId) return [];
+      return [{ id: randomUUID(), type: 'update', item, changes: { name, product, quantity: packCount } }];
+    });
+    enqueueEdits(edits);
+  }
 
-  return { getEntries, addItem, insertItems, updateItem, removeItems, dismissRefusals };
+  function dismissRefusals(code: ListRefusal['code']): void {
+    const refusals = getListQueue(queryClient).refusals.filter((refusal) => refusal.code !== code);
+    updateListQueue(queryClient, { refusals });
+  }
+
+  return { getEntries, addItem, insertItems, updateItem, removeItems, switchProducts, dismissRefusals };
 }
 
 /** Every action applies at once and is sent when there is a connection. */

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { failRequests, stallRequests, type Scene, type SceneContext } from '../support/scenes';
+
+const DEALS_PATH = /\/deals$/;
+
+async function openBestDeal({ openTab, pressButton, t }: SceneContext, name = 'Cappuccino') {
+  await openTab('List');
+  await pressButton(t('list:bestDealFor', { name }));
+}
+
+async function openComparison({ openTab, pressButton, t }: SceneContext) {
+  await openTab('List');
+  await pressButton(t('list:compare'));
+}
+
+async function openEntry({ openTab, page, t }: SceneContext, name: string) {
+  await openTab('List');
+  await page.getByRole('button', { name: t('list:edit', { name, quantity: 1 }) }).click();
+}
+
+function addFreeText({ user }: SceneContext, name: string) {
+  const ids = { id: randomUUID(), itemId: randomUUID() };
+  const edit = { ...ids, type: 'add', name, quantity: 1, isChecked: false, addedAt: new Date() };
+  return Promise.resolve(user?.post('/list', { edits: [edit] }));
+}
+
+export const scenes: Scene[] = [
+  { name: 'entries', run: (app) => app.openTab('List') },
+  { name: 'empty', account: 'new', run: (app) => app.openTab('List') },
+  { name: 'loading', prepare: ({ page }) => stallRequests(page, '/list'), run: (app) => app.openTab('List') },
+  { name: 'error', prepare: ({ page }) => failRequests(page, '/list'), run: (app) => app.openTab('List') },
+  {
+    name: 'offline',
+    async run({ openTab, page, goOffline }) {
+      await openTab('List');
+      const checkbox = page.getByRole('checkbox', { name: 'Cappuccino' });
+      await checkbox.waitFor();
+      await goOffline();
+      await checkbox.click();
+    },
+  },
+  { name: 'entry', run: (app) => openEntry(app, 'Cappuccino') },
+  {
+    name: 'undo',
+    account: 'new',
+    prepare: (app) => addFreeText(app, 'Birthday candles'),
+    async run(app) {
+      await openEntry(app, 'Birthday candles');
+      await app.pressButton(app.t('remove'));
+    },
+  },
+  { name: 'best-deal', run: (app) => openBestDeal(app) },
+  {
+    name: 'best-deal-pack-size',
+    account: 'new',
+    prepare: (app) => addFreeText(app, 'Olive oil 750 ml'),
+    run: (app) => openBestDeal(app, 'Olive oil 750 ml'),
+  },
+  {
+    name: 'best-deal-empty',
+    account: 'new',
+    prepare: (app) => addFreeText(app, 'Birthday candles'),
+    run: (app) => openBestDeal(app, 'Birthday candles'),
+  },
+  {
+    name: 'best-deal-loading',
+    prepare: ({ page }) => stallRequests(page, DEALS_PATH),
+    run: (app) => openBestDeal(app),
+  },
+  {
+    name: 'best-deal-error',
+    prepare: ({ page }) => failRequests(page, DEALS_PATH),
+    run: (app) => openBestDeal(app),
+  },
+  { name: 'comparison', run: openComparison },
+  {
+    name: 'comparison-per-item',
+    async run(app) {
+      await openComparison(app);
+      await app.page.getByRole('radio', { name: app.t('deals:comparison.perItem') }).click();
+    },
+  },
+];

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../themes';
+import type { ListProduct } from '../../utils/listEdits';
+import { getStoreTitle } from '../../utils/listRows';
+import type { Money } from '../../utils/money';
+import { Price } from '../deals/Price';
+import { SectionLabel } from '../ui';
+
+export function StoreHeading({ store, total }: { store: ListProduct | null; total: Money | undefined }) {
+  const { t } = useTranslation('list');
+  return (
+    <View style={styles.heading}>
+      <View style={styles.title}>
+        <SectionLabel title={store ? getStoreTitle(store) : t('anyStore')} />
+      </View>
+      {total && <Price money={total} size={24} color="textMuted" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, paddingVertical: spacing.xs },
+  title: { flex: 1 },
+});
