@@ -1,0 +1,96 @@
+import { failRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+
+const MINUTE_MS = 60_000;
+const reward = {
+  type: 'percent',
+  percent: 25,
+  amount: null,
+  itemName: 'Any coffee',
+  description: 'One coffee for each visit',
+  minimumSpend: null,
+};
+
+function createRedemption(code6: string, ageMinutes: number, isUndone = false) {
+  const redeemedAt = new Date(Date.now() - ageMinutes * MINUTE_MS);
+  const undoableUntil = new Date(redeemedAt.getTime() + 5 * MINUTE_MS);
+  return { id: code6, code6, reward, redeemedAt, undoableUntil, undoneAt: isUndone ? redeemedAt : null };
+}
+
+function stubLog({ page }: SceneContext) {
+  const items = [
+    createRedemption('048213', 1),
+    createRedemption('771905', 24, true),
+    createRedemption('302648', 51),
+  ];
+  return stubResponse(page, /^\/stores\/.+\/redemptions$/, { items, nextCursor: null });
+}
+
+async function scanValidCoupon({ page, scanQrCode }: SceneContext) {
+  await stubResponse(page, '/redemptions/lookup', { code6: '048213', reward, expiresAt: new Date() });
+  await scanQrCode('perkade:demo');
+}
+
+function createRefusalScene(name: string, problem: object): Scene {
+  return {
+    name,
+    prepare: ({ page }) => failRequests(page, '/redemptions/lookup', problem),
+    run: ({ scanQrCode }) => scanQrCode('perkade:demo'),
+  };
+}
+
+const staffScenes: Scene[] = [
+  { name: 'ready', prepare: stubLog },
+  { name: 'typing', run: ({ t, pressButton }) => pressButton(t('counter:typeInstead')) },
+  { name: 'camera-denied', permissions: { camera: 'blocked' } },
+  { name: 'valid', run: scanValidCoupon },
+  {
+    name: 'redeemed',
+    async run(context) {
+      await scanValidCoupon(context);
+      await stubResponse(context.page, /^\/redemptions$/, createRedemption('048213', 0));
+      await context.pressButton(context.t('counter:confirm'));
+    },
+  },
+  {
+    name: 'unconfirmed',
+    async run(context) {
+      await scanValidCoupon(context);
+      await failRequests(context.page, /^\/redemptions$/, { status: 503 });
+      await context.pressButton(context.t('counter:confirm'));
+      await context.page.getByText(context.t('counter:unconfirmed')).waitFor();
+    },
+  },
+  createRefusalScene('already-redeemed', {
+    code: 'already_redeemed',
+    redeemedAt: new Date(),
+    storeName: 'La Marsa',
+  }),
+  createRefusalScene('wrong-store', { code: 'wrong_store', validStoreNames: ['Lac 2', 'Sidi Bou Saïd'] }),
+  createRefusalScene('unknown-code', { code: 'coupon_not_found' }),
+  createRefusalScene('typing-paused', { code: 'typed_entry_paused', retryAfterSec: 480 }),
+  {
+    name: 'offline',
+    async run({ page, goOffline, scanQrCode }) {
+      await page.getByTestId('scanner-view').waitFor();
+      await goOffline();
+      await scanQrCode('perkade:demo');
+    },
+  },
+  { name: 'undo', prepare: stubLog, run: ({ t, pressButton }) => pressButton(t('counter:undo.action')) },
+  { name: 'log', prepare: stubLog, run: ({ t, pressButton }) => pressButton(t('counter:log.open')) },
+  {
+    name: 'log-empty',
+    prepare: ({ page }) => stubResponse(page, /^\/stores\/.+\/redemptions$/),
+    run: ({ t, pressButton }) => pressButton(t('counter:log.open')),
+  },
+  {
+    name: 'removed',
+    async run({ page, restart }) {
+      await page.getByTestId('scanner-view').waitFor();
+      await stubResponse(page, '/me/partner', { brand: null, stores: [] });
+      await restart();
+    },
+  },
+];
+
+export const scenes: Scene[] = staffScenes.map((scene) => ({ ...scene, account: 'staff' }));

@@ -1,0 +1,71 @@
+import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+
+const openWallet = ({ openTab }: SceneContext) => openTab('Wallet');
+
+async function openGroup(context: SceneContext, status: string) {
+  await openWallet(context);
+  await context.page.getByRole('radio', { name: context.t(`wallet:groups.${status}`) }).click();
+}
+
+async function openCoupon(context: SceneContext, status = 'active') {
+  const { items } = await context.user!.get(`/wallet?status=${status}`);
+  await context.start(`/coupons/${items.find(({ isGift }) => !isGift).id}`);
+}
+
+async function submitRecipient(context: SceneContext, recipient: string) {
+  const { page, t, pressButton } = context;
+  await openCoupon(context);
+  await pressButton(t('wallet:transfer.title'));
+  await page.getByRole('textbox', { name: t('wallet:transfer.recipient') }).fill(recipient);
+  await pressButton(t('continue'));
+}
+
+async function openNotices(context: SceneContext) {
+  await openWallet(context);
+  await context.pressButton(new RegExp(`^${context.t('notices:title')}`));
+}
+
+async function openSettings(context: SceneContext) {
+  await openNotices(context);
+  await context.pressButton(context.t('notices:settings.open'));
+}
+
+export const scenes: Scene[] = [
+  { name: 'active', run: openWallet },
+  ...['redeemed', 'expired', 'transferred-out'].flatMap((status): Scene[] => [
+    { name: status, run: (context) => openGroup(context, status) },
+    { name: `coupon-${status}`, run: (context) => openCoupon(context, status) },
+  ]),
+  { name: 'empty', account: 'new', run: openWallet },
+  { name: 'empty-group', account: 'new', run: (context) => openGroup(context, 'transferred-out') },
+  { name: 'loading', prepare: ({ page }) => stallRequests(page, '/wallet'), run: openWallet },
+  { name: 'error', prepare: ({ page }) => failRequests(page, '/wallet'), run: openWallet },
+  {
+    name: 'offline',
+    async run(context) {
+      await openWallet(context);
+      await context.page.getByText(context.t('wallet:readyToUse')).waitFor();
+      await context.goOffline();
+    },
+  },
+  { name: 'coupon', run: (context) => openCoupon(context) },
+  { name: 'coupon-missing', path: '/coupons/00000000-0000-4000-8000-000000000000' },
+  { name: 'transfer-confirm', run: (context) => submitRecipient(context, 'lina@example.com') },
+  {
+    name: 'transfer-refused',
+    async run(context) {
+      await failRequests(context.page, /\/transfer$/, { status: 404, code: 'recipient_not_found' });
+      await submitRecipient(context, '@linaa');
+      await context.pressButton(context.t('wallet:transfer.send'));
+    },
+  },
+  { name: 'notices', run: openNotices },
+  {
+    name: 'notices-empty',
+    prepare: ({ page }) => stubResponse(page, '/notices', { items: [], nextCursor: null, unreadCount: 0 }),
+    run: openNotices,
+  },
+  { name: 'notices-loading', prepare: ({ page }) => stallRequests(page, '/notices'), run: openNotices },
+  { name: 'settings', permissions: { notifications: 'granted' }, run: openSettings },
+  { name: 'settings-blocked', permissions: { notifications: 'blocked' }, run: openSettings },
+];
