@@ -4,8 +4,8 @@ import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 const KEY_PREFIX = 'query:';
 /** Increment when a persisted response changes shape incompatibly; rows of other versions are dropped. */
 const FORMAT_VERSION = 1;
-/** Android cannot read back a row over about 2 MB, and one UTF-16 unit takes up to 3 bytes. */
-const MAX_ROW_LENGTH = 650_000;
+/** Android cannot read back a row over about 2 MB. */
+const MAX_ROW_BYTES = 1_900_000;
 /** Queries that share their first key element are one resource; its most recent rows survive a restart. */
 const MAX_ROWS_PER_RESOURCE = 20;
 
@@ -97,7 +97,8 @@ export function startPersistingQueries(queryClient: QueryClient, userId: string)
       data: state.data,
       updatedAt: state.dataUpdatedAt,
     } satisfies QueryRow);
-    if (json.length <= MAX_ROW_LENGTH) enqueueWrite(() => AsyncStorage.setItem(key, json));
+    if (new TextEncoder().encode(json).length <= MAX_ROW_BYTES)
+      enqueueWrite(() => AsyncStorage.setItem(key, json));
   });
 }
 
