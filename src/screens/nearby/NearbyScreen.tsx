@@ -1,5 +1,19 @@
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { AreaButton } from '../../components/feed/AreaButton';
+import { AreaSearch } from '../../components/nearby/AreaSearch';
+import { NearbySkeleton, NearbyStores } from '../../components/nearby/NearbyStores';
+import { ScanButton } from '../../components/nearby/ScanButton';
+import { Screen, ScreenHeader } from '../../components/ui';
+import { useSearchArea } from '../../context/SearchAreaContext';
 
 export function NearbyScreen() {
-  return <View />;
+  const { t } = useTranslation('nearby');
+  const { area, isLocating } = useSearchArea();
+  if (area)
+    return <NearbyStores area={area} title={<ScreenHeader title={t('title')} trailing={<AreaButton />} />} />;
+  return (
+    <Screen layout="list" header={<ScreenHeader title={t('title')} trailing={<ScanButton />} />}>
+      {isLocating ? <NearbySkeleton /> : <AreaSearch />}
+    </Screen>
+  );
 }

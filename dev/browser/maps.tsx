@@ -1,0 +1,77 @@
+import { useState, type MouseEvent } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../src/context/ThemeContext';
+import { MARKER_HEIGHT, toDegreeSpan, type MapsAdapter, type MapViewProps } from '../../src/device/maps';
+import { MapDrawing } from './MapDrawing';
+
+/** Places the real markers at their true offsets from the centre, over a drawn street plan. */
+function MapView({ center, spanMeters, markers, showsUserPosition, onMarkerPress, onPress }: MapViewProps) {
+  const { colors } = useTheme();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const degreesPerPixel = toDegreeSpan(spanMeters / Math.max(1, Math.min(width, height)), center.lat);
+
+  function reportPress({ nativeEvent: { offsetX, offsetY } }: MouseEvent) {
+    onPress?.({
+      lat: center.lat - (offsetY - height / 2) * degreesPerPixel.lat,
+      lng: center.lng + (offsetX - width / 2) * degreesPerPixel.lng,
+    });
+  }
+
+  const visibleMarkers = markers
+    .map((marker) => ({
+      ...marker,
+      x: width / 2 + (marker.lng - center.lng) / degreesPerPixel.lng,
+      y: height / 2 - (marker.lat - center.lat) / degreesPerPixel.lat,
+    }))
+    .filter(({ x, y }) => x > 0 && x < width && y > 0 && y < height + MARKER_HEIGHT / 2)
+    .sort((first, second) => first.y - second.y);
+
+  return (
+    <View testID="map-view" style={styles.map} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      <MapDrawing offsetX={width / 2} offsetY={height / 2} />
+      <div style={{ position: 'absolute', inset: 0 }} onClick={reportPress} />
+      {showsUserPosition && (
+        <View
+          style={[
+            styles.user,
+            {
+              left: width / 2 - 8,
+              top: height / 2 - 8,
+              backgroundColor: colors.secondary,
+              borderColor: colors.paper,
+            },
+          ]}
+        />
+      )}
+      {visibleMarkers.map(({ id, label, content, isRaised, x, y }) => (
+        <Pressable
+          key={id}
+          role="button"
+          aria-label={label}
+          onPress={() => onMarkerPress?.(id)}
+          style={[styles.marker, { left: x, top: y - MARKER_HEIGHT, zIndex: isRaised ? 1 : 0 }]}
+        >
+          {content}
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+export const maps: MapsAdapter = {
+  MapView,
+  openDirections: async ({ lat, lng }) => console.info(`A phone opens its maps app at ${lat},${lng} here.`),
+};
+
+const styles = StyleSheet.create({
+  map: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  marker: { position: 'absolute', transform: [{ translateX: '-50%' }] },
+  user: {
+    position: 'absolute',
+    width: 16,
+    height: 16,
+    borderRadius: 8,
+    borderWidth: 3,
+    pointerEvents: 'none',
+  },
+});

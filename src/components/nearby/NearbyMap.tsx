@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDevice } from '../../context/DeviceContext';
+import type { SearchArea } from '../../context/SearchAreaContext';
+import type { NearbyStore } from '../../services/stores';
+import { spacing } from '../../themes';
+import { IconButton } from '../ui';
+import { StorePin } from './StorePin';
+
+const FRAMED_STORE_COUNT = 6;
+const MIN_SPAN_METERS = 600;
+
+/** Wide enough for the nearest stores, with room for their pins. */
+function getSpanMeters(stores: NearbyStore[]): number {
+  const radiusMeters = stores.slice(0, FRAMED_STORE_COUNT).at(-1)?.distanceMeters ?? 0;
+  return Math.max(MIN_SPAN_METERS, radiusMeters * 2.4);
+}
+
+interface NearbyMapProps {
+  area: SearchArea;
+  stores: NearbyStore[];
+  selectedId: string | null;
+  isExpanded: boolean;
+  onSelect: (storeId: string | null) => void;
+  onExpandedChange: (isExpanded: boolean) => void;
+}
+
+export function NearbyMap({
+  area,
+  stores,
+  selectedId,
+  isExpanded,
+  onSelect,
+  onExpandedChange,
+}: NearbyMapProps) {
+  const { t } = useTranslation('nearby');
+  const { MapView } = useDevice().maps;
+  const height = Math.round(useWindowDimensions().height * 0.27);
+  if (!MapView) return null;
+
+  const markers = stores.map(({ id, lat, lng, brandName, category, liveCampaignCount }) => ({
+    id,
+    lat,
+    lng,
+    label: t('map.pin', { name: brandName }),
+    isRaised: id === selectedId,
+    content: (
+      <StorePin category={category} isSelected={id === selectedId} hasOffers={liveCampaignCount > 0} />
+    ),
+  }));
+  return (
+    <View style={[styles.frame, isExpanded ? styles.expanded : { height }]}>
+      <MapView
+        center={area}
+        spanMeters={getSpanMeters(stores)}
+        markers={markers}
+        isPannable={isExpanded}
+        showsUserPosition={area.source === 'device'}
+        onMarkerPress={onSelect}
+        onPress={() => onSelect(null)}
+      />
+      <View style={styles.toggle}>
+        <IconButton
+          icon={isExpanded ? 'format-list-bulleted' : 'arrow-expand'}
+          variant={isExpanded ? 'primary' : 'secondary'}
+          label={t(isExpanded ? 'map.showList' : 'map.expand')}
+          onPress={() => onExpandedChange(!isExpanded)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginHorizontal: -spacing.screen },
+  expanded: { flex: 1 },
+  toggle: { position: 'absolute', top: spacing.sm, end: spacing.screen },
+});

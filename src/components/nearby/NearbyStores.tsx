@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SearchArea } from '../../context/SearchAreaContext';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { EMPTY_NEARBY_FILTER, useNearbyStores } from '../../services/stores';
+import { categoryStyles, spacing } from '../../themes';
+import {
+  EmptyState,
+  PagedList,
+  Panel,
+  QueryBoundary,
+  Screen,
+  SearchField,
+  Skeleton,
+  SkeletonRows,
+} from '../ui';
+import { NearbyFilters } from './NearbyFilters';
+import { NearbyMap } from './NearbyMap';
+import { ScanButton } from './ScanButton';
+import { StorePreviewSheet } from './StorePreviewSheet';
+import { StoreSummaryView } from './StoreSummaryView';
+
+export function NearbySkeleton() {
+  return (
+    <>
+      <Skeleton height={200} />
+      <SkeletonRows count={3} height={96} />
+    </>
+  );
+}
+
+/** The Nearby screen once there is an area: filters, the map, the list and the preview of a pin. */
+export function NearbyStores({ area, title }: { area: SearchArea; title: ReactNode }) {
+  const { t } = useTranslation('nearby');
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState(EMPTY_NEARBY_FILTER);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isMapExpanded, setIsMapExpanded] = useState(false);
+  const query = useDebouncedValue(filter.query.trim());
+  const nearby = useNearbyStores({ lat: area.lat, lng: area.lng }, { ...filter, query });
+  const selectedStore = nearby.data?.find((store) => store.id === selectedId);
+  const closePreview = useCallback(() => setSelectedId(null), []);
+
+  const header = (
+    <>
+      {title}
+      <View style={styles.searchRow}>
+        <SearchField
+          label={t('search')}
+          value={filter.query}
+          onChangeText={(text) => setFilter({ ...filter, query: text })}
+          style={styles.fill}
+        />
+        <ScanButton />
+      </View>
+      <NearbyFilters filter={filter} onChange={setFilter} />
+    </>
+  );
+  const empty =
+    query || filter.category || filter.isOpenOnly ? (
+      <EmptyState
+        icon="store-search"
+        title={t('noMatches.title')}
+        action={{ label: t('noMatches.action'), onPress: () => setFilter(EMPTY_NEARBY_FILTER) }}
+      />
+    ) : (
+      <EmptyState
+        icon="map-search"
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{
+          label: t('empty.action'),
+          icon: 'city-variant',
+          onPress: () => navigation.navigate('CitySearch'),
+        }}
+      />
+    );
+
+  return (
+    <View style={styles.fill}>
+      <Screen layout="list" header={header}>
+        <QueryBoundary query={nearby} skeleton={<NearbySkeleton />}>
+          {(stores) => {
+            const map = (
+              <NearbyMap
+                area={area}
+                stores={stores}
+                selectedId={selectedId}
+                isExpanded={isMapExpanded}
+                onSelect={setSelectedId}
+                onExpandedChange={setIsMapExpanded}
+              />
+            );
+            if (isMapExpanded && stores.length > 0) return map;
+            return (
+              <PagedList
+                query={nearby}
+                items={stores}
+                getKey={(store) => store.id}
+                header={stores.length > 0 ? map : undefined}
+                empty={empty}
+                renderItem={(store) => (
+                  <Panel
+                    accent={categoryStyles[store.category].color}
+                    onPress={() => navigation.navigate('Store', { storeId: store.id })}
+                  >
+                    <StoreSummaryView store={store} />
+                  </Panel>
+                )}
+              />
+            );
+          }}
+        </QueryBoundary>
+      </Screen>
+      {selectedStore && <StorePreviewSheet store={selectedStore} onClose={closePreview} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { StoreDetail } from '../../services/stores';
+import { spacing } from '../../themes';
+import { formatMinuteOfDay, formatWeekday, groupWeekdays, type OpeningRange } from '../../utils/hours';
+import { isolateLeftToRight } from '../../utils/text';
+import { AppText, Panel } from '../ui';
+import { OpenStatus } from './OpenStatus';
+
+export function WeeklyHours({ store }: { store: StoreDetail }) {
+  const { t } = useTranslation('nearby');
+  if (store.hours.length === 0) return <AppText color="textMuted">{t('hours.none')}</AppText>;
+
+  function formatRange({ opensAtMinute, closesAtMinute }: OpeningRange): string {
+    if (opensAtMinute === 0 && closesAtMinute === 0) return t('hours.allDay');
+    return isolateLeftToRight(`${formatMinuteOfDay(opensAtMinute)} – ${formatMinuteOfDay(closesAtMinute)}`);
+  }
+
+  return (
+    <Panel accent={store.isOpenNow ? 'success' : 'outline'} style={styles.panel}>
+      <OpenStatus store={store} size={18} />
+      {groupWeekdays(store.hours).map(({ firstWeekday, lastWeekday, ranges }) => {
+        const isToday = store.localWeekday >= firstWeekday && store.localWeekday <= lastWeekday;
+        const textProps = isToday ? ({ variant: 'bodyBold' } as const) : { color: 'textMuted' };
+        return (
+          <View key={firstWeekday} accessible style={styles.row}>
+            <AppText {...textProps} style={styles.days}>
+              {firstWeekday === lastWeekday
+                ? formatWeekday(firstWeekday, 'long')
+                : `${formatWeekday(firstWeekday)} – ${formatWeekday(lastWeekday)}`}
+            </AppText>
+            <AppText {...textProps} align="end">
+              {ranges.map(formatRange).join('\n') || t('hours.closed')}
+            </AppText>
+          </View>
+        );
+      })}
+      <AppText size={12} color="textMuted">
+        {t('hours.timeZone', { timeZone: isolateLeftToRight(store.timeZone.replaceAll('_', ' ')) })}
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 6 },
+  row: { flexDirection: 'row', gap: spacing.md },
+  days: { flex: 1 },
+});
