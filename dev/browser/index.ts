@@ -7,6 +7,7 @@ import { DateTimeDialog } from './DateTimeDialog';
 import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
+import { maps } from './maps';
 import { notifications } from './notifications';
 
 /** Dialogs are mounted outside the root view, so the document carries the language and direction too. */
@@ -25,6 +26,7 @@ export const browserDevice: Device = {
     removeToken: async () => localStorage.removeItem('dev:token'),
   },
   location,
+  maps,
   camera,
   files,
   documents,

@@ -1,11 +1,13 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { MapsAdapter } from './maps';
 import type { NotificationAdapter, PushGateway } from './notificationTypes';
 
 /** Everything that needs a phone. The entry point passes one implementation to <App>; read it with `useDevice()`. */
 export interface Device {
   tokenStorage: TokenStorage;
   location: LocationAdapter;
+  maps: MapsAdapter;
   camera: CameraAdapter;
   files: FilePicker;
   documents: DocumentAdapter;

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../components/ui';
@@ -6,6 +6,7 @@ import { ConfirmDialog } from '../components/ui';
 /**
  * Asks before the screen closes while `isDirty`, also on Android's back button and the iOS swipe.
  * Render `discardDialog`, and call `allowLeaving()` before navigating away after a successful save.
+ * `confirmLeaving(run)` asks the same before an exit that is not a navigation action.
  * `text` replaces the wording about unsaved changes.
  */
 export function useDiscardGuard(
@@ -14,13 +15,15 @@ export function useDiscardGuard(
 ) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [blockedAction, setBlockedAction] = useState<{ run: () => void } | null>(null);
   const isLeavingAllowed = useRef(false);
 
-  usePreventRemove(isDirty, ({ data: { action } }) => {
-    if (isLeavingAllowed.current) navigation.dispatch(action);
-    else setBlockedAction(action);
-  });
+  function confirmLeaving(run: () => void) {
+    if (isDirty && !isLeavingAllowed.current) setBlockedAction({ run });
+    else run();
+  }
+
+  usePreventRemove(isDirty, ({ data: { action } }) => confirmLeaving(() => navigation.dispatch(action)));
 
   const allowLeaving = useCallback(() => {
     isLeavingAllowed.current = true;
@@ -37,10 +40,10 @@ export function useDiscardGuard(
       onCancel={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null);
-        navigation.dispatch(blockedAction);
+        blockedAction.run();
       }}
     />
   );
 
-  return { discardDialog, allowLeaving };
+  return { discardDialog, allowLeaving, confirmLeaving };
 }

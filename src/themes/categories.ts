@@ -9,3 +9,5 @@ export const categoryStyles = {
 } as const;
 
 export type CategoryName = keyof typeof categoryStyles;
+
+export const CATEGORY_NAMES: CategoryName[] = ['cafe', 'restaurant', 'beauty', 'boutique', 'retail'];

@@ -1,4 +1,4 @@
-export { categoryStyles, type CategoryName } from './categories';
+export { CATEGORY_NAMES, categoryStyles, type CategoryName } from './categories';
 export { formatStyles, type FormatName } from './formats';
 export type { IconName } from './icons';
 export { palettes, resolveColor, type Palette, type ThemeColor, type ThemeMode } from './palettes';

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import type { MapViewProps } from '../../src/device/maps';
 import type { Device, PermissionStatus, PickedFile, ScannerViewProps } from '../../src/device/types';
 
 /** A permission that starts as `status` and becomes `answer` when it is requested. */
@@ -31,6 +32,17 @@ export function createFakeNotifications(status: PermissionStatus = 'granted', an
   };
 }
 
+/** To tap the map: `fireEvent(screen.getByTestId('map-view'), 'press', position)`. */
+function FakeMapView(props: MapViewProps) {
+  return (
+    <View testID="map-view" {...props}>
+      {props.markers.map(({ id, label }) => (
+        <Pressable key={id} role="button" aria-label={label} onPress={() => props.onMarkerPress?.(id)} />
+      ))}
+    </View>
+  );
+}
+
 export function createFakeFile(name: string, type: string): PickedFile {
   const uri = `file:///cache/${name}`;
   return { uri, name, sizeBytes: 1024, formPart: { uri, name, type } };
@@ -45,6 +57,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}): Device {
       removeToken: async () => void (storedToken = null),
     },
     location: createFakeLocation(),
+    maps: { MapView: FakeMapView, openDirections: jest.fn(async () => {}) },
     camera: createFakeCamera(),
     files: {
       pickPhotos: jest.fn(async () => [createFakeFile('photo.jpeg', 'image/jpeg')]),

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSearchArea } from '../../context/SearchAreaContext';
+import { useNearestCity } from '../../services/cities';
 import { MIN_TOUCH_SIZE, spacing } from '../../themes';
 import { AppText, Icon, Touchable } from '../ui';
 
@@ -11,7 +12,8 @@ export function AreaButton() {
   const navigation = useNavigation();
   const { area, isLocating } = useSearchArea();
   const unnamedArea = t(area || isLocating ? 'area.nearYou' : 'area.choose');
-  const name = area?.source === 'city' ? area.name : unnamedArea;
+  const nearestCity = useNearestCity(area?.source === 'device' ? area : null).data;
+  const name = area?.source === 'city' ? area.name : (nearestCity?.name ?? unnamedArea);
   return (
     <Touchable
       aria-label={t('area.change', { area: name })}

@@ -27,6 +27,7 @@ export { ProgressBar } from './ProgressBar';
 export { QueryBoundary } from './QueryBoundary';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
+export { SearchField } from './SearchField';
 export { Select, SelectDialog } from './Select';
 export { Shape } from './Shape';
 export { Skeleton, SkeletonRows } from './Skeleton';

@@ -7,12 +7,14 @@ import { display } from './display';
 import { documents } from './documents';
 import { files } from './files';
 import { location } from './location';
+import { maps } from './maps';
 import { notifications } from './notifications';
 import { tokenStorage } from './tokenStorage';
 
 export const nativeDevice: Device = {
   tokenStorage,
   location,
+  maps,
   camera,
   files,
   documents,

@@ -10,9 +10,8 @@ import { useInterruptedPlay } from '../../hooks/useInterruptedPlay';
 import type { RootNavigation } from '../../navigation/types';
 import { createViewReporter } from '../../services/campaignViews';
 import { useFeed } from '../../services/offers';
-import { categoryStyles, spacing, type CategoryName } from '../../themes';
+import { CATEGORY_NAMES, categoryStyles, spacing, type CategoryName } from '../../themes';
 
-const CATEGORIES: CategoryName[] = ['cafe', 'restaurant', 'beauty', 'boutique', 'retail'];
 // A card counts as a view when half of it has been on screen for half a second.
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 500 };
 
@@ -32,7 +31,7 @@ export function FeedScreen() {
         label={t('category')}
         options={[
           { value: 'all' as const, label: t('common:all') },
-          ...CATEGORIES.map((value) => ({ value, label: t(`common:categories.${value}`) })),
+          ...CATEGORY_NAMES.map((value) => ({ value, label: t(`common:categories.${value}`) })),
         ]}
         value={category ?? 'all'}
         onChange={(value) => setCategory(value === 'all' ? undefined : value)}
