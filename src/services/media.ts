@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import type { PickedFile } from '../device/types';
 import { ApiError, isApiError, uploadFiles, type Schemas } from './api';
@@ -8,6 +8,7 @@ export type MediaKind = Schemas['Media']['kind'];
 export const MAX_MEDIA_MEGABYTES: Record<MediaKind, number> = { image: 15, video: 50 };
 
 const MEGABYTE_BYTES = 1024 * 1024;
+const uploadKey = ['mediaUpload'] as const;
 
 function assertFileSize({ sizeBytes }: PickedFile, kind: MediaKind): void {
   const limit = MAX_MEDIA_MEGABYTES[kind];
@@ -35,6 +36,7 @@ export function useMediaUpload(kind: MediaKind) {
   useEffect(() => () => abortController.current?.abort(), []);
 
   const mutation = useMutation({
+    mutationKey: uploadKey,
     mutationFn: async (file: PickedFile) => {
       assertFileSize(file, kind);
       setProgress(0);
@@ -52,4 +54,9 @@ export function useMediaUpload(kind: MediaKind) {
   }
 
   return { mutation, progress, cancelUpload };
+}
+
+/** True while any MediaField is uploading. */
+export function useIsUploadingMedia(): boolean {
+  return useIsMutating({ mutationKey: uploadKey }) > 0;
 }

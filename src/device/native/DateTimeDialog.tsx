@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button, Dialog } from '../../components/ui';
@@ -31,28 +31,26 @@ function IosDateTimeDialog({ title, initialDate, minimumDate, onConfirm, onCance
   );
 }
 
-/** Android provides one dialog for the day and another for the time. */
+/** Android provides one dialog for the day and another for the time. Its component would reset on each render. */
 function AndroidDateTimeDialog({ initialDate, minimumDate, onConfirm, onCancel }: DateTimeDialogProps) {
-  const [day, setDay] = useState<Date | null>(null);
-  return day ? (
-    <DateTimePicker
-      key="time"
-      mode="time"
-      is24Hour
-      value={day}
-      onValueChange={(_event, date) => onConfirm(date)}
-      onDismiss={onCancel}
-    />
-  ) : (
-    <DateTimePicker
-      key="date"
-      mode="date"
-      value={initialDate}
-      minimumDate={minimumDate}
-      onValueChange={(_event, date) => setDay(date)}
-      onDismiss={onCancel}
-    />
+  const openDialogs = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: initialDate,
+      minimumDate,
+      onDismiss: onCancel,
+      onValueChange: (_dateEvent, day) =>
+        DateTimePickerAndroid.open({
+          mode: 'time',
+          value: day,
+          is24Hour: true,
+          onDismiss: onCancel,
+          onValueChange: (_timeEvent, date) => onConfirm(date),
+        }),
+    }),
   );
+  useEffect(() => openDialogs(), []);
+  return null;
 }
 
 export const DateTimeDialog = Platform.OS === 'ios' ? IosDateTimeDialog : AndroidDateTimeDialog;

@@ -1,5 +1,93 @@
-import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CampaignRow } from '../../components/campaigns/CampaignRow';
+import {
+  Button,
+  ChipGroup,
+  EmptyState,
+  IconButton,
+  PagedList,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  SkeletonRows,
+} from '../../components/ui';
+import { useAppMode } from '../../context/AppModeContext';
+import type { RootNavigation } from '../../navigation/types';
+import { useCampaigns, type CampaignStatus } from '../../services/campaigns';
+
+const STATUSES: CampaignStatus[] = ['live', 'scheduled', 'draft', 'paused', 'ended'];
 
 export function CampaignsScreen() {
-  return <View />;
+  const { t } = useTranslation(['campaigns', 'common']);
+  const navigation = useNavigation<RootNavigation>();
+  const { setMode } = useAppMode();
+  const [filter, setFilter] = useState<CampaignStatus | 'all'>('all');
+  const query = useCampaigns(filter === 'all' ? undefined : filter);
+
+  const emptyState =
+    filter === 'all' ? (
+      <EmptyState icon="bullhorn" title={t('empty.title')} message={t('empty.message')} />
+    ) : (
+      <EmptyState icon="bullhorn-outline" title={t(`empty.${filter}`)}>
+        <Button variant="ghost" label={t('empty.showAll')} onPress={() => setFilter('all')} />
+      </EmptyState>
+    );
+
+  return (
+    <Screen
+      layout="list"
+      header={
+        <ScreenHeader
+          title={t('common:tabs.Campaigns')}
+          trailing={
+            <>
+              <IconButton
+                icon="account-switch"
+                label={t('common:switchToBuyer')}
+                onPress={() => setMode('buyer')}
+              />
+              <IconButton
+                variant="primary"
+                icon="qrcode-scan"
+                label={t('scan')}
+                onPress={() => navigation.navigate('Scanner')}
+              />
+            </>
+          }
+        />
+      }
+      footer={
+        <Button icon="plus" label={t('create')} onPress={() => navigation.navigate('CampaignBuilder')} />
+      }
+    >
+      <ChipGroup
+        label={t('statusFilter')}
+        options={[
+          { value: 'all' as const, label: t('common:all') },
+          ...STATUSES.map((status) => ({ value: status, label: t(`statuses.${status}`) })),
+        ]}
+        value={filter}
+        onChange={setFilter}
+      />
+      <QueryBoundary query={query} skeleton={<SkeletonRows count={3} height={106} />}>
+        {(campaigns) => (
+          <PagedList
+            key={filter}
+            query={query}
+            items={campaigns}
+            getKey={({ id }) => id}
+            renderItem={(campaign) => (
+              <CampaignRow
+                campaign={campaign}
+                onPress={() => navigation.navigate('Campaign', { campaignId: campaign.id })}
+              />
+            )}
+            empty={emptyState}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
 }

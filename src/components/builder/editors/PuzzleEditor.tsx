@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { PictureField } from '../fields/CopyFields';
+import { FormatNote } from './FormatNote';
+
+export function PuzzleEditor() {
+  const { t } = useTranslation('builder');
+  return (
+    <>
+      <FormatNote format="puzzle" />
+      <PictureField hint={t('puzzle.pictureHint')} />
+    </>
+  );
+}

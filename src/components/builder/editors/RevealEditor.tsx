@@ -1,0 +1,6 @@
+import { FormatNote } from './FormatNote';
+
+/** The odds, which the reward step holds, are this format's only setting. */
+export function RevealEditor() {
+  return <FormatNote format="reveal" />;
+}

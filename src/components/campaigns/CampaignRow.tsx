@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Campaign } from '../../services/campaigns';
+import { formatStyles, spacing } from '../../themes';
+import { AppText, Badge, Numeral, Panel, ProgressBar } from '../ui';
+import { getStatusCaption, getWonCount, STATUS_COLORS } from './campaignStatus';
+
+export function CampaignRow({ campaign, onPress }: { campaign: Campaign; onPress?: () => void }) {
+  const { t } = useTranslation('campaigns');
+  const color = STATUS_COLORS[campaign.status];
+  const title = campaign.title || t('untitled');
+  const statusText = t(`statuses.${campaign.status}`);
+  const caption = `${getStatusCaption(campaign)} · ${t('storeCount', { count: campaign.storeIds.length })}`;
+  const wonCount = getWonCount(campaign);
+  const stockTotal = campaign.stockTotal ?? 0;
+  return (
+    <Panel
+      accent={color}
+      onPress={onPress}
+      label={[title, statusText, caption, t('wonOfTotal', { wonCount, stockTotal })].join(', ')}
+      style={styles.panel}
+    >
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <Badge label={statusText} icon={formatStyles[campaign.format].icon} color={color} />
+          <AppText variant="heading" size={23} numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="label" color="textMuted">
+            {caption}
+          </AppText>
+        </View>
+        <View style={styles.stock}>
+          <View style={styles.fraction}>
+            <Numeral value={wonCount} size={stockTotal < 1000 ? 42 : 28} />
+            <AppText variant="numeral" size={20}>{`/ ${stockTotal}`}</AppText>
+          </View>
+          <AppText variant="label" color="textMuted">
+            {t('won')}
+          </AppText>
+        </View>
+      </View>
+      <ProgressBar value={wonCount / stockTotal} color={color} style={styles.progress} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: spacing.md, gap: 6 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  stock: { alignItems: 'flex-end', justifyContent: 'center' },
+  fraction: { direction: 'ltr', flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  progress: { marginEnd: spacing.sm },
+});
