@@ -1,6 +1,7 @@
 import type { SceneContext, Scene } from '../support/scenes';
 import { failRequests, stallRequests, stubResponse } from '../support/scenes';
-import { openBuilder, openBuilderStep, publishDraft } from '../support/builder';
+import { createBrand } from '../support/api';
+import { addCatalogueItems, openBuilder, openBuilderStep, publishDraft } from '../support/builder';
 
 const CAMPAIGN_LIST_PATH = /^\/brands\/[^/]+\/campaigns$/;
 const EDITED_FORMATS = ['fortune', 'tap', 'watch', 'quiz', 'survey', 'social', 'market', 'puzzle'] as const;
@@ -25,15 +26,13 @@ function createActionScene(name: string, labelKey: string): Scene {
   };
 }
 
-/** The demo owner's list stays the same from one scene to the next, because each draft is deleted. */
-async function deleteDefaultDrafts({ user }: SceneContext) {
-  const { brand } = await user?.get('/me/partner');
-  const { items } = await user?.get(`/brands/${brand.id}/campaigns?status=draft&limit=50`);
-  for (const draft of items.slice(0, -1)) await user?.delete(`/campaigns/${draft.id}`);
+/** The builder saves drafts, so its scenes use a new brand and leave the demo owner's list unchanged. */
+async function createSceneBrand({ user }: SceneContext) {
+  if (user) await addCatalogueItems(user, (await createBrand(user)).storeId);
 }
 
 const ownerScenes: Scene[] = [
-  { name: 'list', prepare: deleteDefaultDrafts },
+  { name: 'list' },
   { name: 'list-loading', prepare: ({ page }) => stallRequests(page, CAMPAIGN_LIST_PATH) },
   { name: 'list-empty', prepare: ({ page }) => stubResponse(page, CAMPAIGN_LIST_PATH) },
   { name: 'list-error', prepare: ({ page }) => failRequests(page, CAMPAIGN_LIST_PATH) },
@@ -44,6 +43,9 @@ const ownerScenes: Scene[] = [
   createActionScene('add-stock', 'campaigns:actions.addStock'),
   createActionScene('end', 'campaigns:actions.end'),
   createActionScene('edit', 'common:edit'),
+];
+
+const builderScenes: Scene[] = [
   { name: 'builder-format', run: (app) => openBuilder(app) },
   {
     name: 'builder-reward',
@@ -107,17 +109,11 @@ const ownerScenes: Scene[] = [
     run: async (app) => {
       await openBuilder(app);
       await app.pressButton(app.t('builder:generation.button'));
-      await app.page.getByText(app.t('builder:generation.failed')).waitFor();
+      await app.page.getByText(app.t('builder:errors.draft_failed')).waitFor();
     },
   },
   {
     name: 'builder-published',
-    prepare: async ({ page, user }) => {
-      // Publishing for real would add a campaign to the demo feed.
-      const { brand } = await user?.get('/me/partner');
-      const { items } = await user?.get(`/brands/${brand.id}/campaigns?status=live`);
-      await stubResponse(page, /\/publish$/, items[0]);
-    },
     run: async (app) => {
       await openBuilder(app);
       await publishDraft(app);
@@ -125,4 +121,12 @@ const ownerScenes: Scene[] = [
   },
 ];
 
-export const scenes: Scene[] = ownerScenes.map((scene) => ({ ...scene, account: 'owner' }));
+export const scenes: Scene[] = [
+  ...ownerScenes.map((scene): Scene => ({ ...scene, account: 'owner' })),
+  ...builderScenes.map((scene): Scene => ({
+    ...scene,
+    account: 'new',
+    mode: 'partner',
+    prepare: (context) => Promise.all([createSceneBrand(context), scene.prepare?.(context)]),
+  })),
+];

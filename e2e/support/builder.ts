@@ -1,9 +1,16 @@
 import type { FormatName } from '../../src/themes/formats';
+import type { TestUser } from './api';
 import type { App } from './app';
 
 type Phone = Pick<App, 'page' | 't' | 'pressButton'>;
 
 const STEPS = ['format', 'reward', 'content', 'review'] as const;
+
+export async function addCatalogueItems(owner: TestUser, storeId: string) {
+  for (const [index, name] of ['Espresso', 'Mint tea', 'Croissant', 'Lemonade'].entries()) {
+    await owner.post(`/stores/${storeId}/items`, { name, priceMinor: 2500 + 500 * index });
+  }
+}
 
 /** From the Campaigns tab: starts a new campaign in `format`. */
 export async function openBuilder({ page, t, pressButton }: Phone, format: FormatName = 'fortune') {

@@ -64,17 +64,23 @@ export function useSaveDraft(initialCampaignId: string | undefined) {
   const { id: brandId } = useBrand();
   const [idempotencyKey] = useState(randomUUID);
   const savedCampaignId = useRef(initialCampaignId);
+  const lastSave = useRef<{ json: string; campaign: Campaign }>(null);
   return useMutation({
     scope: { id: idempotencyKey },
     mutationFn: async (body: CampaignDraft) => {
+      const json = JSON.stringify(body);
+      // After a publication whose response was lost, the server would refuse the same draft again.
+      if (lastSave.current?.json === json) return lastSave.current.campaign;
+      lastSave.current = null;
       const campaignId = savedCampaignId.current;
       const campaign = campaignId
         ? await api.put('/campaigns/{campaignId}', { path: { campaignId }, body })
         : await api.post('/brands/{brandId}/campaigns', { path: { brandId }, body, idempotencyKey });
       savedCampaignId.current = campaign.id;
+      lastSave.current = { json, campaign };
+      storeCampaign(queryClient, campaign);
       return campaign;
     },
-    onSuccess: (campaign) => storeCampaign(queryClient, campaign),
   });
 }
 

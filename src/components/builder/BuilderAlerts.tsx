@@ -36,7 +36,7 @@ export function BuilderAlerts({
   if (submissionError) return <Banner color="error" message={getErrorMessage(submissionError)} />;
   if (generationError) {
     const cause = isConnectionError(generationError) ? `\n${getErrorMessage(generationError)}` : '';
-    return <Banner message={t('generation.failed') + cause} />;
+    return <Banner message={t('errors.draft_failed') + cause} />;
   }
   if (Object.keys(errors).length > 0) return <Banner color="error" message={t('fixErrors')} />;
   if (!isSaveFailed) return null;

@@ -5,10 +5,11 @@ import { Keyboard, type ScrollView } from 'react-native';
 import { useDraftAutosave } from '../../hooks/builder/useDraftAutosave';
 import { useDraftGeneration } from '../../hooks/builder/useDraftGeneration';
 import { useDraftSubmission } from '../../hooks/builder/useDraftSubmission';
+import { useRevealField } from '../../hooks/builder/useRevealField';
 import type { RootNavigation } from '../../navigation/types';
 import type { Campaign } from '../../services/campaigns';
 import { useIsUploadingMedia } from '../../services/media';
-import type { BuilderStep } from '../../utils/campaigns/fieldProblems';
+import { getFieldStep, type BuilderStep } from '../../utils/campaigns/fieldProblems';
 import { ConfirmDialog, Screen, ScreenHeader } from '../ui';
 import { BuilderActions } from './BuilderActions';
 import { BuilderAlerts } from './BuilderAlerts';
@@ -39,11 +40,15 @@ export function BuilderSteps({ campaignId, onPublished }: BuilderStepsProps) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
+  const revealField = useRevealField(scrollRef);
   const autosave = useDraftAutosave(campaignId, isStarted);
   const generation = useDraftGeneration(() => showStep('review'));
   const submission = useDraftSubmission({
     saveDraft: autosave.saveDraft,
-    onRefused: showStep,
+    onRefused: (fieldName) => {
+      showStep(getFieldStep(fieldName));
+      revealField(fieldName);
+    },
     onAccepted: (intent, campaign) => {
       if (intent === 'publish') onPublished(campaign);
       else navigation.navigate('MomentPreview', { campaignId: campaign.id });

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 import type { RootNavigation } from '../../navigation/types';
-import { getErrorMessage } from '../../services/api';
-import { useCampaignAction, type Campaign } from '../../services/campaigns';
+import { getErrorMessage, isApiError } from '../../services/api';
+import { useCampaignAction, validateDraft, type Campaign } from '../../services/campaigns';
 import { spacing, type IconName } from '../../themes';
 import { AppText, Icon, Shape, Spinner, Touchable } from '../ui';
 import { AddStockDialog } from './AddStockDialog';
@@ -46,12 +47,20 @@ export function CampaignActions({ campaign }: { campaign: Campaign }) {
   const toggleAction = status === 'paused' ? 'resume' : 'pause';
   const toggle = useCampaignAction(toggleAction);
   const duplication = useCampaignAction('duplicate');
+  const validation = useMutation({ mutationFn: validateDraft });
   const [isAddingStock, setIsAddingStock] = useState(false);
 
   const togglePause = () =>
     toggle.mutate(campaignId, {
       onSuccess: () => toast.success(t(`done.${toggleAction}`)),
       onError: showError,
+    });
+  const navigateToPreview = () => navigation.navigate('MomentPreview', { campaignId });
+  const validateAndPreview = () =>
+    validation.mutate(campaignId, {
+      onSuccess: navigateToPreview,
+      onError: (error) =>
+        isApiError(error, 'validation_failed') ? toast.error(t('draftIncomplete')) : showError(error),
     });
   const duplicateCampaign = () =>
     duplication.mutate(campaignId, {
@@ -90,11 +99,12 @@ export function CampaignActions({ campaign }: { campaign: Campaign }) {
           onPress={() => navigation.navigate('CampaignAnalytics', { campaignId })}
         />
       )}
-      {status !== 'draft' && !isRemoved && (
+      {!isRemoved && (
         <ActionTile
           icon="gamepad-variant"
           label={t('actions.preview')}
-          onPress={() => navigation.navigate('MomentPreview', { campaignId })}
+          isLoading={validation.isPending}
+          onPress={status === 'draft' ? validateAndPreview : navigateToPreview}
         />
       )}
       {!isRemoved && (

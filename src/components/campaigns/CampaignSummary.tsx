@@ -32,6 +32,12 @@ export function CampaignSummary({ campaign }: { campaign: CampaignDraft }) {
       </AppText>
       {body ? <AppText color="textMuted">{body}</AppText> : null}
       <InfoLine icon="gift" text={[getRewardSummary(reward), ...getRewardTerms(reward)].join(' · ')} />
+      {campaign.format === 'social' && campaign.config.secretCode ? (
+        <InfoLine
+          icon="key-variant"
+          text={t('summary.secretCode', { secretCode: campaign.config.secretCode })}
+        />
+      ) : null}
       {winProbability ? (
         <InfoLine icon="dice-5" text={t('summary.odds', { percent: formatPercent(winProbability * 100) })} />
       ) : null}

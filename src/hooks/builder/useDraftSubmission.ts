@@ -5,9 +5,8 @@ import { useCampaignAction, validateDraft, type Campaign } from '../../services/
 import { createDraft } from '../../utils/campaigns/createDraft';
 import {
   convertFieldProblem,
+  findFirstField,
   findUnparsableFields,
-  getFieldStep,
-  type BuilderStep,
   type FormProblem,
 } from '../../utils/campaigns/fieldProblems';
 import type { CampaignFormValues } from '../../utils/campaigns/formValues';
@@ -18,8 +17,8 @@ export type SubmissionIntent = 'preview' | 'publish';
 interface SubmissionOptions {
   saveDraft: () => Promise<Campaign>;
   onAccepted: (intent: SubmissionIntent, campaign: Campaign) => void;
-  /** Receives the first step that has a field error. */
-  onRefused: (step: BuilderStep) => void;
+  /** Receives the name of the first field that has an error. */
+  onRefused: (fieldName: string) => void;
 }
 
 /** Saves the draft, then previews or publishes it. Broken rules become field errors; other failures are `error`. */
@@ -40,7 +39,8 @@ export function useDraftSubmission({ saveDraft, onAccepted, onRefused }: Submiss
       const message = getFieldErrorMessage(code, limit);
       form.setError(field as FieldPath<CampaignFormValues>, { type: code, message });
     }
-    onRefused(problems.some(({ field }) => getFieldStep(field) === 'reward') ? 'reward' : 'content');
+    const firstField = findFirstField(problems.map(({ field }) => field));
+    if (firstField) onRefused(firstField);
   }
 
   return useMutation({

@@ -30,6 +30,19 @@ export function getFieldStep(fieldName: string): BuilderStep {
   return REWARD_STEP_FIELD_PATTERN.test(fieldName) ? 'reward' : 'content';
 }
 
+/** Field names by the vertical order of their controls, across the steps. */
+const FIELD_ORDER_PATTERNS = [
+  /^reward\b/,
+  /^(stockTotal|couponValidDays|winPercent)$/,
+  /^(startAt|endAt|storeIds)$/,
+  /^(mediaUrl$|\w+\.)/,
+  /./,
+];
+
+export function findFirstField(fieldNames: string[]): string | undefined {
+  return FIELD_ORDER_PATTERNS.flatMap((pattern) => fieldNames.filter((name) => pattern.test(name)))[0];
+}
+
 function getFormFieldName(field: string, format: FormatName): string {
   return (
     RENAMED_FIELDS[field] ?? field.replace(/^config\./, `${format}.`).replace(/choices\.\d+$/, '$&.text')

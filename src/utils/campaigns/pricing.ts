@@ -23,7 +23,7 @@ export function multiplyMoney(money: Money, factor: number): Money {
 
 /** The reward as buyers see it. */
 export function createReward(
-  input: Schemas['RewardInput'] | undefined,
+  input: Schemas['RewardInput'] | null | undefined,
   { currency, exponent }: Pricing,
 ): Reward {
   const createMoney = (amountMinor?: number | null) =>
