@@ -35,7 +35,8 @@ export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
               </AppText>
             </Panel>
             {sections.map(({ heading, body }, index) => (
-              <View key={heading} style={styles.section}>
+              // Focusable, so that a hardware keyboard can scroll through the text.
+              <View key={heading} tabIndex={0} style={styles.section}>
                 <View style={styles.row}>
                   <Numeral value={index + 1} digitCount={2} size={30} color="primary" />
                   <AppText role="heading" variant="heading" size={24} style={styles.text}>
