@@ -108,7 +108,7 @@ const SELECT_REDEMPTIONS = `
 export function findRedemptionByKey(database: Database, staffId: string, idempotencyKey: string) {
   return queryOptionalRow<RedemptionRow>(
     database,
-    `${SELECT_REDEMPTIONS} WHERE staff_id = $1 AND idempotency_key = $2`,
+    `${SELECT_REDEMPTIONS} WHERE staff_id = $1 AND redemptions.idempotency_key = $2`,
     [staffId, idempotencyKey],
   );
 }
