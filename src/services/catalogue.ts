@@ -7,7 +7,9 @@ import {
   type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
-import { api, cursorPagination, flattenPages, type ResponseBody, type Schemas } from './api';
+import { toast } from 'sonner-native';
+import { api, cursorPagination, flattenPages, getErrorMessage, type ResponseBody, type Schemas } from './api';
+import { invalidateOffers } from './offers';
 
 export type Catalogue = Schemas['Catalogue'];
 export type CatalogueStore = Schemas['CatalogueStore'];
@@ -58,6 +60,7 @@ export function useEditedItem(storeId: string, itemId: string | undefined) {
     queryKey: ['editedItem', storeId, itemId],
     queryFn: ({ signal }) =>
       itemId ? api.get('/stores/{storeId}/items/{itemId}', { path: { storeId, itemId }, signal }) : null,
+    initialData: itemId ? undefined : null,
     gcTime: 0,
   });
 }
@@ -101,7 +104,7 @@ function updateCachedItems(
   });
 }
 
-/** An edit that shows at once. Edits are sent in order, and the last one to settle reloads the catalogue. */
+/** An edit that shows at once, undone if it fails. Edits are sent in order, and the last one to settle reloads the catalogue. */
 function useOptimisticEdit<Edit>(
   storeId: string,
   sendEdit: (edit: Edit) => Promise<unknown>,
@@ -115,7 +118,13 @@ function useOptimisticEdit<Edit>(
     mutationFn: sendEdit,
     async onMutate(edit) {
       await queryClient.cancelQueries({ queryKey: catalogueKey(storeId) });
+      const previousEntries = queryClient.getQueriesData({ queryKey: catalogueKey(storeId) });
       applyEdit(queryClient, edit);
+      return previousEntries;
+    },
+    onError(error, _edit, previousEntries) {
+      previousEntries?.forEach(([queryKey, data]) => queryClient.setQueryData(queryKey, data));
+      toast.error(getErrorMessage(error));
     },
     onSettled() {
       if (queryClient.isMutating({ mutationKey }) === 1) void refreshCatalogue(queryClient, storeId);
@@ -187,16 +196,17 @@ export function useCopyCatalogue(sourceStoreId: string) {
       storeIds: string[];
       updatesExistingItems: boolean;
     }) {
-      let createdCount = 0;
+      const totals = { createdCount: 0, updatedCount: 0 };
       for (const storeId of storeIds) {
         const counts = await api.post('/stores/{storeId}/catalogue/copies', {
           path: { storeId },
           body: { sourceStoreId, updatesExistingItems },
         });
-        createdCount += counts.createdCount;
+        totals.createdCount += counts.createdCount;
+        totals.updatedCount += counts.updatedCount;
         void refreshCatalogue(queryClient, storeId);
       }
-      return createdCount;
+      return totals;
     },
   });
 }
@@ -206,6 +216,6 @@ export function useRecordVisit() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (qrSlug: string) => api.post('/visits', { body: { qrSlug } }),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['feed'] }),
+    onSuccess: () => void invalidateOffers(queryClient),
   });
 }
