@@ -2,8 +2,13 @@ import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getFieldErrorMessage } from '../../services/api';
 import type { Catalogue } from '../../services/catalogue';
-import { ITEM_TEXT_LIMITS, suggestCategories, type ItemFormValues } from '../../utils/catalogueItem';
-import { formatMoneyInput, getCurrencySymbol, parseMoneyInput } from '../../utils/money';
+import {
+  ITEM_TEXT_LIMITS,
+  MAX_PRICE_MINOR,
+  suggestCategories,
+  type ItemFormValues,
+} from '../../utils/catalogueItem';
+import { formatMoney, formatMoneyInput, getCurrencySymbol, parseMoneyInput } from '../../utils/money';
 import { MediaField } from '../media/MediaField';
 import { ChipGroup, FormTextField, Toggle } from '../ui';
 
@@ -19,7 +24,20 @@ export function ItemFields({ form, catalogue, onUploadingChange }: ItemFieldsPro
   const { exponent, store, categories } = catalogue;
   const categoryName = useWatch({ control, name: 'categoryName' });
   const suggestions = suggestCategories(categories, categoryName);
-  const example = formatMoneyInput(Math.round(4.5 * 10 ** exponent), exponent);
+
+  function validatePrice(text: string) {
+    const priceMinor = parseMoneyInput(text, exponent);
+    if (priceMinor === null) {
+      return t('editor.invalidPrice', {
+        example: formatMoneyInput(Math.round(4.5 * 10 ** exponent), exponent),
+      });
+    }
+    const maxPrice = { amountMinor: MAX_PRICE_MINOR, currency: store.currency, exponent };
+    return (
+      priceMinor <= MAX_PRICE_MINOR ||
+      t('editor.priceTooHigh', { price: formatMoney(maxPrice, { isCompact: true }) })
+    );
+  }
 
   return (
     <>
@@ -40,10 +58,7 @@ export function ItemFields({ form, catalogue, onUploadingChange }: ItemFieldsPro
         inputMode="decimal"
         placeholder={formatMoneyInput(0, exponent)}
         suffix={getCurrencySymbol(store.currency)}
-        rules={{
-          validate: (price) =>
-            parseMoneyInput(price, exponent) !== null || t('editor.invalidPrice', { example }),
-        }}
+        rules={{ validate: validatePrice }}
       />
       <FormTextField
         control={control}

@@ -20,9 +20,8 @@ interface ItemFormProps {
 
 /** Server field errors whose general wording would not tell the partner what to change. */
 const SPECIFIC_ERRORS = [
-  { field: 'barcode', code: 'invalid', name: 'barcode', key: 'editor.invalidBarcode' },
-  { field: 'priceMinor', code: 'too_large', name: 'price', key: 'editor.priceTooHigh' },
-  { field: 'name', code: 'duplicate', name: 'name', key: 'editor.duplicateName' },
+  { field: 'barcode', code: 'invalid', key: 'editor.invalidBarcode' },
+  { field: 'name', code: 'duplicate', key: 'editor.duplicateName' },
 ] as const;
 
 export function ItemForm({ title, catalogue, item }: ItemFormProps) {
@@ -50,9 +49,9 @@ export function ItemForm({ title, catalogue, item }: ItemFormProps) {
   function showErrors(error: unknown) {
     setFormErrors(form, error, { priceMinor: 'price' });
     const problems = isApiError(error) ? (error.problem.errors ?? []) : [];
-    for (const { field, code, name, key } of SPECIFIC_ERRORS) {
+    for (const { field, code, key } of SPECIFIC_ERRORS) {
       if (problems.some((problem) => problem.field === field && problem.code === code)) {
-        form.setError(name, { message: t(key) }, { shouldFocus: true });
+        form.setError(field, { message: t(key) }, { shouldFocus: true });
       }
     }
   }
