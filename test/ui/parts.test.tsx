@@ -1,0 +1,103 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  AppText,
+  Button,
+  CodeInput,
+  Numeral,
+  QueryBoundary,
+  Select,
+  Slider,
+  Stepper,
+} from '../../src/components/ui';
+import { renderInProviders } from '../support';
+
+describe('AppText', () => {
+  it.each([
+    ['Café Jasmin', 'BebasNeue_400Regular'],
+    ['Кофейня', 'Oswald_700Bold'],
+    ['مقهى الياسمين', 'Cairo_800ExtraBold'],
+  ])('sets "%s" in %s in the English interface', async (text, fontFamily) => {
+    await renderInProviders(<AppText variant="heading">{text}</AppText>);
+    expect(screen.getByText(text)).toHaveStyle({ fontFamily });
+  });
+
+  it('never sets text below 12 px', async () => {
+    await renderInProviders(<AppText size={9}>Small</AppText>);
+    expect(screen.getByText('Small')).toHaveStyle({ fontSize: 12 });
+  });
+});
+
+it.each([
+  [8, '08'],
+  [0, '00'],
+  [142, '142'],
+])('Numeral shows %i as %s', async (value, text) => {
+  await renderInProviders(<Numeral value={value} />);
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it('Button ignores presses while it is loading', async () => {
+  const onPress = jest.fn();
+  await renderInProviders(<Button label="Save" isLoading onPress={onPress} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+it.each(['٠٤٨٢١٣', ' 048 213 '])('CodeInput completes "%s" as 048213', async (text) => {
+  const onComplete = jest.fn();
+  await renderInProviders(
+    <CodeInput label="Code" value="" onChangeText={jest.fn()} onComplete={onComplete} />,
+  );
+  fireEvent.changeText(screen.getByLabelText('Code'), text);
+  expect(onComplete).toHaveBeenCalledWith('048213');
+});
+
+it('Select finds an option without its accent', async () => {
+  const options = ['Égypte', ...'ABCDFHIJK'].map((label) => ({ value: label, label }));
+  await renderInProviders(<Select label="Country" options={options} value={null} onChange={jest.fn()} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Country: Choose' }));
+  fireEvent.changeText(screen.getByLabelText('Search'), 'egy');
+  expect(screen.getAllByRole('radio')).toHaveLength(1);
+});
+
+it('Slider steps without floating-point noise for a screen reader', async () => {
+  const onChange = jest.fn();
+  await renderInProviders(
+    <Slider label="Odds" value={0.2} valueText="20%" min={0} max={1} step={0.1} onChange={onChange} />,
+  );
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(onChange).toHaveBeenCalledWith(0.3);
+});
+
+it('Stepper stops at its maximum', async () => {
+  await renderInProviders(<Stepper label="quantity" value={5} max={5} onChange={jest.fn()} />);
+  expect(screen.getByRole('button', { name: 'Increase quantity' })).toBeDisabled();
+});
+
+describe('QueryBoundary', () => {
+  const error = new Error('The request failed.');
+
+  it.each([
+    ['the skeleton before data arrives', {}, true, 'Skeleton'],
+    ['the error state when there is no data', { error }, true, 'That didn’t load'],
+    ['the offline state when there is no data', { error }, false, 'You’re offline'],
+    ['the data after a failed refresh', { data: 'Data', error }, true, 'Data'],
+    ['a banner after a failed refresh', { data: 'Data', error }, true, /Couldn’t refresh/],
+  ])('shows %s', async (_name, state, isOnline, expectedText) => {
+    const query = {
+      data: undefined,
+      error: null,
+      isFetching: false,
+      dataUpdatedAt: 0,
+      refetch: jest.fn(),
+      ...state,
+    };
+    await renderInProviders(
+      <QueryBoundary query={query} skeleton={<AppText>Skeleton</AppText>}>
+        {(data) => <AppText>{data}</AppText>}
+      </QueryBoundary>,
+      { isOnline },
+    );
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
