@@ -18,9 +18,6 @@ const renderOffer = (overrides = {}) =>
     routes: { 'GET /offers/{id}': createOffer(overrides) },
   });
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
-
 describe('feed', () => {
   it('names the brand, reward, format, distance and stock of a card', async () => {
     await renderFeed(createFeed());
@@ -61,10 +58,10 @@ describe('feed', () => {
 
 describe('offer', () => {
   it.each([
-    [{ stockLeft: 0, status: 'ended' }, 'All coupons are gone'],
-    [{ status: 'paused' }, 'This offer isn’t running'],
-    [{ nextPlayAt: getTimeFromNow(3) }, 'Play again in 3 hours'],
-  ])('disables play for %j', async (overrides, label) => {
+    ['All coupons are gone', { stockLeft: 0, status: 'ended' }],
+    ['This offer isn’t running', { status: 'paused' }],
+    ['Play again in 3 hours', { nextPlayAt: getTimeFromNow(3) }],
+  ])('disables play and says "%s"', async (label, overrides) => {
     await renderOffer(overrides);
     expect(await screen.findByRole('button', { name: label })).toBeDisabled();
   });
