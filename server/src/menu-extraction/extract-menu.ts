@@ -30,7 +30,7 @@ async function readItems(
       return parsePages(await readPhotos(engine, source.paths, onProgress), exponent);
     case 'pdf': {
       const { readPdf } = await import('./sources/pdf.js');
-      return parsePages(await readPdf(engine, source.path, onProgress), exponent);
+      return readPdf(engine, source.path, exponent, onProgress);
     }
     case 'html': {
       const { readWebPage } = await import('./sources/web-page.js');

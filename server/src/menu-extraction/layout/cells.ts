@@ -1,7 +1,14 @@
-import { getHorizontalOverlap, getWidth } from '../geometry.js';
-import { computeShare } from '../statistics.js';
+import { getCenterY, getHorizontalOverlap, getWidth } from '../geometry.js';
+import { computeShare, findMinimum } from '../statistics.js';
 import type { TextPage, TextSpan } from '../types.js';
-import { groupAdjacentSpans, isRightToLeft, joinSpans, mirrorSpan, orderForReading } from './lines.js';
+import {
+  createRowIndex,
+  groupAdjacentSpans,
+  isRightToLeft,
+  joinSpans,
+  mirrorSpan,
+  orderForReading,
+} from './lines.js';
 import { findPrices, normalizeLine, type PriceMatch } from './price-syntax.js';
 import { CURRENCY_SOURCE, isSizeLabel } from './vocabulary.js';
 
@@ -91,10 +98,19 @@ function splitLine(line: TextSpan): PageCells {
   return cells;
 }
 
-/** Where nearly all prices have a currency or decimals, a bare integer after words belongs to the words. */
-function findFalsePrices(prices: PriceCell[]): Set<PriceCell> {
+/** A bare integer after words belongs to them if the row has a price further on, or nearly all prices are marked. */
+function findFalsePrices(prices: PriceCell[], words: TextSpan[]): Set<PriceCell> {
   const isMostlyMarked = computeShare(prices, (price) => price.isMarked) >= 0.7;
-  return new Set(prices.filter((price) => isMostlyMarked && price.isInline && !price.isMarked));
+  const findInRow = createRowIndex<TextSpan | PriceCell>([...words, ...prices]);
+  return new Set(
+    prices.filter((price) => {
+      if (!price.isInline || price.isMarked) return false;
+      const next = findMinimum(findInRow(getCenterY(price), price.fontSize / 2), (cell) =>
+        cell.left >= price.right ? cell.left : Infinity,
+      );
+      return isMostlyMarked || (next !== undefined && 'isMarked' in next && next.isMarked && !next.isInline);
+    }),
+  );
 }
 
 /** Finds item numbers: integers that count up in a column, on a page that has as many other prices. */
@@ -141,14 +157,14 @@ export function findCells(page: TextPage): PageCells {
   const numbers = lineCells.flatMap((cells) => cells.prices);
   const itemNumbers = findItemNumbers(numbers);
   const prices = numbers.filter((number) => !itemNumbers.has(number));
-  const falsePrices = findFalsePrices(prices);
-  const phrases = [...lineCells.flatMap((cells) => cells.texts), ...falsePrices].filter(
-    ({ text }) => /[\p{L}\p{N}]/u.test(text) && !CURRENCY_ONLY_PATTERN.test(text),
-  );
+  const words = lineCells
+    .flatMap((cells) => cells.texts)
+    .filter(({ text }) => /[\p{L}\p{N}]/u.test(text) && !CURRENCY_ONLY_PATTERN.test(text));
+  const falsePrices = findFalsePrices(prices, words);
   const truePrices = prices.filter((price) => !falsePrices.has(price));
   const isPrice = new Set<TextSpan>(truePrices);
   // Prices take part in the grouping so that the phrases on either side of one are not joined.
-  const texts = groupAdjacentSpans([...phrases, ...truePrices], MAX_PHRASE_GAP).flatMap((spans) => {
+  const texts = groupAdjacentSpans([...words, ...prices], MAX_PHRASE_GAP).flatMap((spans) => {
     const runs: TextSpan[][] = [[]];
     for (const span of spans) {
       if (isPrice.has(span)) runs.push([]);

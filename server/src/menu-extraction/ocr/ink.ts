@@ -14,6 +14,8 @@ export interface Component extends Box {
   area: number;
   perimeter: number;
   peakContrast: number;
+  /** A dot at half height whose box was enlarged to that of a digit. */
+  isDot?: boolean;
 }
 
 /**

@@ -1,3 +1,4 @@
+import type { Locale } from '../../text/locales.js';
 import { getHeight, getWidth } from '../geometry.js';
 import { computeSum } from '../statistics.js';
 import { type Bitmap, rotateBitmap } from './bitmap.js';
@@ -16,13 +17,13 @@ function rotateInks(inks: Bitmap[], degrees: number): Promise<Bitmap[]> {
   return Promise.all(inks.map((ink) => rotateBitmap(ink, degrees)));
 }
 
-async function findLevelRegions(inks: Bitmap[]): Promise<TextRegion[]> {
-  const regions = findTextRegions(inks);
+async function findLevelRegions(inks: Bitmap[], language: Locale): Promise<TextRegion[]> {
+  const regions = findTextRegions(inks, language);
   const skewDegrees = estimateSkewDegrees(
     regions.flatMap(({ glyphs }) => (glyphs.length >= 3 ? glyphs : [])),
   );
   if (Math.abs(skewDegrees) < MIN_CORRECTED_SKEW_DEGREES) return regions;
-  return findTextRegions(await rotateInks(inks, -skewDegrees));
+  return findTextRegions(await rotateInks(inks, -skewDegrees), language);
 }
 
 /** Mean OCR confidence of a few regions that have the proportions of a short phrase. */
@@ -46,11 +47,11 @@ async function measureLegibility(engine: OcrEngine, regions: TextRegion[]): Prom
 
 /** Returns the text regions after correcting skew and a rotation by a multiple of 90 degrees. */
 export async function findUprightRegions(engine: OcrEngine, inks: Bitmap[]): Promise<TextRegion[]> {
-  let bestRegions = await findLevelRegions(inks);
+  let bestRegions = await findLevelRegions(inks, engine.options.language);
   let bestLegibility = await measureLegibility(engine, bestRegions);
   for (const degrees of [90, 270, 180]) {
     if (bestLegibility >= UPRIGHT_CONFIDENCE) break;
-    const regions = await findLevelRegions(await rotateInks(inks, degrees));
+    const regions = await findLevelRegions(await rotateInks(inks, degrees), engine.options.language);
     const legibility = await measureLegibility(engine, regions);
     if (legibility > bestLegibility + ROTATION_MARGIN) [bestRegions, bestLegibility] = [regions, legibility];
   }

@@ -3,11 +3,12 @@ import { ExtractionError } from '../errors.js';
 import { getCenterY, getHeight, getWidth } from '../geometry.js';
 import { computeMedian, computeQuantile, computeShare, computeSum } from '../statistics.js';
 import type { ProgressListener, TextPage } from '../types.js';
+import { createArabicReader } from './arabic-regions.js';
 import { type Bitmap, readBitmap } from './bitmap.js';
-import type { OcrEngine, Reading } from './engine.js';
+import type { OcrEngine } from './engine.js';
 import { separateInk } from './ink.js';
 import { findUprightRegions } from './orientation.js';
-import { readRegion } from './read-region.js';
+import { readRegion, type RegionReader, type RegionReading } from './read-region.js';
 import { estimatePerspective } from './skew.js';
 import { getGlyphHeight, type TextRegion } from './text-regions.js';
 
@@ -50,11 +51,11 @@ function removeFragments(regions: TextRegion[]): TextRegion[] {
   });
 }
 
-function isLegible(region: TextRegion, { text, confidence }: Reading): boolean {
+function isLegible({ region, reading: { text, confidence } }: RegionReading): boolean {
   const characterCount = text.match(/[\p{L}\p{N}]/gu)?.length ?? 0;
   if (characterCount === 0) return /[$€£¥₽]/.test(text) && confidence > 0.6;
   const characterAspectRatio = getWidth(region) / getHeight(region) / text.length;
-  if (characterAspectRatio < 0.15 || characterAspectRatio > 1.7) return false;
+  if (characterAspectRatio < 0.12 || characterAspectRatio > 1.7) return false;
   const isShort = characterCount <= 3 && !/\p{Script=Han}{2}|\d{2}/u.test(text);
   return confidence >= (isShort ? 0.6 : 0.35);
 }
@@ -85,10 +86,13 @@ export async function readImage(
 ): Promise<TextPage> {
   const inks = await separateInk(await decodeImage(input).catch(rethrowDecodingError));
   const regions = removeFragments(await findUprightRegions(engine, inks));
-  const lines: { region: TextRegion; reading: Reading }[] = [];
+  const readParts: RegionReader =
+    engine.options.language === 'ar'
+      ? createArabicReader(engine, regions)
+      : async (region) => [{ region, reading: await readRegion(engine, region) }];
+  const lines: RegionReading[] = [];
   for (const [index, region] of regions.entries()) {
-    const reading = await readRegion(engine, region);
-    if (isLegible(region, reading)) lines.push({ region, reading });
+    lines.push(...(await readParts(region)).filter(isLegible));
     onProgress((index + 1) / regions.length);
   }
   const getOffset = estimatePerspective(lines.map(({ region }) => region));

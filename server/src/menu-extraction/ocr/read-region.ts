@@ -13,6 +13,20 @@ const MAX_NAME_LENGTH = 30;
 const MAX_PRICE_ASPECT_RATIO = 5;
 const NUMBER_PATTERN = /^[$€£¥]?\s?\d[\d.,/ ]*[$€£]?$/;
 
+export interface RegionReading {
+  region: TextRegion;
+  reading: Reading;
+}
+
+/** Reads a region as a whole or in parts. */
+export type RegionReader = (region: TextRegion) => Promise<RegionReading[]>;
+
+/** The English model reads ASCII digits better than the models of other scripts do. */
+export async function readAsciiNumber(engine: OcrEngine, region: TextRegion): Promise<Reading | null> {
+  const reading = await engine.readLine(drawRegion(region), { language: 'en', height: LINE_HEIGHT });
+  return NUMBER_PATTERN.test(reading.text) ? reading : null;
+}
+
 /** Reads a region, and tries other settings only while the result is uncertain. */
 async function findBestReading(engine: OcrEngine, region: TextRegion): Promise<Reading> {
   const { language } = engine.options;
@@ -25,10 +39,9 @@ async function findBestReading(engine: OcrEngine, region: TextRegion): Promise<R
   const rawReading = await engine.readLine(bitmap, { language, height: RETRY_LINE_HEIGHT, isRaw: true });
   const readings = [firstReading, rawReading];
   const mayBePrice = getWidth(region) < getHeight(region) * MAX_PRICE_ASPECT_RATIO;
-  if (mayBePrice && language !== 'en' && readings.some(({ text }) => /\d/.test(text))) {
-    // The English model reads ASCII digits better than the models of other scripts do.
-    const englishReading = await engine.readLine(bitmap, { language: 'en', height: LINE_HEIGHT });
-    if (NUMBER_PATTERN.test(englishReading.text)) readings.push(englishReading);
+  if (mayBePrice && language !== 'en' && readings.some(({ text }) => /\p{Nd}/u.test(text))) {
+    const number = await readAsciiNumber(engine, region);
+    if (number) readings.push(number);
   }
   return findMinimum(readings, (reading) => -reading.confidence) ?? firstReading;
 }

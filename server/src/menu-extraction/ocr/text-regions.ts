@@ -1,3 +1,4 @@
+import type { Locale } from '../../text/locales.js';
 import {
   type Box,
   getBoundingBox,
@@ -10,12 +11,13 @@ import {
 } from '../geometry.js';
 import { computeQuantile, computeSum, findMinimum } from '../statistics.js';
 import type { Bitmap } from './bitmap.js';
+import { mergeStackedStrokes } from './chinese-strokes.js';
 import { type Component, findComponents } from './ink.js';
+import { enlargeZeroDots } from './zero-dots.js';
 
 const MIN_GLYPH_HEIGHT = 8;
 const MAX_GLYPH_HEIGHT = 180;
 const MAX_GLYPH_ASPECT_RATIO = 12;
-const MAX_STROKE_WIDTH = 70;
 const MAX_HEIGHT_RATIO = 2.4;
 /** In line heights. A wider gap separates a name from its price, or two columns. */
 const MAX_WORD_GAP = 0.9;
@@ -109,29 +111,13 @@ function mergeChains(chains: Component[][], ink: Bitmap): TextRegion[] {
   );
 }
 
-/** Joins the horizontal strokes of characters such as 三 and 豆, which are too flat to be glyphs themselves. */
-function mergeStackedStrokes(components: Component[]): Component[] {
-  const remaining = new Set(components);
-  const wideComponents = components.filter((component) => getWidth(component) >= 2 * MIN_GLYPH_HEIGHT);
-  for (const stroke of wideComponents.filter((component) => getWidth(component) > getHeight(component) * 2)) {
-    const target = wideComponents.find((other) => {
-      const width = Math.max(getWidth(stroke), getWidth(other));
-      if (other === stroke || getHorizontalOverlap(stroke, other) < width * 0.6 || !remaining.has(other))
-        return false;
-      const isNear = -getVerticalOverlap(stroke, other) < width * 0.3;
-      return isNear && width < MAX_STROKE_WIDTH && getHeight(getBoundingBox([stroke, other])) < width * 1.1;
-    });
-    if (!target) continue;
-    Object.assign(target, getBoundingBox([stroke, target]));
-    target.area += stroke.area;
-    target.perimeter += stroke.perimeter;
-    remaining.delete(stroke);
-  }
-  return [...remaining];
-}
+const COMPONENT_CORRECTIONS: Partial<Record<Locale, (components: Component[]) => Component[]>> = {
+  ar: enlargeZeroDots,
+  zh: mergeStackedStrokes,
+};
 
-function groupComponents(ink: Bitmap): TextRegion[] {
-  const components = mergeStackedStrokes(findComponents(ink));
+function groupComponents(ink: Bitmap, language: Locale): TextRegion[] {
+  const components = COMPONENT_CORRECTIONS[language]?.(findComponents(ink)) ?? findComponents(ink);
   const regions = mergeChains(chainGlyphs(components.filter(isGlyph)), ink);
   const glyphs = new Set(regions.flatMap((region) => region.glyphs));
   for (const mark of components.filter((component) => !glyphs.has(component))) {
@@ -165,8 +151,8 @@ function isHaloOf(region: TextRegion, other: TextRegion): boolean {
   );
 }
 
-export function findTextRegions(inks: Bitmap[]): TextRegion[] {
-  const regions = inks.flatMap(groupComponents);
+export function findTextRegions(inks: Bitmap[], language: Locale): TextRegion[] {
+  const regions = inks.flatMap((ink) => groupComponents(ink, language));
   const words = regions.filter((region) => region.glyphs.length >= 4);
   const minContrast = computeQuantile(words.map(getContrast), 0.75) * MIN_RELATIVE_CONTRAST;
   return regions.filter(

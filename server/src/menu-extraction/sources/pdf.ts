@@ -4,12 +4,15 @@ import { dirname, join } from 'node:path';
 import type { Canvas } from '@napi-rs/canvas';
 import { getDocument, type PDFPageProxy, Util, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { ExtractionError } from '../errors.js';
+import { parsePages } from '../layout/parse-pages.js';
 import type { OcrEngine } from '../ocr/engine.js';
 import { OCR_IMAGE_SIZE, readImage } from '../ocr/read-image.js';
 import { computeShare, findMinimum } from '../statistics.js';
-import type { ProgressListener, TextPage } from '../types.js';
+import type { ExtractedItem, ProgressListener, TextPage } from '../types.js';
 
 const MAX_PAGE_COUNT = 30;
+/** A scan may still have a page number as text. */
+const MIN_CHARACTER_COUNT = 8;
 const ASCENT_PER_EM = 0.8;
 const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
@@ -71,9 +74,8 @@ async function readTextLayer(page: PDFPageProxy): Promise<TextPage> {
 /** False for a scan, and for fonts without a Unicode mapping, whose text is control or private-use characters. */
 function isUsableTextLayer(spans: TextPage): boolean {
   const characters = [...spans.map((span) => span.text).join('')];
-  const countMatches = (pattern: RegExp) => characters.filter((character) => pattern.test(character)).length;
   const unmappedShare = computeShare(characters, (character) => /[\p{Cc}\p{Co}\uFFFD]/u.test(character));
-  return countMatches(/\p{Nd}/u) >= 3 && countMatches(/\p{L}/u) >= 6 && unmappedShare < 0.1;
+  return characters.length >= MIN_CHARACTER_COUNT && unmappedShare < 0.1;
 }
 
 interface CanvasFactory {
@@ -89,11 +91,13 @@ async function renderPage(page: PDFPageProxy, canvasFactory: CanvasFactory): Pro
   return canvas.encode('jpeg', 95);
 }
 
+/** Reads each page's text layer, and uses OCR for pages without one. */
 export async function readPdf(
   engine: OcrEngine,
   path: string,
+  exponent: number,
   onProgress: ProgressListener,
-): Promise<TextPage[]> {
+): Promise<ExtractedItem[]> {
   const document = await openDocument(path);
   try {
     const pageCount = document.numPages;
@@ -103,24 +107,27 @@ export async function readPdf(
         `The PDF has ${pageCount} pages; the limit is ${MAX_PAGE_COUNT}.`,
       );
     }
+    const pdfPages = await Promise.all(
+      Array.from({ length: pageCount }, (_, index) => document.getPage(index + 1)),
+    );
+    const textLayers = (await Promise.all(pdfPages.map(readTextLayer))).map((spans) =>
+      isUsableTextLayer(spans) ? spans : [],
+    );
+    // Without a price in any text layer, the text is a header or a stamp and the menu is a picture.
+    const hasTextPrices = parsePages(textLayers, exponent).length > 0;
     const pages: TextPage[] = [];
-    for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-      const reportPageProgress = (fraction: number) => onProgress((pageIndex + fraction) / pageCount);
-      const page = await document.getPage(pageIndex + 1);
-      const spans = await readTextLayer(page);
-      pages.push(
-        isUsableTextLayer(spans)
-          ? spans
-          : await readImage(
-              engine,
-              await renderPage(page, document.canvasFactory as CanvasFactory),
-              reportPageProgress,
-            ),
-      );
-      page.cleanup();
-      reportPageProgress(1);
+    for (const [pageIndex, page] of pdfPages.entries()) {
+      const spans = textLayers[pageIndex] ?? [];
+      if (hasTextPrices && spans.length > 0) pages.push(spans);
+      else {
+        const image = await renderPage(page, document.canvasFactory as CanvasFactory);
+        pages.push(
+          await readImage(engine, image, (fraction) => onProgress((pageIndex + fraction) / pageCount)),
+        );
+        page.cleanup();
+      }
     }
-    return pages;
+    return parsePages(pages, exponent);
   } finally {
     await document.destroy();
   }
