@@ -38,10 +38,11 @@ function trimSeparators(text: string): string {
   return text.replace(/^[\s|/,·:]+|[\s|/·:–—-]+$/gu, '');
 }
 
-/** Corrects characters that OCR confuses with a currency sign or with superscript cents. */
+/** Corrects characters that OCR confuses with a currency sign, an abbreviated Arabic currency or superscript cents. */
 function correctOcrText(text: string): string {
   return text
     .replaceAll('|', ' ')
+    .replace(/(?<=\d) (?=\S*\.|ر.س$)[\p{Script=Arabic}.]{2,5}$/gu, ' ¤')
     .replace(/(?<=\d[.,]\d{2})[%°]/g, '')
     .replace(/(?<=^| )[S§](?=\d+(?:\.\d+)?$)/g, '$')
     .replace(/(?<=\d)[.,] ?[%*°º"”]+(?= |$)/g, '.00')

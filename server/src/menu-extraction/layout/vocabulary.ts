@@ -12,7 +12,7 @@ function createAlternation(words: string): string {
 export const CURRENCY_SOURCE = `(?:\\p{Sc}|${createAlternation(`
   eur euro euros usd gbp chf fr. cad mxn pesos tnd dt dinar dinars mad dh dhs dzd da egp le l.e l.e. sar sr aed qar qr
   kwd kd bhd bd omr ro jod jd iqd lyd rub руб руб. рублей р р. rmb cny 元 块 kr kr. kč zł lei
-  د.ت دت د دينار د.ك د.ب د.ع د.ا د.إ د.م د.م. درهم دج د.ج ريال ر.س رس ردس ررس ر.لس ر.ق ر.ع جنيه جنية ج ج.م ل.د
+  د.ت دت د دينار د.ك د.ب د.ع د.ا د.إ د.م د.م. درهم دج د.ج ريال ر.س رس ر.ق ر.ع جنيه جنية ج ج.م ل.د
 `)}(?!\\p{L}))`;
 
 export const UNIT_SOURCE = `(?:[%°"″]|${createAlternation(`

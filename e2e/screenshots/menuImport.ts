@@ -1,0 +1,93 @@
+import { addMenuPhoto, drawMenuPhoto, openMenuImport } from '../support/menuImport';
+import { stubResponse, type Scene, type SceneContext } from '../support/scenes';
+
+const createPrice = (amountMinor: number) => ({ amountMinor, currency: 'TND', exponent: 3 });
+
+function createItem(categoryName: string, name: string, amountMinor: number, fields = {}) {
+  return {
+    categoryName,
+    name,
+    description: '',
+    price: createPrice(amountMinor),
+    isDoubtful: false,
+    existingPrice: null,
+    ...fields,
+  };
+}
+
+const ITEMS = [
+  createItem('Hot drinks', 'Cappuccino', 5500, {
+    description: 'Double shot, steamed milk',
+    existingPrice: createPrice(5000),
+  }),
+  createItem('Hot drinks', 'Almond Tee', 4200, { isDoubtful: true }),
+  createItem('Hot drinks', 'قهوة عربية', 3500),
+  createItem('Pastries', 'Pistachio baklava with orange blossom honey', 17_900),
+  createItem('Pastries', 'Lemon Tart', 6800, { existingPrice: createPrice(6800) }),
+];
+
+async function choosePhoto(context: SceneContext) {
+  await openMenuImport(context);
+  await addMenuPhoto(context, await drawMenuPhoto(context));
+}
+
+/** A scene after "Read the menu", with `fields` as the state of the import. */
+function createImportScene(
+  name: string,
+  fields: object,
+  finish: (context: SceneContext) => Promise<unknown>,
+): Scene {
+  return {
+    name,
+    account: 'owner',
+    prepare: ({ page }) =>
+      stubResponse(page, '/ai/extract', {
+        id: 'import',
+        progress: 0.55,
+        failureCode: null,
+        items: [],
+        ...fields,
+      }),
+    async run(context) {
+      await choosePhoto(context);
+      await context.pressButton(context.t('menuImport:source.submit'));
+      await finish(context);
+    },
+  };
+}
+
+function createSourceScene(kind: string): Scene {
+  return {
+    name: kind,
+    account: 'owner',
+    async run(context) {
+      await openMenuImport(context);
+      await context.page.getByRole('radio', { name: context.t(`menuImport:source.${kind}`) }).click();
+    },
+  };
+}
+
+const waitForText =
+  (key: string) =>
+  ({ page, t }: SceneContext) =>
+    page
+      .getByText(t(`menuImport:${key}`))
+      .first()
+      .waitFor();
+const REVIEW = { status: 'succeeded', items: ITEMS };
+
+export const scenes: Scene[] = [
+  ...['photos', 'pdf', 'url'].map(createSourceScene),
+  { name: 'offline', account: 'owner', run: (context) => choosePhoto(context).then(context.goOffline) },
+  createImportScene('progress', { status: 'running' }, waitForText('progress.running')),
+  createImportScene(
+    'failed',
+    { status: 'failed', failureCode: 'no_prices_found' },
+    waitForText('failure.title'),
+  ),
+  createImportScene('review', REVIEW, waitForText('review.hint')),
+  createImportScene('editor', REVIEW, ({ page }) => page.getByText('Almond Tee').click()),
+  createImportScene('stores', REVIEW, ({ pressButton, t }) =>
+    pressButton(new RegExp(`^${t('menuImport:stores.single', { name: '' })}`)),
+  ),
+];
