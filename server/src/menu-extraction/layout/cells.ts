@@ -1,14 +1,8 @@
-import { getCenterY, getHorizontalOverlap, getWidth } from '../geometry.js';
-import { computeShare, findMinimum } from '../statistics.js';
+import { getWidth } from '../geometry.js';
 import type { TextPage, TextSpan } from '../types.js';
-import {
-  createRowIndex,
-  groupAdjacentSpans,
-  isRightToLeft,
-  joinSpans,
-  mirrorSpan,
-  orderForReading,
-} from './lines.js';
+import { findFalsePrices, findItemNumbers } from './false-prices.js';
+import { groupAdjacentSpans, isRightToLeft, joinSpans, mirrorSpan, orderForReading } from './lines.js';
+import { correctOcrText } from './ocr-corrections.js';
 import { findPrices, normalizeLine, type PriceMatch } from './price-syntax.js';
 import { CURRENCY_SOURCE, isSizeLabel } from './vocabulary.js';
 
@@ -36,18 +30,6 @@ const isMarked = (match: PriceMatch) => match.hasCurrency || /[.,]/.test(match.a
 
 function trimSeparators(text: string): string {
   return text.replace(/^[\s|/,·:]+|[\s|/·:–—-]+$/gu, '');
-}
-
-/** Corrects characters that OCR confuses with a currency sign, an abbreviated Arabic currency or superscript cents. */
-function correctOcrText(text: string): string {
-  return text
-    .replaceAll('|', ' ')
-    .replace(/(?<=\d) (?=\S*\.|ر.س$)[\p{Script=Arabic}.]{2,5}$/gu, ' ¤')
-    .replace(/(?<=\d[.,]\d{2})[%°]/g, '')
-    .replace(/(?<=^| )[S§](?=\d+(?:\.\d+)?$)/g, '$')
-    .replace(/(?<=\d)[.,] ?[%*°º"”]+(?= |$)/g, '.00')
-    .replace(/(?<=\d[.,]) (?=\d{2}(?!\d))/g, '')
-    .replace(/(?<=\d[.,]\d?)[oO]{1,2}(?!\p{L})/gu, (letters) => '0'.repeat(letters.length));
 }
 
 /** Positions within a line are interpolated from character offsets. */
@@ -97,51 +79,6 @@ function splitLine(line: TextSpan): PageCells {
   }
   cells.texts.push(sliceSpan(line, startIndex, line.text.length));
   return cells;
-}
-
-/** A bare integer after words belongs to them if the row has a price further on, or nearly all prices are marked. */
-function findFalsePrices(prices: PriceCell[], words: TextSpan[]): Set<PriceCell> {
-  const isMostlyMarked = computeShare(prices, (price) => price.isMarked) >= 0.7;
-  const findInRow = createRowIndex<TextSpan | PriceCell>([...words, ...prices]);
-  return new Set(
-    prices.filter((price) => {
-      if (!price.isInline || price.isMarked) return false;
-      const next = findMinimum(findInRow(getCenterY(price), price.fontSize / 2), (cell) =>
-        cell.left >= price.right ? cell.left : Infinity,
-      );
-      return isMostlyMarked || (next !== undefined && 'isMarked' in next && next.isMarked && !next.isInline);
-    }),
-  );
-}
-
-/** Finds item numbers: integers that count up in a column, on a page that has as many other prices. */
-function findItemNumbers(prices: PriceCell[]): Set<PriceCell> {
-  const integers = prices
-    .filter((price) => !price.isMarked && !price.isInline)
-    .sort((first, second) => first.top - second.top);
-  const numbers = new Set<PriceCell>();
-  for (const [index, price] of integers.entries()) {
-    const successor = integers
-      .slice(index + 1, index + 7)
-      .find(
-        (other) =>
-          getHorizontalOverlap(price, other) > 0 && Number(other.amountText) === Number(price.amountText) + 1,
-      );
-    if (successor) numbers.add(price).add(successor);
-  }
-  const distinctCount = new Set([...numbers].map((price) => price.amountText)).size;
-  const share = numbers.size / prices.length;
-  const columnShare = computeShare(
-    integers,
-    (price) => numbers.has(price) || ![...numbers].some((number) => getHorizontalOverlap(price, number) > 0),
-  );
-  return distinctCount >= 4 &&
-    distinctCount > numbers.size * 0.8 &&
-    share > 0.25 &&
-    share < 0.6 &&
-    columnShare > 0.9
-    ? numbers
-    : new Set();
 }
 
 export function findCells(page: TextPage): PageCells {

@@ -7,7 +7,10 @@ import type { TextRegion } from './text-regions.js';
 
 /** In line heights. */
 const MIN_WORD_GAP = 0.2;
+const MIN_NUMBER_GAP = 0.12;
 const MIN_NUMBER_CONFIDENCE = 0.75;
+/** Low enough to mark the row as doubtful. */
+const MIXED_LINE_CONFIDENCE = 0.7;
 
 /** Digits are narrow, unlike joined letters, and neighbouring ones are equally high. */
 function areAdjacentDigits(first: Component, second: Component): boolean {
@@ -33,14 +36,16 @@ function selectPart(region: TextRegion, glyphs: Component[]): TextRegion {
 
 function splitWords(region: TextRegion): TextRegion[] {
   const words: Component[][] = [];
-  for (const glyph of region.glyphs.toSorted((first, second) => first.left - second.left)) {
+  const glyphs = region.glyphs.toSorted((first, second) => first.left - second.left);
+  for (const [index, glyph] of glyphs.entries()) {
     const word = words.at(-1) ?? [];
-    const previous = word.at(-1);
-    const isNear = glyph.left - getBoundingBox(word).right < getHeight(region) * MIN_WORD_GAP;
+    const [previous, next] = [word.at(-1), glyphs[index + 1]];
+    const minGap = next && areAdjacentDigits(glyph, next) ? MIN_NUMBER_GAP : MIN_WORD_GAP;
+    const isNear = glyph.left - getBoundingBox(word).right < getHeight(region) * minGap;
     if (previous && (isNear || areAdjacentDigits(previous, glyph))) word.push(glyph);
     else words.push([glyph]);
   }
-  return words.map((glyphs) => selectPart(region, glyphs));
+  return words.map((word) => selectPart(region, word));
 }
 
 /** Returns a reader that reads numbers apart from words: Tesseract drops digits in a line with both directions. */
@@ -54,6 +59,15 @@ export function createArabicReader(engine: OcrEngine, regions: TextRegion[]): Re
     return reading && reading.confidence >= MIN_NUMBER_CONFIDENCE ? reading : null;
   }
 
+  async function readPhrase(region: TextRegion): Promise<RegionReading> {
+    const { text, confidence } = await readRegion(engine, region);
+    const mayLackDigits = /\p{Nd}/u.test(text) && (hasIndicDigits || /\p{L}/u.test(text));
+    return {
+      region,
+      reading: { text, confidence: mayLackDigits ? Math.min(confidence, MIXED_LINE_CONFIDENCE) : confidence },
+    };
+  }
+
   return async (region) => {
     const numbers: RegionReading[] = [];
     const phrases: Component[][] = [[]];
@@ -64,11 +78,10 @@ export function createArabicReader(engine: OcrEngine, regions: TextRegion[]): Re
         phrases.push([]);
       } else phrases.at(-1)?.push(...word.glyphs);
     }
-    if (numbers.length === 0) return [{ region, reading: await readRegion(engine, region) }];
+    if (numbers.length === 0) return [await readPhrase(region)];
     const readings = [...numbers];
     for (const glyphs of phrases.filter((phrase) => phrase.length > 0)) {
-      const phrase = selectPart(region, glyphs);
-      readings.push({ region: phrase, reading: await readRegion(engine, phrase) });
+      readings.push(await readPhrase(selectPart(region, glyphs)));
     }
     return readings;
   };
