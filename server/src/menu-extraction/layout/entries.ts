@@ -15,6 +15,8 @@ import { endsWithConnector, isSizeLabel } from './vocabulary.js';
 /** In ems: the widest gap between two lines of one entry is in this range, by the page's line spacing. */
 const MIN_GAP_LIMIT = 1.1;
 const MAX_GAP_LIMIT = 1.8;
+/** In ems: this much additional space starts a new paragraph. */
+const PARAGRAPH_GAP = 0.45;
 const MAX_LINE_COUNT = 6;
 const VARIANT_PATTERN = /^[-–•]\s*\p{Ll}/u;
 
@@ -142,12 +144,14 @@ function appendFollowingLines(entry: Entry, context: Context): void {
   const [nameLine] = entry.nameLines;
   const lastLine = entry.descriptionLines.at(-1) ?? entry.nameLines.at(-1);
   if (!nameLine || !lastLine) return;
+  let maxGap = context.maxLineGap;
   for (let below = context.findBelow(lastLine); below; below = context.findBelow(below.line)) {
     const { line, gap } = below;
-    if (gap > context.maxLineGap || !isFree(line, context) || isMoreProminent(line, nameLine)) return;
+    if (gap > maxGap || !isFree(line, context) || isMoreProminent(line, nameLine)) return;
+    maxGap = Math.min(maxGap, Math.max(gap, 0) + PARAGRAPH_GAP);
     const hasNameStyle = isSameStyle(line, nameLine);
     const isUnfinishedName = entry.descriptionLines.length === 0 && isNameRemainder(line, entry);
-    if (hasNameStyle && !isUnfinishedName && !isDescriptive(line.text) && gap > 0.45) return;
+    if (hasNameStyle && !isUnfinishedName && !isDescriptive(line.text) && gap > PARAGRAPH_GAP) return;
     (hasNameStyle && isUnfinishedName ? entry.nameLines : entry.descriptionLines).push(line);
     context.usedLines.add(line);
   }

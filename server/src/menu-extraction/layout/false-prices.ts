@@ -36,15 +36,12 @@ export function findItemNumbers(prices: PriceCell[]): Set<PriceCell> {
   }
   const distinctCount = new Set([...numbers].map((price) => price.amountText)).size;
   const share = numbers.size / prices.length;
-  const columnShare = computeShare(
-    integers,
-    (price) => numbers.has(price) || ![...numbers].some((number) => getHorizontalOverlap(price, number) > 0),
+  if (distinctCount < 4 || distinctCount < numbers.size * 0.8 || share < 0.25 || share > 0.6)
+    return new Set();
+  // Prices can count up by chance, but they do not fill a column that way.
+  const columnLefts = [...new Set([...numbers].map((number) => Math.round(number.left)))];
+  const columnCells = integers.filter((price) =>
+    columnLefts.some((left) => Math.abs(left - price.left) <= price.fontSize),
   );
-  return distinctCount >= 4 &&
-    distinctCount > numbers.size * 0.8 &&
-    share > 0.25 &&
-    share < 0.6 &&
-    columnShare > 0.9
-    ? numbers
-    : new Set();
+  return numbers.size > columnCells.length * 0.9 ? numbers : new Set();
 }

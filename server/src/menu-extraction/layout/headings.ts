@@ -1,5 +1,4 @@
-import { type Box, getCenterX, getHorizontalOverlap } from '../geometry.js';
-import { computeMedian, findMinimum } from '../statistics.js';
+import { computeMedian } from '../statistics.js';
 import type { TextSpan } from '../types.js';
 import type { ColumnLinks } from './columns.js';
 import type { Entry } from './entries.js';
@@ -56,15 +55,5 @@ export function findHeadings(lines: TextSpan[], entries: Entry[], links: ColumnL
   return [...candidates].filter((line) => {
     const above = links.findAbove(line);
     return !(above && above.gap < 0.35 && candidates.has(above.line) && isMoreProminent(above.line, line));
-  });
-}
-
-/** The nearest heading above the entry. One over another column applies only when its own column has none. */
-export function findCategoryHeading(entry: Box, headings: TextSpan[]): TextSpan | undefined {
-  return findMinimum(headings, (heading) => {
-    if (heading.top >= entry.top) return Infinity;
-    const isOverColumn = getHorizontalOverlap(heading, entry) > -heading.fontSize;
-    const columnPenalty = isOverColumn ? 0 : 10 * Math.abs(getCenterX(heading) - getCenterX(entry));
-    return entry.top - heading.top + columnPenalty;
   });
 }

@@ -60,7 +60,8 @@ export function nameEntryPrices(entry: Entry): NamedPrice[] {
   const firstSize = hasSizes && !entry.prices[0]?.sizeLabel ? splitTrailingSize(fullName) : null;
   const name = cleanText(firstSize?.name ?? fullName);
   if (!/\p{L}.*\p{L}|\p{Script=Han}/u.test(name) || name.length > MAX_NAME_LENGTH) return [];
-  const description = `${inlineDescription} ${joinLines(entry.descriptionLines)}`.trim();
+  const description =
+    `${inlineDescription} ${joinLines(entry.descriptionLines.filter((line) => !isSizeLabel(line.text)))}`.trim();
   const listedSizes = findListedSizes(entry);
   return entry.prices.map(({ cell, sizeLabel }, index) => {
     const size = listedSizes[index] ?? sizeLabel ?? (index === 0 ? firstSize?.size : undefined);

@@ -1,12 +1,12 @@
-import { getBoundingBox } from '../geometry.js';
 import type { ExtractedItem, TextPage, TextSpan } from '../types.js';
 import { createAmountReader } from './amounts.js';
 import { findCells } from './cells.js';
 import { linkColumns } from './columns.js';
 import { findEntries } from './entries.js';
-import { findCategoryHeading, findHeadings, findLargeLines } from './headings.js';
+import { findHeadings, findLargeLines } from './headings.js';
 import { cleanText, nameEntryPrices } from './items.js';
 import { findPricedRows } from './rows.js';
+import { groupSections } from './sections.js';
 
 const MIN_TRUSTED_CONFIDENCE = 0.8;
 
@@ -24,27 +24,21 @@ function parsePage(page: TextPage, exponent: number, initialCategoryName: string
     exponent,
   );
 
-  const itemsByHeading = new Map<TextSpan | undefined, ExtractedItem[]>();
-  for (const entry of entries) {
-    const heading = findCategoryHeading(
-      getBoundingBox([...entry.nameLines, ...entry.prices.map(({ cell }) => cell)]),
-      headings,
-    );
-    const items = itemsByHeading.get(heading) ?? [];
-    itemsByHeading.set(heading, items);
-    for (const { name, description, price, hasUnknownSize } of nameEntryPrices(entry)) {
-      const amount = readAmount(price);
-      if (!amount) continue;
-      items.push({
-        name,
-        description,
-        categoryName: heading ? cleanText(heading.text) : initialCategoryName,
-        priceMinor: amount.priceMinor,
-        isDoubtful: amount.isDoubtful || hasUnknownSize || [price, ...entry.nameLines].some(isUncertain),
-      });
-    }
-  }
-  return [...itemsByHeading.values()].flat();
+  return groupSections(entries, headings).flatMap(({ heading, entries: sectionEntries }) =>
+    sectionEntries.flatMap((entry) =>
+      nameEntryPrices(entry).flatMap(({ name, description, price, hasUnknownSize }) => {
+        const amount = readAmount(price);
+        if (!amount) return [];
+        return {
+          name,
+          description,
+          categoryName: heading ? cleanText(heading.text) : initialCategoryName,
+          priceMinor: amount.priceMinor,
+          isDoubtful: amount.isDoubtful || hasUnknownSize || [price, ...entry.nameLines].some(isUncertain),
+        };
+      }),
+    ),
+  );
 }
 
 /** The layout parser: turns the positioned text of any source into items, grouped by category. */

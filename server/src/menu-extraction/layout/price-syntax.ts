@@ -20,7 +20,7 @@ const PER_UNIT_SOURCE = String.raw`(?: ?/ ?\p{Script=Han}| ?/ ?\p{L}{1,8}\.?(?!\
 const PRICE_PATTERN = new RegExp(
   String.raw`(?<prefix>(?:\p{Sc}|(?<!\p{L})(?!le |da |[pрدج] )${CURRENCY_SOURCE}) ?)?` +
     String.raw`(?<!\d|\d[.,:]|[#№]|(?!\p{Script=Han})\p{L}(?<!${CURRENCY_SOURCE}))(?<amount>${AMOUNT_SOURCE})(?![.,:]?\d)` +
-    String.raw`(?<dash>[.,]-+)?(?<suffix> ?${CURRENCY_SOURCE}(?!\d))?${PER_UNIT_SOURCE}?`,
+    String.raw`(?<dash>[.,]-+)?(?<suffix> ?(?!(?:le|da) \p{L})${CURRENCY_SOURCE}(?!\d))?${PER_UNIT_SOURCE}?`,
   'giu',
 );
 const STARTS_WITH_UNIT_PATTERN = new RegExp(

@@ -116,8 +116,9 @@ export function findPricedRows(cells: PageCells): PricedRow[] {
     if (previousPrice && previousPrice.left > (name?.left ?? -Infinity)) {
       const row = rowsByPrice.get(previousPrice);
       const isNear = continuesMatrix(previousPrice, price);
-      if (row && isNear && !findFollowingName(price))
-        addPrice(row.line, price, false, previousPrice.right - price.fontSize);
+      const leadsName =
+        (findFollowingName(price)?.left ?? Infinity) - price.right < price.left - previousPrice.right;
+      if (row && isNear && !leadsName) addPrice(row.line, price, false, previousPrice.right - price.fontSize);
       else if (label && label.left > previousPrice.left) addPrice(label, price, false);
       return rowsByPrice.has(price);
     }

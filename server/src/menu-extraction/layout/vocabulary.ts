@@ -22,7 +22,7 @@ export const UNIT_SOURCE = `(?:[%°"″]|${createAlternation(`
 `)}(?!\\p{L}))`;
 
 const SIZE_WORD_SOURCE = createAlternation(`
-  xs s m м l xl xxl sm med lg reg small medium large regular single double half full whole glass bottle pint pitcher cup bowl
+  xs s m l xl xxl sm med lg reg small medium large regular single double half full whole glass bottle pint pitcher cup bowl
   petit petite moyen moyenne grand grande simple verre bouteille pichet carafe demi pinte junior senior
   klein mittel groß gross glas flasche doppio chico chica pequeño pequeña mediano mediana copa botella jarra tapa media ración
   маленький средний большой мал сред бол бокал бутылка صغير صغيرة وسط متوسط كبير كبيرة عائلي سنجل دبل

@@ -9,6 +9,11 @@ const ACCEPTED_CONFIDENCE = 0.88;
 /** Long lines are mostly descriptions, where a second reading costs the most and matters the least. */
 const ACCEPTED_SENTENCE_CONFIDENCE = 0.6;
 const MAX_NAME_LENGTH = 30;
+/** How the Russian model reads the Latin letters of a size header. */
+const RUSSIAN_SIZE_LETTERS: Record<string, string> = { $: 'S', м: 'M', М: 'M' };
+const NON_LATIN_LANGUAGES = ['ar', 'ru', 'zh'];
+const MAX_FOREIGN_SCRIPT_CONFIDENCE = 0.8;
+const MIN_LATIN_CONFIDENCE = 0.85;
 /** A region up to this many times as wide as it is high may be a price. */
 const MAX_PRICE_ASPECT_RATIO = 5;
 const NUMBER_PATTERN = /^[$€£¥]?\s?\d[\d.,/ ]*[$€£]?$/;
@@ -43,7 +48,19 @@ async function findBestReading(engine: OcrEngine, region: TextRegion): Promise<R
     const number = await readAsciiNumber(engine, region);
     if (number) readings.push(number);
   }
-  return findMinimum(readings, (reading) => -reading.confidence) ?? firstReading;
+  const bestReading = findMinimum(readings, (reading) => -reading.confidence) ?? firstReading;
+  if (!NON_LATIN_LANGUAGES.includes(language) || bestReading.confidence >= MAX_FOREIGN_SCRIPT_CONFIDENCE)
+    return bestReading;
+
+  // Menus in other scripts have Latin brand names, headings and sizes.
+  const latinReading = await engine.readLine(bitmap, {
+    language: 'en',
+    height: LINE_HEIGHT,
+    isRaw: region.glyphs.length === 1,
+  });
+  return latinReading.confidence >= MIN_LATIN_CONFIDENCE && /^\p{L}/u.test(latinReading.text)
+    ? latinReading
+    : bestReading;
 }
 
 /** Tesseract overlooks a small decimal point. Restores it where the image has a dot between the last digits. */
@@ -68,5 +85,6 @@ function restoreDecimalPoint(text: string, { glyphs, marks }: TextRegion): strin
 
 export async function readRegion(engine: OcrEngine, region: TextRegion): Promise<Reading> {
   const { text, confidence } = await findBestReading(engine, region);
-  return { text: restoreDecimalPoint(text, region), confidence };
+  const sizeLetter = engine.options.language === 'ru' ? RUSSIAN_SIZE_LETTERS[text] : undefined;
+  return { text: sizeLetter ?? restoreDecimalPoint(text, region), confidence };
 }
