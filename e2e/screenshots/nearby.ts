@@ -1,0 +1,45 @@
+import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+
+const STORE_PATH = /^\/stores\/[\da-f-]{36}$/;
+const openNearby = ({ openTab }: SceneContext) => openTab('Nearby');
+
+async function openPreview({ page, t, openTab }: SceneContext) {
+  await openTab('Nearby');
+  await page.getByRole('button', { name: t('nearby:map.expand') }).click();
+  await page.getByTestId('map-view').getByRole('button').last().click();
+  await page.getByTestId('store-preview').waitFor();
+}
+
+async function openStore(context: SceneContext) {
+  await openPreview(context);
+  await context.pressButton(context.t('nearby:store.open'));
+}
+
+export const scenes: Scene[] = [
+  { name: 'list', run: openNearby },
+  { name: 'preview', run: openPreview },
+  { name: 'loading', prepare: ({ page }) => stallRequests(page, '/stores/nearby'), run: openNearby },
+  { name: 'empty', prepare: ({ page }) => stubResponse(page, '/stores/nearby'), run: openNearby },
+  { name: 'error', prepare: ({ page }) => failRequests(page, '/stores/nearby'), run: openNearby },
+  {
+    name: 'offline',
+    async run({ page, openTab, goOffline }) {
+      await openTab('Nearby');
+      await page.getByTestId('map-view').waitFor();
+      await goOffline();
+    },
+  },
+  { name: 'location-denied', permissions: { location: 'denied' }, run: openNearby },
+  {
+    name: 'city-search',
+    permissions: { location: 'denied' },
+    async run({ page, t, openTab }) {
+      await openTab('Nearby');
+      await page.getByRole('textbox', { name: t('nearby:city.search') }).fill('Mar');
+      await page.getByText(t('nearby:city.prompt')).waitFor({ state: 'detached' });
+    },
+  },
+  { name: 'store', run: openStore },
+  { name: 'store-loading', prepare: ({ page }) => stallRequests(page, STORE_PATH), run: openStore },
+  { name: 'store-error', prepare: ({ page }) => failRequests(page, STORE_PATH), run: openStore },
+];
