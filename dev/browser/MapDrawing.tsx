@@ -3,8 +3,8 @@ import { useTheme } from '../../src/context/ThemeContext';
 
 const TILE_SIZE = 420;
 
-/** An invented, repeating street plan around the point at the offset. */
-export function MapDrawing({ offsetX, offsetY }: { offsetX: number; offsetY: number }) {
+/** An invented, repeating street plan around `origin`. */
+export function MapDrawing({ origin }: { origin: { x: number; y: number } }) {
   const { colors } = useTheme();
   const patternId = useId();
   return (
@@ -14,7 +14,7 @@ export function MapDrawing({ offsetX, offsetY }: { offsetX: number; offsetY: num
         width={TILE_SIZE}
         height={TILE_SIZE}
         patternUnits="userSpaceOnUse"
-        patternTransform={`translate(${offsetX} ${offsetY}) rotate(-17) translate(-190 -230)`}
+        patternTransform={`translate(${origin.x} ${origin.y}) rotate(-17) translate(-190 -230)`}
       >
         <rect width={TILE_SIZE} height={TILE_SIZE} fill={colors.surface} />
         <path

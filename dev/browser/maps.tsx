@@ -2,41 +2,55 @@ import { useState, type MouseEvent } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../src/context/ThemeContext';
 import { MARKER_HEIGHT, toDegreeSpan, type MapsAdapter, type MapViewProps } from '../../src/device/maps';
+import type { Position } from '../../src/device/types';
 import { MapDrawing } from './MapDrawing';
 
 /** Places the real markers at their true offsets from the centre, over a drawn street plan. */
-function MapView({ center, spanMeters, markers, showsUserPosition, onMarkerPress, onPress }: MapViewProps) {
+function MapView({
+  center,
+  spanMeters,
+  markers,
+  userPosition,
+  bottomInset = 0,
+  onMarkerPress,
+  onPress,
+}: MapViewProps) {
   const { colors } = useTheme();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const centerPoint = { x: width / 2, y: (height - bottomInset) / 2 };
   const degreesPerPixel = toDegreeSpan(spanMeters / Math.max(1, Math.min(width, height)), center.lat);
+
+  function projectPosition({ lat, lng }: Position) {
+    return {
+      x: centerPoint.x + (lng - center.lng) / degreesPerPixel.lng,
+      y: centerPoint.y - (lat - center.lat) / degreesPerPixel.lat,
+    };
+  }
 
   function reportPress({ nativeEvent: { offsetX, offsetY } }: MouseEvent) {
     onPress?.({
-      lat: center.lat - (offsetY - height / 2) * degreesPerPixel.lat,
-      lng: center.lng + (offsetX - width / 2) * degreesPerPixel.lng,
+      lat: center.lat - (offsetY - centerPoint.y) * degreesPerPixel.lat,
+      lng: center.lng + (offsetX - centerPoint.x) * degreesPerPixel.lng,
     });
   }
 
+  const userPoint = userPosition && projectPosition(userPosition);
   const visibleMarkers = markers
-    .map((marker) => ({
-      ...marker,
-      x: width / 2 + (marker.lng - center.lng) / degreesPerPixel.lng,
-      y: height / 2 - (marker.lat - center.lat) / degreesPerPixel.lat,
-    }))
+    .map((marker) => ({ ...marker, ...projectPosition(marker) }))
     .filter(({ x, y }) => x > 0 && x < width && y > 0 && y < height + MARKER_HEIGHT / 2)
     .sort((first, second) => first.y - second.y);
 
   return (
     <View testID="map-view" style={styles.map} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      <MapDrawing offsetX={width / 2} offsetY={height / 2} />
+      <MapDrawing origin={userPoint ?? centerPoint} />
       <div style={{ position: 'absolute', inset: 0 }} onClick={reportPress} />
-      {showsUserPosition && (
+      {userPoint && (
         <View
           style={[
             styles.user,
             {
-              left: width / 2 - 8,
-              top: height / 2 - 8,
+              left: userPoint.x - 8,
+              top: userPoint.y - 8,
               backgroundColor: colors.secondary,
               borderColor: colors.paper,
             },

@@ -18,7 +18,10 @@ export interface MapViewProps {
   markers: MapMarker[];
   /** Off inside a scrolling list, where a drag must scroll the list. */
   isPannable: boolean;
-  showsUserPosition?: boolean;
+  /** Shown as the user's dot. A phone's map tracks the position itself. */
+  userPosition?: Position;
+  /** The height at the bottom that other views cover; `center` is centred above it. */
+  bottomInset?: number;
   onMarkerPress?: (id: string) => void;
   onPress?: (position: Position) => void;
 }

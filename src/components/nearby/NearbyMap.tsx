@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
@@ -35,7 +36,9 @@ export function NearbyMap({
 }: NearbyMapProps) {
   const { t } = useTranslation('nearby');
   const { MapView } = useDevice().maps;
-  const height = Math.round(useWindowDimensions().height * 0.27);
+  const windowHeight = useWindowDimensions().height;
+  // The enlarged map moves a pressed pin clear of its preview, and stays there when the preview closes.
+  const [centeredId, setCenteredId] = useState<string | null>(null);
   if (!MapView) return null;
 
   const markers = stores.map(({ id, lat, lng, brandName, category, liveCampaignCount }) => ({
@@ -49,14 +52,18 @@ export function NearbyMap({
     ),
   }));
   return (
-    <View style={[styles.frame, isExpanded ? styles.expanded : { height }]}>
+    <View style={[styles.frame, isExpanded ? styles.expanded : { height: windowHeight * 0.27 }]}>
       <MapView
-        center={area}
+        center={stores.find((store) => store.id === centeredId) ?? area}
+        bottomInset={isExpanded ? windowHeight * 0.33 : 0}
         spanMeters={getSpanMeters(stores)}
         markers={markers}
         isPannable={isExpanded}
-        showsUserPosition={area.source === 'device'}
-        onMarkerPress={onSelect}
+        userPosition={area.source === 'device' ? area : undefined}
+        onMarkerPress={(id) => {
+          if (isExpanded) setCenteredId(id);
+          onSelect(id);
+        }}
         onPress={() => onSelect(null)}
       />
       <View style={styles.toggle}>

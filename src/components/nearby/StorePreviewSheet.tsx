@@ -41,7 +41,7 @@ export function StorePreviewSheet({ store, onClose }: { store: NearbyStore; onCl
         <Panel
           testID="store-preview"
           accent={categoryStyles[store.category].color}
-          fill="surface"
+          fill="background"
           shadow="secondary"
           style={styles.panel}
         >

@@ -9,7 +9,8 @@ function MapView({
   spanMeters,
   markers,
   isPannable,
-  showsUserPosition,
+  userPosition,
+  bottomInset = 0,
   onMarkerPress,
   onPress,
 }: MapViewProps) {
@@ -18,7 +19,15 @@ function MapView({
     const span = toDegreeSpan(spanMeters, center.lat);
     return { latitude: center.lat, longitude: center.lng, latitudeDelta: span.lat, longitudeDelta: span.lng };
   }, [center.lat, center.lng, spanMeters]);
-  useEffect(() => mapRef.current?.animateToRegion(region), [region]);
+  const appliedSpanMeters = useRef(spanMeters);
+  useEffect(() => {
+    const { latitude, longitude } = region;
+    // A new centre alone keeps the zoom that the user has chosen.
+    if (spanMeters === appliedSpanMeters.current)
+      mapRef.current?.animateCamera({ center: { latitude, longitude } });
+    else mapRef.current?.animateToRegion(region);
+    appliedSpanMeters.current = spanMeters;
+  }, [region, spanMeters]);
 
   return (
     <NativeMap
@@ -26,7 +35,8 @@ function MapView({
       style={StyleSheet.absoluteFill}
       initialRegion={region}
       userInterfaceStyle="dark"
-      showsUserLocation={showsUserPosition}
+      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+      showsUserLocation={userPosition !== undefined}
       showsMyLocationButton={false}
       showsPointsOfInterests={false}
       toolbarEnabled={false}
