@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
   copy: { gap: spacing.xs },
   metrics: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.md,
     marginVertical: spacing.xs,

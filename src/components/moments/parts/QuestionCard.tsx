@@ -34,9 +34,9 @@ export function QuestionCard({
     <ScrollView style={fillsSpace ? styles.fill : styles.shrink} contentContainerStyle={styles.card}>
       <EnterView style={styles.grow}>
         <Panel fill={color} style={styles.panel}>
-          {isLarge && (
+          {fillsSpace && (
             <View style={styles.watermark}>
-              <Icon name={icon} size={190} color={shade} />
+              <Icon name={icon} size={isLarge ? 190 : 110} color={shade} />
             </View>
           )}
           <AppText role="heading" variant="bodyBold" size={isLarge ? 25 : 17} color="textOnAccent">
