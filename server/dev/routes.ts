@@ -35,5 +35,13 @@ export function createDevelopmentRouter(context: AppContext, inbox: Inbox): Rout
     );
     response.status(204).end();
   });
+  router.post('/brands/:brandId/backdate-charges', async (request, response) => {
+    await executeStatement(
+      context.pool,
+      "UPDATE charges SET created_at = created_at - $2 * interval '24 hours' WHERE brand_id = $1",
+      [request.params.brandId, request.body.dayCount],
+    );
+    response.status(204).end();
+  });
   return router;
 }

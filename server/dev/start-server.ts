@@ -6,6 +6,7 @@ import { parseConfig, type Environment } from '../src/config.js';
 import { createContext } from '../src/context.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { startService } from '../src/service.js';
+import { createFakePaymentProcessor } from '../test/support/fake-payment-processor.js';
 import { startInbox } from './inbox.js';
 import { createDevelopmentRouter } from './routes.js';
 import { seedDemoDataOnce } from './seed/seed.js';
@@ -25,7 +26,7 @@ export async function startDevelopmentServer(
   await migrateDatabase(config.DATABASE_URL);
   await importCitiesOnce(config.DATABASE_URL, minCityPopulation);
 
-  const context = createContext(config);
+  const context = createContext(config, { paymentProcessor: createFakePaymentProcessor() });
   if (hasDemoData) await seedDemoDataOnce(context);
   const app = express()
     .use(cors({ maxAge: 600 }))

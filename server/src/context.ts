@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import type { PaymentProcessor } from './billing/processor.js';
 import type { Config } from './config.js';
 import { createPool } from './database/pool.js';
 import { createLogger, type Logger } from './logger.js';
@@ -14,6 +15,8 @@ export interface AppContext {
   mailer: Mailer;
   clock: Clock;
   random: RandomSource;
+  /** Null until a vendor is integrated. Invoices are then paid outside the app. */
+  paymentProcessor: PaymentProcessor | null;
 }
 
 /** Builds the production dependencies. Development and tests replace some of them through `overrides`. */
@@ -26,6 +29,7 @@ export function createContext(config: Config, overrides: Partial<AppContext> = {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM, logger),
     clock: systemClock,
     random: cryptographicRandomSource,
+    paymentProcessor: null,
     ...overrides,
   };
 }

@@ -1,3 +1,5 @@
+import { refreshInsights } from '../../src/analytics/insights.js';
+import { insertInvoices } from '../../src/billing/invoice-queries.js';
 import { setCampaignState } from '../../src/campaigns/lifecycle.js';
 import type { AppContext } from '../../src/context.js';
 import { executeStatement } from '../../src/database/query.js';
@@ -44,6 +46,13 @@ export async function seedDemoDataOnce(context: AppContext): Promise<void> {
 
   await setCampaignState({ pool, campaignId: campaigns.paused.id, now }, 'paused');
   await setCampaignState({ pool, campaignId: campaigns.ended.id, now }, 'ended');
+  await refreshInsights(pool, now);
+  await insertInvoices(
+    pool,
+    brands.jasmin.id,
+    addMilliseconds(now, -14 * DAY_MS),
+    addMilliseconds(now, -14 * DAY_MS),
+  );
   await executeStatement(pool, 'UPDATE campaign_daily_stats SET view_count = play_count * 3');
   await executeStatement(
     pool,

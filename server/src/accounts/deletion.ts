@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import { enqueueGrantRevocations } from '../apple/jobs.js';
+import { removeCard } from '../billing/jobs.js';
 import { findOwnedBrand } from '../brands/queries.js';
 import { runInTransaction, type Database } from '../database/query.js';
 import { ApiError } from '../http/api-error.js';
@@ -57,6 +58,7 @@ export function deleteAccount(pool: pg.Pool, userId: string, now: Date): Promise
       await stopBrandActivity(transaction, brand.id, now);
       await assertChargesPaid(transaction, brand.id);
       await closeBrand(transaction, brand.id, now);
+      await removeCard(transaction, brand.id);
     }
     await deleteActiveCoupons(transaction, userId);
     await enqueueGrantRevocations(transaction, userId);

@@ -1,4 +1,5 @@
 import { executeStatement, queryOptionalRow, queryRow, queryRows, type Database } from '../database/query.js';
+import { ApiError } from '../http/api-error.js';
 import type { Brand, BrandInput, PartnerStore } from './schemas.js';
 
 const BRAND_COLUMNS = 'id, name, category, logo_url';
@@ -23,6 +24,12 @@ export function findOwnedBrand(database: Database, userId: string) {
   return queryOptionalRow<Brand>(database, `SELECT ${BRAND_COLUMNS} FROM brands WHERE owner_id = $1`, [
     userId,
   ]);
+}
+
+export async function getOwnedBrandId(database: Database, userId: string): Promise<string> {
+  const brand = await findOwnedBrand(database, userId);
+  if (!brand) throw new ApiError('forbidden', 'The caller owns no brand.');
+  return brand.id;
 }
 
 /** The open stores that the user owns or works at, oldest first. */

@@ -1,5 +1,6 @@
 import type { Request } from 'express';
 import type { SessionUser } from '../auth/sessions.js';
+import { getOwnedBrandId } from '../brands/queries.js';
 import { queryOptionalRow, type Database } from '../database/query.js';
 import { ApiError } from './api-error.js';
 import { IdSchema } from './schemas.js';
@@ -31,8 +32,11 @@ const ROLE_CHECKS = {
   },
 } as const;
 
-/** Who may call a route. A role applies to the resource whose id is in the path, or else in the JSON body. */
-export type Access = 'public' | 'user' | keyof typeof ROLE_CHECKS;
+/**
+ * Who may call a route. `owner` is the owner of any brand. The other roles apply to the resource whose id is in the
+ * path, or else in the JSON body.
+ */
+export type Access = 'public' | 'user' | 'owner' | keyof typeof ROLE_CHECKS;
 
 export async function assertAccess(
   database: Database,
@@ -41,6 +45,10 @@ export async function assertAccess(
   request: Request,
 ): Promise<void> {
   if (access === 'user') return;
+  if (access === 'owner') {
+    await getOwnedBrandId(database, user.id);
+    return;
+  }
   const { idName, query } = ROLE_CHECKS[access];
   const resourceId = parseInput(IdSchema, request.params[idName] ?? request.body?.[idName], idName);
   if (!(await queryOptionalRow(database, query, [resourceId, user.id]))) {

@@ -1,4 +1,5 @@
 import type { OperatorCommand } from '../commands/operator-command.js';
+import { quoteText } from '../commands/quote-text.js';
 import { SetupError } from '../config.js';
 import { IdSchema } from '../http/schemas.js';
 import {
@@ -7,11 +8,6 @@ import {
   resolveReports,
   type ReportedCampaign,
 } from './queries.js';
-
-/** Users wrote this text, so control characters must not reach the operator's terminal. */
-function quoteText(text: string): string {
-  return `"${text.replace(/\p{Cc}+/gu, ' ')}"`;
-}
 
 function formatReportedCampaign({ id, title, brandName, reports }: ReportedCampaign): string {
   const reportLines = reports.map(({ reason, comment }) =>
