@@ -1,21 +1,23 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createPartner, createStore } from './fixtures';
 import { openStep, pressControl, renderBuilder, typeText } from './renderBuilder';
 
 async function renderEditor(formatName: string) {
   const rendered = await renderBuilder();
-  pressControl('radio', formatName);
-  openStep('Content');
+  await pressControl('radio', formatName);
+  await openStep('Content');
   return rendered;
 }
 
 it('keeps the correct answer marked when an earlier answer is removed', async () => {
   const { getSavedDraft } = await renderEditor('Quiz');
-  pressControl('button', 'Add an answer');
-  ['Tea', 'Juice', 'Coffee'].forEach((text, index) => typeText(`Answer ${index + 1}`, text));
-  pressControl('radio', 'Answer 3 is right');
+  await pressControl('button', 'Add an answer');
+  for (const [index, text] of ['Tea', 'Juice', 'Coffee'].entries()) {
+    await typeText(`Answer ${index + 1}`, text);
+  }
+  await pressControl('radio', 'Answer 3 is right');
 
-  pressControl('button', 'Remove answer 1');
+  await pressControl('button', 'Remove answer 1');
 
   await waitFor(() =>
     expect(getSavedDraft()).toMatchObject({
@@ -26,10 +28,10 @@ it('keeps the correct answer marked when an earlier answer is removed', async ()
 
 it('marks no answer once the correct one is removed', async () => {
   await renderEditor('Quiz');
-  pressControl('button', 'Add an answer');
-  pressControl('radio', 'Answer 2 is right');
+  await pressControl('button', 'Add an answer');
+  await pressControl('radio', 'Answer 2 is right');
 
-  pressControl('button', 'Remove answer 2');
+  await pressControl('button', 'Remove answer 2');
 
   await waitFor(() => expect(screen.queryByRole('radio', { checked: true })).toBeNull());
 });
@@ -38,16 +40,16 @@ it('asks for answers only in a choice question of a survey', async () => {
   await renderEditor('Survey');
   expect(screen.queryByLabelText('Answer 1')).toBeNull();
 
-  pressControl('radio', 'Choice');
+  await pressControl('radio', 'Choice');
 
   expect(await screen.findByLabelText('Answer 1')).toBeOnTheScreen();
 });
 
 it('puts a new checkpoint after the last one', async () => {
   const { getSavedDraft } = await renderEditor('Watch');
-  typeText('Pause the video at', '8');
+  await typeText('Pause the video at', '8');
 
-  pressControl('button', 'Add a question');
+  await pressControl('button', 'Add a question');
 
   await waitFor(() =>
     expect(getSavedDraft()).toMatchObject({ config: { checkpoints: [{ atSec: 8 }, { atSec: 13 }] } }),
@@ -56,21 +58,21 @@ it('puts a new checkpoint after the last one', async () => {
 
 it('keeps the settings of a format while another is selected', async () => {
   await renderEditor('Social');
-  typeText('Secret code', 'OLIVE');
+  await typeText('Secret code', 'OLIVE');
 
-  openStep('Format');
-  pressControl('radio', 'Tap');
-  pressControl('radio', 'Social');
-  openStep('Content');
+  await openStep('Format');
+  await pressControl('radio', 'Tap');
+  await pressControl('radio', 'Social');
+  await openStep('Content');
 
   expect(await screen.findByLabelText('Secret code')).toHaveDisplayValue('OLIVE');
 });
 
 it('fills the item from a catalogue suggestion', async () => {
   await renderBuilder();
-  openStep('Reward');
+  await openStep('Reward');
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Mint tea' }));
+  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Mint tea' }));
 
   expect(await screen.findByDisplayValue('Mint tea')).toBeOnTheScreen();
 });
@@ -80,22 +82,22 @@ it('finds and deselects one of 1,000 stores', async () => {
     createStore({ id: `s${index}`, name: `Branch ${index}` }),
   );
   await renderBuilder({}, createPartner(stores));
-  openStep('Reward');
-  pressControl('button', 'Stores: 1000 stores');
+  await openStep('Reward');
+  await pressControl('button', 'Stores: 1000 stores');
 
-  typeText('Search', 'branch 987');
-  pressControl('checkbox', 'Branch 987');
-  pressControl('button', 'Done');
+  await typeText('Search', 'branch 987');
+  await pressControl('checkbox', 'Branch 987');
+  await pressControl('button', 'Done');
 
   expect(await screen.findByRole('button', { name: 'Stores: 999 stores' })).toBeOnTheScreen();
 });
 
 it('shows the most that the campaign can cost', async () => {
   await renderBuilder();
-  openStep('Reward');
-  typeText('How many', '125');
+  await openStep('Reward');
+  await typeText('How many', '125');
 
-  openStep('Review');
+  await openStep('Review');
 
   expect(await screen.findByText('37.500 DT')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createProblem } from '../support';
 import { openStep, pressControl, renderBuilder, typeText } from './renderBuilder';
 
@@ -29,17 +29,17 @@ const generatedDraft = {
 
 async function renderGeneratedDraft() {
   const rendered = await renderBuilder({ [GENERATE_ROUTE]: generatedDraft });
-  pressControl('radio', 'Watch');
-  pressControl('button', 'AI draft');
+  await pressControl('radio', 'Watch');
+  await pressControl('button', 'AI draft');
   await screen.findByText('Plan on 45 wins.');
   return rendered;
 }
 
-function typeTitleAndRequestDraft() {
-  openStep('Content');
-  typeText('Title', 'My own title');
-  openStep('Format');
-  pressControl('button', 'AI draft');
+async function typeTitleAndRequestDraft() {
+  await openStep('Content');
+  await typeText('Title', 'My own title');
+  await openStep('Format');
+  await pressControl('button', 'AI draft');
 }
 
 it('says what the partner must still supply', async () => {
@@ -49,38 +49,38 @@ it('says what the partner must still supply', async () => {
 
 it('fills the editor with the generated content', async () => {
   await renderGeneratedDraft();
-  openStep('Content');
+  await openStep('Content');
   expect(await screen.findByDisplayValue('Tea or coffee?')).toBeOnTheScreen();
 });
 
 it('replaces an unedited draft without asking', async () => {
   const { api } = await renderGeneratedDraft();
-  pressControl('button', 'Another draft');
+  await pressControl('button', 'Another draft');
   await waitFor(() => expect(api.getRequests(GENERATE_ROUTE)).toHaveLength(2));
 });
 
 it('withdraws the forecast once the stock is changed', async () => {
   await renderGeneratedDraft();
-  openStep('Reward');
-  typeText('How many', '500');
-  openStep('Review');
+  await openStep('Reward');
+  await typeText('How many', '500');
+  await openStep('Review');
   expect(await screen.findByText(/You changed the coupons/)).toBeOnTheScreen();
 });
 
 it('asks before replacing typed content', async () => {
   const { api } = await renderBuilder({ [GENERATE_ROUTE]: generatedDraft });
-  typeTitleAndRequestDraft();
+  await typeTitleAndRequestDraft();
   expect(await screen.findByText('Replace what you entered?')).toBeOnTheScreen();
   expect(api.getRequests(GENERATE_ROUTE)).toEqual([]);
 });
 
 it('keeps the input when generation fails', async () => {
   await renderBuilder({ [GENERATE_ROUTE]: createProblem(502, 'draft_failed') });
-  typeTitleAndRequestDraft();
-  fireEvent.press(await screen.findByRole('button', { name: 'Replace' }));
+  await typeTitleAndRequestDraft();
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Replace' }));
   await screen.findByText('Could not read, add manually');
 
-  openStep('Content');
+  await openStep('Content');
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('My own title');
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { CampaignBuilderScreen } from '../../src/screens/campaigns/CampaignBuilderScreen';
 import { renderScreen } from '../support';
 import type { FakeRequest, FakeRoutes } from '../support/fakeApi';
@@ -30,13 +30,13 @@ export async function renderBuilder(routes: FakeRoutes = {}, partner = createPar
 }
 
 export function pressControl(role: 'button' | 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
+  return fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
 export function openStep(name: 'Format' | 'Reward' | 'Content' | 'Review') {
-  pressControl('tab', new RegExp(name));
+  return pressControl('tab', new RegExp(name));
 }
 
 export function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  return fireEventAsync.changeText(screen.getByLabelText(label), text);
 }

@@ -11,17 +11,17 @@ import {
   typeText,
 } from './renderBuilder';
 
-function pressPublish() {
-  openStep('Review');
-  pressControl('button', 'Publish');
+async function pressPublish() {
+  await openStep('Review');
+  await pressControl('button', 'Publish');
 }
 
 describe('drafts', () => {
   it('leaves no draft after only a look at the formats', async () => {
     const { api, navigation } = await renderBuilder();
-    pressControl('radio', 'Quiz');
+    await pressControl('radio', 'Quiz');
 
-    pressControl('button', 'Close');
+    await pressControl('button', 'Close');
 
     await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Previous'));
     expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
@@ -29,10 +29,10 @@ describe('drafts', () => {
 
   it('saves the last change before closing', async () => {
     const { navigation, getSavedDraft } = await renderBuilder();
-    openStep('Reward');
-    typeText('Discount', '35');
+    await openStep('Reward');
+    await typeText('Discount', '35');
 
-    pressControl('button', 'Close');
+    await pressControl('button', 'Close');
 
     await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Previous'));
     expect(getSavedDraft()).toMatchObject({ reward: { percent: 35 } });
@@ -41,20 +41,20 @@ describe('drafts', () => {
   it('asks before closing when the draft cannot be saved', async () => {
     await renderBuilder();
     await setOnline(false);
-    openStep('Reward');
+    await openStep('Reward');
 
-    pressControl('button', 'Close');
+    await pressControl('button', 'Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('repeats a failed creation with the same idempotency key', async () => {
     const { api } = await renderBuilder({ [CREATE_ROUTE]: createProblem(500, 'internal_error') });
-    openStep('Reward');
+    await openStep('Reward');
     await screen.findByText('Your latest changes aren’t saved yet.');
     api.routes[CREATE_ROUTE] = echoDraft;
 
-    pressControl('button', 'Retry');
+    await pressControl('button', 'Retry');
 
     await waitFor(() => expect(api.getRequests(CREATE_ROUTE)).toHaveLength(2));
     const [firstKey, secondKey] = api
@@ -75,7 +75,7 @@ describe('publishing', () => {
   it('marks each step with a broken rule and opens the first', async () => {
     await renderBuilder({ [PUBLISH_ROUTE]: refusal });
 
-    pressPublish();
+    await pressPublish();
 
     expect(await screen.findByText('Must be at least 1')).toBeOnTheScreen();
     expect(screen.getAllByRole('tab', { name: /(Reward|Content), needs a fix/ })).toHaveLength(2);
@@ -83,20 +83,20 @@ describe('publishing', () => {
 
   it('unmarks a step once its field is changed', async () => {
     await renderBuilder({ [PUBLISH_ROUTE]: refusal });
-    pressPublish();
+    await pressPublish();
     await screen.findByText('Must be at least 1');
 
-    typeText('How many', '5');
+    await typeText('How many', '5');
 
     expect(await screen.findByRole('tab', { name: 'Step 2 of 4: Reward' })).toBeOnTheScreen();
   });
 
   it('does not publish while a minimum spend cannot be read', async () => {
     const { api } = await renderBuilder({ 'POST /campaigns/{id}/previews': {} });
-    openStep('Reward');
-    typeText('Minimum spend (optional)', '1.2.3');
+    await openStep('Reward');
+    await typeText('Minimum spend (optional)', '1.2.3');
 
-    pressPublish();
+    await pressPublish();
 
     expect(await screen.findByText('Check this value')).toBeOnTheScreen();
     expect(api.getRequests(PUBLISH_ROUTE)).toEqual([]);
@@ -106,20 +106,20 @@ describe('publishing', () => {
     const { navigationActions } = await renderBuilder({
       [PUBLISH_ROUTE]: createProblem(402, 'payment_overdue'),
     });
-    pressPublish();
+    await pressPublish();
     await screen.findByText(/fees are unpaid/);
 
-    pressControl('button', 'Billing');
+    await pressControl('button', 'Billing');
 
     await waitFor(() => expect(navigationActions).toMatchObject([{ params: { screen: 'Billing' } }]));
   });
 
   it('repeats a publication without saving the unchanged draft again', async () => {
     const { api } = await renderBuilder({ [PUBLISH_ROUTE]: createProblem(502, 'unknown') });
-    pressPublish();
+    await pressPublish();
     await screen.findByText('Something went wrong. Try again.');
 
-    pressControl('button', 'Publish');
+    await pressControl('button', 'Publish');
 
     await waitFor(() => expect(api.getRequests(PUBLISH_ROUTE)).toHaveLength(2));
     expect(api.getRequests(REPLACE_ROUTE)).toEqual([]);
