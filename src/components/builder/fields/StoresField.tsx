@@ -6,7 +6,7 @@ import { useBuilderForm } from '../../../hooks/builder/useBuilderForm';
 import { useOwnedStores } from '../../../services/partner';
 import { normalizeSearchText } from '../../../utils/text';
 import { useStoresText } from '../../campaigns/useStoresText';
-import { AppText, Button, Checkbox, Dialog, Field, TextField } from '../../ui';
+import { AppText, Button, Checkbox, Dialog, Field, SearchField } from '../../ui';
 import { PickerButton } from './PickerButton';
 
 const MAX_UNSEARCHED_STORE_COUNT = 8;
@@ -29,15 +29,7 @@ function StoreChecklist({ storeIds, onChange }: { storeIds: string[]; onChange: 
   return (
     <>
       {stores.length > MAX_UNSEARCHED_STORE_COUNT && (
-        <TextField
-          label={t('common:search')}
-          placeholder={t('common:search')}
-          isLabelHidden
-          icon="magnify"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField label={t('common:search')} value={query} onChangeText={setQuery} />
       )}
       {matches.length > 1 && (
         <Checkbox
