@@ -73,7 +73,7 @@ test('a scan ranks the brand first in the feed', async ({ openApp }) => {
   expect(await getCardTop(/Near Cafe/)).toBeLessThan(await getCardTop(/Far Cafe/));
 
   await app.openTab('Nearby');
-  await app.pressButton(/^Scan/);
+  await app.pressButton(app.t('nearby:scan'));
   await app.scanQrCode(far.publicUrl);
   await expect(app.page.getByText('Latte', { exact: true })).toBeVisible();
   await app.pressButton('Back');
@@ -85,6 +85,7 @@ test('a link that is opened before sign-up leads to its catalogue afterwards', a
   const { path } = await createCafe(['Latte']);
   const app = await openApp({ path });
   await signUp(app, createEmail());
+  await app.pressButton('Not now');
   await expect(app.page.getByText('Latte', { exact: true })).toBeVisible();
 });
 

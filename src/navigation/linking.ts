@@ -1,12 +1,20 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import { getApiUrl } from '../services/api';
 import type { RootRoutes } from './types';
+
+/** The latest link and not only the one of the launch, so that a link opened while signed out survives sign-in. */
+function consumePendingUrl(): string | null {
+  const url = getLinkingURL();
+  clearInitialURL();
+  return url;
+}
 
 /** A link opens its screen on top of `homeRoute`, so that Back leads into the app. */
 export function createLinking(homeRoute: 'BuyerTabs' | 'PartnerTabs'): LinkingOptions<RootRoutes> {
   return {
     prefixes: [createURL('/'), getApiUrl()],
+    getInitialURL: consumePendingUrl,
     config: {
       initialRouteName: homeRoute,
       screens: {

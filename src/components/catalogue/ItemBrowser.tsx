@@ -10,17 +10,15 @@ import {
   type CatalogueItem,
 } from '../../services/catalogue';
 import { spacing } from '../../themes';
-import { ITEM_TEXT_LIMITS } from '../../utils/catalogueItem';
 import {
   ChipGroup,
   EmptyState,
-  IconButton,
   PagedList,
   QueryBoundary,
+  SearchField,
   SectionLabel,
   Skeleton,
   SkeletonRows,
-  TextField,
   useBottomClearance,
 } from '../ui';
 import { ITEM_ROW_HEIGHT } from './ItemRow';
@@ -38,7 +36,7 @@ interface ItemBrowserProps {
 
 /** The searchable list of a store's items under their categories, for `<Screen layout="list">`. */
 export function ItemBrowser({ storeId, renderHeader, renderItem, empty }: ItemBrowserProps) {
-  const { t } = useTranslation(['catalogue', 'common']);
+  const { t } = useTranslation(['catalogue', 'common', 'ui']);
   const paddingBottom = useBottomClearance();
   const listRef = useRef<FlashListRef<CatalogueItem>>(null);
   const [searchText, setSearchText] = useState('');
@@ -59,7 +57,7 @@ export function ItemBrowser({ storeId, renderHeader, renderItem, empty }: ItemBr
     setSelectedName(categoryName);
   }
 
-  const clearSearch = { label: t('browser.clearSearch'), onPress: () => setFilter('') };
+  const clearSearch = { label: t('ui:clearSearch'), onPress: () => setFilter('') };
   const rowSkeletons = <SkeletonRows count={5} height={ITEM_ROW_HEIGHT} />;
   const categoryOptions = categories.map(({ name }) => ({ value: name, label: name || t('uncategorized') }));
 
@@ -69,18 +67,7 @@ export function ItemBrowser({ storeId, renderHeader, renderItem, empty }: ItemBr
     }
     return (
       <>
-        <TextField
-          label={t('browser.search')}
-          placeholder={t('browser.search')}
-          isLabelHidden
-          icon="magnify"
-          returnKeyType="search"
-          autoCorrect={false}
-          maxLength={ITEM_TEXT_LIMITS.name}
-          value={searchText}
-          onChangeText={(text) => setFilter(text)}
-          trailing={searchText !== '' && <IconButton icon="close" variant="ghost" {...clearSearch} />}
-        />
+        <SearchField label={t('browser.search')} value={searchText} onChangeText={setFilter} />
         {categories.length > 1 && (
           <ChipGroup
             label={t('browser.categories')}

@@ -4,8 +4,8 @@ import type { CatalogueItem, CatalogueStore } from '../../services/catalogue';
 import { MAX_LIST_QUANTITY, useCatalogueList } from '../../services/list';
 import { spacing } from '../../themes';
 import { formatDate } from '../../utils/dates';
+import { Price } from '../deals/Price';
 import { AppText, Artwork, Badge, Button, Dialog, InfoLine, Stepper } from '../ui';
-import { ItemPrice } from './ItemPrice';
 
 interface ItemDialogProps {
   item: CatalogueItem;
@@ -42,7 +42,7 @@ export function ItemDialog({ item, store, onClose }: ItemDialogProps) {
         height={item.imageUrl ? 220 : 120}
       />
       <View style={styles.line}>
-        <ItemPrice item={item} size={44} />
+        <Price money={item.price} color={item.isSoldOut ? 'textMuted' : 'primary'} size={44} />
         {item.isSoldOut && <Badge label={t('item.soldOut')} color="error" />}
       </View>
       {item.description !== '' && <AppText>{item.description}</AppText>}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CatalogueItem } from '../../services/catalogue';
 import { spacing, type CategoryName, type ThemeColor } from '../../themes';
+import { Price } from '../deals/Price';
 import { AppText, Artwork, Panel, Touchable } from '../ui';
-import { ItemPrice } from './ItemPrice';
 
 export const ITEM_ROW_HEIGHT = 96;
 const ARTWORK_SIZE = 68;
@@ -43,7 +43,7 @@ export function ItemRow({ item, storeCategory, accent, badge, trailing, onPress 
             </AppText>
           )}
           <View style={styles.priceLine}>
-            <ItemPrice item={item} size={24} />
+            <Price money={item.price} color={item.isSoldOut ? 'textMuted' : 'primary'} size={24} />
             {badge}
           </View>
         </View>

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StoreCodeForm } from '../../components/catalogue/StoreCodeForm';
+import { Viewfinder } from '../../components/counter/Viewfinder';
 import { AppText, Banner, EmptyState, IconButton, Screen, ScreenHeader } from '../../components/ui';
 import { useDevice } from '../../context/DeviceContext';
 import { usePermission } from '../../hooks/usePermission';
@@ -10,7 +11,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { parseStoreCode } from '../../utils/storeCode';
 
 export function CatalogueScannerScreen({ navigation }: ScreenProps<'CatalogueScanner'>) {
-  const { t } = useTranslation(['catalogue', 'common']);
+  const { t } = useTranslation(['catalogue', 'common', 'counter']);
   const { camera } = useDevice();
   const permission = usePermission(camera);
   const isFocused = useIsFocused();
@@ -32,7 +33,7 @@ export function CatalogueScannerScreen({ navigation }: ScreenProps<'CatalogueSca
     <IconButton
       icon="flashlight"
       variant={isTorchOn ? 'primary' : 'secondary'}
-      label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
+      label={t(isTorchOn ? 'counter:torchOff' : 'counter:torchOn')}
       onPress={() => setIsTorchOn(!isTorchOn)}
     />
   );
@@ -44,9 +45,7 @@ export function CatalogueScannerScreen({ navigation }: ScreenProps<'CatalogueSca
       {isGranted && (
         <>
           <View style={styles.viewfinder}>
-            {isFocused && (
-              <camera.ScannerView onScan={openStore} isTorchOn={isTorchOn} style={StyleSheet.absoluteFill} />
-            )}
+            <Viewfinder isCameraOn={isFocused} isTorchOn={isTorchOn} onScan={openStore} />
           </View>
           {hasForeignCode ? (
             <Banner message={t('scanner.foreignCode')} />
