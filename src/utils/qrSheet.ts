@@ -30,7 +30,10 @@ export function createQrSvg(text: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${width}"><rect width="${width}" height="${width}" fill="#fff"/><path d="${path}" fill="#000"/></svg>`;
 }
 
-/** Lengths are relative to the page width, because iOS and Android print CSS pixels at different sizes. */
+/**
+ * Lengths are relative to the page width, because iOS and Android print CSS pixels at different sizes.
+ * The height also fits US Letter, which is shorter than A4.
+ */
 function createStyle({ layout, fontUrl, bannerColor }: QrSheet): string {
   return `
     @font-face { font-family: Anton; font-weight: 800; font-display: swap; src: url("${encodeURI(fontUrl)}"); }
@@ -39,7 +42,7 @@ function createStyle({ layout, fontUrl, bannerColor }: QrSheet): string {
     html { font-size: ${layout === 'cards' ? 2 : 4}vw; }
     body { display: flex; flex-wrap: wrap; background: #fff; color: #04101f; font-family: system-ui, sans-serif; }
     .card { display: flex; flex-direction: column; align-items: center; justify-content: space-between;
-      width: 24.9rem; height: 35rem; padding: 1.8rem; overflow: hidden; text-align: center; overflow-wrap: anywhere;
+      width: 24.9rem; height: 32rem; padding: 1.6rem 1.8rem; overflow: hidden; text-align: center; overflow-wrap: anywhere;
       border: ${layout === 'cards' ? '1px dashed #a3b4cf' : 0}; }
     h1, h2, .wordmark { font-family: Anton, system-ui, sans-serif; font-weight: 800; line-height: 1.2;
       text-transform: uppercase; }
@@ -48,7 +51,7 @@ function createStyle({ layout, fontUrl, bannerColor }: QrSheet): string {
     h2 { align-self: stretch; margin: 0.5rem 0.4rem; padding: 0.6rem; background: ${bannerColor};
       box-shadow: 0.3rem 0.3rem #081426; font-size: 1.6rem; transform: rotate(-2deg) skewX(-6deg); }
     svg { flex: 0 1 17rem; width: 17rem; min-height: 0; }
-    p { font-size: 0.95rem; line-height: 1.35; }
+    p { margin-bottom: 0.5rem; font-size: 0.85rem; line-height: 1.35; }
     small { display: block; color: #3d4b63; font-size: 0.72rem; }
     .wordmark { font-size: 1.1rem; letter-spacing: 0.15rem; }`;
 }

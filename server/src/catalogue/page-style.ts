@@ -12,10 +12,11 @@ export const PAGE_STYLE = `
   h1 { --shadow: 6px 6px var(--secondary); margin: 14px 6px 18px; font-size: 30px; }
   h2 { --shadow: 3px 3px var(--secondary); width: fit-content; margin: 24px 4px 14px; padding: 5px 16px;
     color: var(--on-accent); rotate: -2deg; }
-  .store { display: flex; align-items: center; justify-content: space-between; gap: 12px; }
+  .app-link { position: relative; float: inline-end; margin-top: -34px; padding: 11px 0; font-size: 14px; }
+  .store { clear: both; display: flex; align-items: center; justify-content: space-between; gap: 12px; }
   .store img { flex: none; border-radius: 50%; object-fit: cover; }
-  .slant { display: inline-flex; align-items: center; min-height: 44px; padding: 0 18px; border: 0; cursor: pointer;
-    color: var(--on-accent); font-size: 16px; text-decoration: none; text-transform: uppercase; }
+  .slant { display: inline-flex; align-items: center; min-height: 44px; padding: 6px 18px; border: 0; cursor: pointer;
+    color: var(--on-accent); font-size: 16px; line-height: 1.25; text-decoration: none; text-transform: uppercase; }
   .slant:active { scale: 0.95; }
   .slant[aria-current='false'], .secondary { --fill: var(--raised); color: #fff; }
   form { display: flex; gap: 10px; margin: 16px 0 8px; padding-inline-end: 5px; }
@@ -23,7 +24,7 @@ export const PAGE_STYLE = `
   input { flex: 1; min-width: 0; padding: 0 14px; border: 0; border-bottom: 2px solid var(--muted); border-radius: 0;
     background: var(--surface); color: #fff; font: inherit; }
   .categories { position: sticky; top: 0; z-index: 1; display: flex; gap: 8px; margin: 0 -20px; padding: 8px 25px;
-    overflow-x: auto; background: var(--background); scrollbar-width: none; }
+    overflow-x: auto; background: var(--background); scrollbar-width: none; scroll-padding: 25px; }
   .categories [aria-current='true'] { scroll-initial-target: nearest; }
   ul { display: grid; gap: 10px; margin: 0; padding: 0; list-style: none; }
   li { display: flex; align-items: center; gap: 14px; padding: 12px; background: var(--surface);

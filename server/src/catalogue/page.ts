@@ -87,7 +87,8 @@ export function renderCatalogue(page: CataloguePage): Html {
   const { locale, store, query } = page;
   const texts = PAGE_TEXTS[locale];
   const { hue, iconPaths } = CATEGORY_MOTIFS[store.category];
-  return html`<div class="store">
+  return html`<a class="app-link" href="perkade://c/${store.qrSlug}">${texts.openApp}</a>
+    <div class="store">
       <h1><bdi>${store.brandName}</bdi></h1>
       ${store.logoUrl ? html`<img src="${store.logoUrl}?size=thumbnail" alt="" width="64" height="64" />` : ''}
     </div>
