@@ -20,35 +20,39 @@ const SUMMARY_COLUMNS = `stores.id, brand_id, stores.name, address, lat, lng, st
   ) AS live_campaign_count`;
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
-const CHORD_METERS = 'earth_point <-> (SELECT to_earth_point($2, $3))';
 
-// A nearest-neighbour index scan that stops when the page is full. The index cannot order by id, so the scan keeps
-// the ties at its last distance and the outer sort cuts them.
-function buildNearbyQuery(searchCondition: string): string {
+/** The index cannot order by id, so the scan keeps the ties at its last distance and the outer sort cuts them. */
+function buildNearbyQuery(candidates: string): string {
   return `
     SELECT ${SUMMARY_COLUMNS}, chord_meters
     FROM (
       SELECT * FROM (
-        SELECT stores.*, ${CHORD_METERS} AS chord_meters FROM stores
-        WHERE closed_at IS NULL
-          AND earth_point <@ (SELECT cube_enlarge(to_earth_point($2, $3), ${SEARCH_RADIUS_METERS}, 3))
-          AND ${CHORD_METERS} <= ${SEARCH_RADIUS_METERS}
+        SELECT id, chord_meters FROM (${candidates}) AS stores
+        WHERE chord_meters <= ${SEARCH_RADIUS_METERS}
           AND ($4::text IS NULL OR category = $4)
           AND (NOT $5 OR is_open_at(open_minutes, ${LOCAL_TIME}))
           AND brand_id <> ALL (ARRAY(SELECT brand_id FROM hidden_brands WHERE user_id = $6))
-          AND (${CHORD_METERS}, id) > ($7::float8, $8::uuid)
-          ${searchCondition}
+          AND (chord_meters, id) > ($7::float8, $8::uuid)
         ORDER BY chord_meters FETCH FIRST ($9) ROWS WITH TIES
       ) AS nearest
       ORDER BY chord_meters, id LIMIT $9
-    ) AS stores
+    ) AS page
+    JOIN stores USING (id)
     JOIN brands ON brands.id = brand_id
     ORDER BY chord_meters, stores.id`;
 }
 
-// Two statements, so that the plan of a name search can use the search index.
-const NEARBY_QUERY = buildNearbyQuery('');
-const NEARBY_SEARCH_QUERY = buildNearbyQuery('AND search_vector @@ $10::tsquery');
+const SELECT_CANDIDATES = `
+  SELECT id, brand_id, category, open_minutes, time_zone, earth_point <-> (SELECT to_earth_point($2, $3)) AS chord_meters
+  FROM stores WHERE closed_at IS NULL`;
+
+// A nearest-neighbour index scan that stops when the page is full. The planner always expects few rows inside the
+// cube and would sort them all; a LIMIT whose value it cannot see (null, so no limit) makes it choose the ordered scan.
+const NEARBY_QUERY = buildNearbyQuery(`${SELECT_CANDIDATES}
+  AND earth_point <@ (SELECT cube_enlarge(to_earth_point($2, $3), ${SEARCH_RADIUS_METERS}, 3))
+  ORDER BY chord_meters LIMIT (SELECT NULL::bigint)`);
+
+const NEARBY_SEARCH_QUERY = buildNearbyQuery(`${SELECT_CANDIDATES} AND search_vector @@ $10::tsquery`);
 
 interface NearbyFilter {
   userId: string;

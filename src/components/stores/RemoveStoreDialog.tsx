@@ -35,7 +35,9 @@ function RemovalEffects({ removal }: { removal: StoreRemoval }) {
       )}
       {effectNames.map((name) => (
         <View key={name} accessible style={styles.effect}>
-          <Numeral value={removal[name]} size={32} color={EFFECT_COLORS[name]} />
+          <View style={styles.count}>
+            <Numeral value={removal[name]} size={32} color={EFFECT_COLORS[name]} />
+          </View>
           <AppText style={styles.effectText}>
             {t(`removal.${name}`, { store: removal.successorName })}
           </AppText>
@@ -86,5 +88,6 @@ export function RemoveStoreDialog({ store, onClose, onRemoved }: RemoveStoreDial
 
 const styles = StyleSheet.create({
   effect: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  count: { minWidth: 40 },
   effectText: { flex: 1 },
 });
