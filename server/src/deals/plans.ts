@@ -1,15 +1,12 @@
 import { calculateDiscount, type DealCoupon } from './coupon-rules.js';
 import type { Offer } from './offers.js';
-import { groupOffers, groupOffersByStore, pricePurchase, type Purchase } from './purchase.js';
+import { groupOffers, groupOffersByStore, pricePurchase, sortByDistance, type Purchase } from './purchase.js';
 
-/** The offer with the lowest shelf price for each entry, the nearest one on a tie. */
+/** The offer with the lowest shelf price for each entry, the first one on a tie. */
 function selectCheapestOffers(offers: Offer[]): Offer[] {
   return groupOffers(offers, (offer) => offer.entryId).map((entryOffers) =>
     entryOffers.reduce((cheapest, offer) =>
-      (offer.subtotalMinor - cheapest.subtotalMinor || offer.store.chordMeters - cheapest.store.chordMeters) <
-      0
-        ? offer
-        : cheapest,
+      offer.subtotalMinor < cheapest.subtotalMinor ? offer : cheapest,
     ),
   );
 }
@@ -75,20 +72,20 @@ function planPurchase(offers: Offer[]): Purchase {
  * costs least. Null if there are no offers.
  */
 export function planListPurchases(offers: Offer[]): { singleStore: Purchase; perItem: Purchase } | null {
-  const stores = groupOffersByStore(offers).map((storeOffers) => ({
+  // Every later step keeps the first of equal options, which this order makes the nearest.
+  const nearestFirst = sortByDistance(offers);
+  const stores = groupOffersByStore(nearestFirst).map((storeOffers) => ({
     storeOffers,
     entryCount: new Set(storeOffers.map((offer) => offer.entryId)).size,
-    chordMeters: storeOffers[0]?.store.chordMeters ?? 0,
   }));
   if (stores.length === 0) return null;
   const maxEntryCount = Math.max(...stores.map((store) => store.entryCount));
   const singleStore = stores
     .filter((store) => store.entryCount === maxEntryCount)
-    .sort((first, second) => first.chordMeters - second.chordMeters)
     .map((store) => planPurchase(store.storeOffers))
     .reduce(selectCheaperPurchase);
 
   // The search is greedy, so it is checked against the single store. A tie goes to the plan with fewer stores.
-  const perItem = planPurchase(offers);
+  const perItem = planPurchase(nearestFirst);
   return { singleStore, perItem: selectCheaperPurchase(replaceOffers(perItem, singleStore.offers), perItem) };
 }

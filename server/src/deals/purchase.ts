@@ -22,6 +22,10 @@ export function sumDiscounts(discounts: Discount[]): number {
   return discounts.reduce((sum, discount) => sum + discount.amountMinor, 0);
 }
 
+export function sortByDistance(offers: Offer[]): Offer[] {
+  return [...offers].sort((first, second) => first.store.chordMeters - second.store.chordMeters);
+}
+
 export function groupOffers(offers: Offer[], getKey: (offer: Offer) => string): Offer[][] {
   const groups = new Map<string, Offer[]>();
   for (const offer of offers) {

@@ -4,7 +4,14 @@ import { createMoney, type Currency } from '../money/currencies.js';
 import { toSurfaceDistance } from '../regions/distance.js';
 import type { Offer } from './offers.js';
 import { planListPurchases } from './plans.js';
-import { groupOffersByStore, pricePurchase, sumDiscounts, sumSubtotals, type Purchase } from './purchase.js';
+import {
+  groupOffersByStore,
+  pricePurchase,
+  sortByDistance,
+  sumDiscounts,
+  sumSubtotals,
+  type Purchase,
+} from './purchase.js';
 
 const BASE_AMOUNTS = { gram: 1000, millilitre: 1000, piece: 1 };
 
@@ -61,10 +68,7 @@ interface PlanContext {
 }
 
 function createPlan(purchase: Purchase, { entries, currency, hasPosition }: PlanContext) {
-  const nearestFirst = [...purchase.offers].sort(
-    (first, second) => first.store.chordMeters - second.store.chordMeters,
-  );
-  const baskets = groupOffersByStore(nearestFirst).map((offers) => {
+  const baskets = groupOffersByStore(sortByDistance(purchase.offers)).map((offers) => {
     const store = offers[0]?.store;
     const discounts = purchase.discounts.filter((discount) => discount.offers[0]?.store === store);
     return {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { RewardSchema } from '../campaigns/reward.js';
-import { MoneySchema, PositionQuerySchema } from '../http/schemas.js';
+import { allowNull, MoneySchema, PositionQuerySchema } from '../http/schemas.js';
 import { ListProductSchema } from '../list/schemas.js';
 import { PACK_UNITS } from './pack-size.js';
 
@@ -18,7 +18,7 @@ const OfferLineSchema = z.object({
 const DealSchema = OfferLineSchema.extend({
   distanceMeters: DistanceSchema,
   priceUpdatedAt: z.date(),
-  reward: z.union([RewardSchema, z.null()]).describe('The coupon that was applied'),
+  reward: allowNull(RewardSchema).describe('The coupon that was applied'),
   total: MoneySchema,
   unitPrice: z
     .object({ price: MoneySchema, unit: z.enum(PACK_UNITS) })

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, IdSchema, InstantInputSchema, MoneySchema } from '../http/schemas.js';
+import { allowNull, createTextSchema, IdSchema, InstantInputSchema, MoneySchema } from '../http/schemas.js';
 
 export const MAX_LIST_ITEM_COUNT = 500;
 export const MAX_LIST_QUANTITY = 99;
@@ -24,9 +24,9 @@ const ListItemSchema = z
     quantity: z.int(),
     isChecked: z.boolean(),
     addedAt: z.date(),
-    product: z
-      .union([ListProductSchema, z.null()])
-      .describe('Null for free text, and once the item is deleted or its store is closed'),
+    product: allowNull(ListProductSchema).describe(
+      'Null for free text, and once the item is deleted or its store is closed',
+    ),
   })
   .meta({ id: 'ListItem' });
 

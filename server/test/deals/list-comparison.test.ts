@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addItems, addStore, playCampaign, publishCampaign } from '../support/fixtures.js';
 import { useTestServer } from '../support/server.js';
 import { createArea } from './support.js';
 
@@ -51,4 +52,19 @@ test('checked entries are not compared', async () => {
   await area.addShop('A', { Milk: 1000 });
   await area.addEntry({ name: 'Milk', isChecked: true });
   expect(await area.getPlans()).toBeNull();
+});
+
+test('a coupon that two stores accept is used in the nearer one', async () => {
+  const area = await createArea(server);
+  const shop = await area.addShop('A', { Milk: 1000 }, { distanceKm: 5 });
+  const nearStore = await addStore(server, shop, { lat: shop.store.lat - 0.04, lng: shop.store.lng });
+  await addItems(server, nearStore.id, [{ name: 'Milk', priceMinor: 1000 }]);
+  await area.addShop('B', { Milk: 900, Bread: 500 });
+  const reward = { type: 'percent', percent: 50 };
+  await playCampaign(
+    area.buyer,
+    await publishCampaign(server, shop, { reward, storeIds: [shop.store.id, nearStore.id] }),
+  );
+  const { perItem } = await area.getPlans('Milk', 'Bread');
+  expect(perItem.baskets[1].lines[0].product.storeId).toBe(nearStore.id);
 });

@@ -14,6 +14,7 @@ interface DealRowProps {
   /** The name on the list. A deal shows its own name only when it differs. */
   entryName: string;
   isBest: boolean;
+  isHighest: boolean;
   isOnList: boolean;
   isSelected: boolean;
   onSelect: () => void;
@@ -47,7 +48,15 @@ function CouponDetails({ deal: { reward, subtotal } }: Pick<DealRowProps, 'deal'
   );
 }
 
-export function DealRow({ deal, entryName, isBest, isOnList, isSelected, onSelect }: DealRowProps) {
+export function DealRow({
+  deal,
+  entryName,
+  isBest,
+  isHighest,
+  isOnList,
+  isSelected,
+  onSelect,
+}: DealRowProps) {
   const { t } = useTranslation('deals');
   const { product, distanceMeters, savings, comparableTotal } = deal;
   const highestMinor = comparableTotal.amountMinor + savings.amountMinor;
@@ -86,7 +95,7 @@ export function DealRow({ deal, entryName, isBest, isOnList, isSelected, onSelec
                 {t('save', { amount: getMoneyParts(savings).amount })}
               </AppText>
             )}
-            {savings.amountMinor === 0 && !isBest && (
+            {isHighest && (
               <AppText variant="label" color="textMuted" align="end">
                 {t('highest')}
               </AppText>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { MAX_LIST_ITEM_COUNT, useListActions } from '../../services/list';
 import { useListQueue, type ListRefusal } from '../../services/listSync';
-import { Banner, InfoLine } from '../ui';
+import { Banner } from '../ui';
 
 const MAX_NAMED_COUNT = 3;
 
@@ -13,10 +13,10 @@ function listRefusedNames(refusals: ListRefusal[], code: ListRefusal['code']): s
   return names.length > MAX_NAMED_COUNT ? `${text} +${names.length - MAX_NAMED_COUNT}` : text;
 }
 
-/** Reports the edits that wait for a connection and those that the server refused, one reason at a time. */
+/** Reports a missing connection, and the edits that the server refused, one reason at a time. */
 export function SyncStatus() {
   const { t } = useTranslation(['list', 'common']);
-  const { edits, refusals } = useListQueue();
+  const { refusals } = useListQueue();
   const { dismissRefusals } = useListActions();
   const isOnline = useIsOnline();
   const [refusal] = refusals;
@@ -32,9 +32,7 @@ export function SyncStatus() {
           action={{ label: t('common:close'), onPress: () => dismissRefusals(refusal.code) }}
         />
       )}
-      {!isOnline && edits.length > 0 && (
-        <InfoLine icon="cloud-upload-outline" color="warning" text={t('savedOffline')} />
-      )}
+      {!isOnline && <Banner icon="wifi-off" message={t('offline')} />}
     </>
   );
 }

@@ -50,7 +50,7 @@ export function BestDealScreen({ route, navigation }: ScreenProps<'BestDeal'>) {
 
   const deals = query.data?.deals ?? [];
   const selectedDeal = deals.find((deal) => getDealId(deal) === selectedId) ?? deals[0];
-  const lowestMinor = deals[0]?.comparableTotal.amountMinor;
+  const hasPriceRange = deals.some((deal) => deal.savings.amountMinor > 0);
 
   function buyDeal(deal: Deal) {
     switchProducts([{ ...deal, itemId }]);
@@ -88,7 +88,8 @@ export function BestDealScreen({ route, navigation }: ScreenProps<'BestDeal'>) {
               <DealRow
                 deal={deal}
                 entryName={entry?.name ?? ''}
-                isBest={deal.comparableTotal.amountMinor === lowestMinor}
+                isBest={deal === deals[0]}
+                isHighest={hasPriceRange && deal.savings.amountMinor === 0}
                 isOnList={getDealId(deal) === entry?.product?.catalogueItemId}
                 isSelected={deal === selectedDeal}
                 onSelect={() => setSelectedId(getDealId(deal))}

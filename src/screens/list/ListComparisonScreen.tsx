@@ -33,7 +33,9 @@ type PlanKind = (typeof PLAN_KINDS)[number]['kind'];
 /** The totals are comparable only when both plans buy the same entries. */
 function PlanDifference({ singleStore, perItem }: Record<PlanKind, PurchasePlan>) {
   const { t } = useTranslation('deals');
-  if (singleStore.missingItems.length !== perItem.missingItems.length) return null;
+  if (singleStore.missingItems.length !== perItem.missingItems.length) {
+    return <InfoLine icon="information" color="warning" text={t('comparison.incomplete')} />;
+  }
   const amountMinor = singleStore.total.amountMinor - perItem.total.amountMinor;
   const amount = formatMoney({ ...perItem.total, amountMinor });
   const text = amountMinor > 0 ? t('comparison.splitSaves', { amount }) : t('comparison.oneStoreIsEnough');

@@ -21,6 +21,7 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../components/ui';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootNavigation } from '../../navigation/types';
 import { useList, useListActions } from '../../services/list';
 import { spacing } from '../../themes';
@@ -38,6 +39,8 @@ export function ListScreen() {
   const rows = useMemo(() => createListRows(entries), [entries]);
   const checkedEntries = entries.filter((entry) => entry.isChecked);
   const editedEntry = entries.find((entry) => entry.id === editedId);
+  // The list is editable offline, and before its first load, so neither shows as an error or as stale data.
+  const bypassesQueryState = !useIsOnline() || (query.data === undefined && entries.length > 0);
 
   function removeWithUndo(removedEntries: ListEntry[], message: string) {
     setEditedId(null);
@@ -126,8 +129,7 @@ export function ListScreen() {
     >
       <AddEntryField />
       <SyncStatus />
-      {/* Entries that were added before the list has ever loaded are shown at once. */}
-      {query.data === undefined && entries.length > 0 ? (
+      {bypassesQueryState ? (
         list
       ) : (
         <QueryBoundary query={query} skeleton={skeleton}>
