@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { toast } from 'sonner-native';
 import { i18n } from '../i18n';
 import {
@@ -27,6 +27,15 @@ export function useList() {
   const { edits } = useListQueue();
   const entries = useMemo(() => applyPendingEdits(query.data ?? [], edits), [query.data, edits]);
   return { query, entries };
+}
+
+/** For the List tab, which stays mounted while prices change. */
+export function useRefreshStaleList(): () => void {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () => void queryClient.refetchQueries({ queryKey: listKey, stale: true }, { cancelRefetch: false }),
+    [queryClient],
+  );
 }
 
 interface ProductSwitch {

@@ -30,11 +30,11 @@ export function createDealCoupon({ id, storeIds, ...row }: CouponRow): DealCoupo
 }
 
 /** A reward names an item, or a catalogue category. If it names a pack size, only that size qualifies. */
-export function isTargetedProduct(target: ProductName, name: ProductName, categoryName: string): boolean {
+export function isTargetedProduct(target: ProductName, name: ProductName, category: ProductName): boolean {
   const { packSize } = target;
   if (packSize && (packSize.amount !== name.packSize?.amount || packSize.unit !== name.packSize.unit))
     return false;
-  return isSameProduct(target, name) || isSameProduct(target, parseProductName(categoryName));
+  return isSameProduct(target, name) || isSameProduct(target, category);
 }
 
 /** The price is rounded half up, not the discount. BigInt keeps the product exact for any amount. */

@@ -3,6 +3,7 @@ import type { ListItemRow } from '../list/queries.js';
 import { MAX_LIST_QUANTITY } from '../list/schemas.js';
 import type { Currency } from '../money/currencies.js';
 import { createDealCoupon, isTargetedProduct, type DealCoupon } from './coupon-rules.js';
+import { groupBy } from './group-by.js';
 import type { PackSize } from './pack-size.js';
 import { isSameProduct, parseProductName, type ProductName } from './product-name.js';
 import {
@@ -44,12 +45,8 @@ interface Candidate {
 }
 
 function findMostFrequent<Value>(values: Value[]): Value | undefined {
-  const counts = new Map<string, { value: Value; count: number }>();
-  for (const value of values) {
-    const key = JSON.stringify(value);
-    counts.set(key, { value, count: (counts.get(key)?.count ?? 0) + 1 });
-  }
-  return [...counts.values()].sort((first, second) => second.count - first.count)[0]?.value;
+  const groups = [...groupBy(values, (value) => JSON.stringify(value)).values()];
+  return groups.sort((first, second) => second.length - first.length)[0]?.[0];
 }
 
 function normalizeBarcode(barcode: string | null): string | null {
@@ -90,45 +87,38 @@ function createOffers(entry: ListItemRow, entryName: ProductName, matches: Candi
   });
 }
 
-/** Stores often spell a product alike, so each distinct name is parsed and compared once. */
-function groupCandidatesByName(items: CandidateRow[], stores: StoreRow[], coupons: DealCoupon[]) {
+function createCandidates(items: CandidateRow[], stores: StoreRow[], coupons: DealCoupon[]): Candidate[] {
   const storesById = new Map(stores.map((store) => [store.storeId, store]));
-  const groups = new Map<string, { name: ProductName; candidates: Candidate[] }>();
-  for (const item of items) {
-    const store = storesById.get(item.storeId);
-    if (!store) continue;
-    const { name, candidates } = groups.get(item.name) ?? {
-      name: parseProductName(item.name),
-      candidates: [],
-    };
-    const acceptedCoupons = coupons.filter(
-      ({ storeIds, target }) =>
-        storeIds.includes(item.storeId) && (!target || isTargetedProduct(target, name, item.categoryName)),
-    );
-    candidates.push({ item, store, name, coupons: acceptedCoupons });
-    groups.set(item.name, { name, candidates });
-  }
-  return [...groups.values()];
+  // Stores often name a product alike, so each distinct text is parsed once.
+  const groups = groupBy(items, (item) => `${item.name}\n${item.categoryName}`);
+  return [...groups.values()].flatMap((group) => {
+    const name = parseProductName(group[0]?.name ?? '');
+    const category = parseProductName(group[0]?.categoryName ?? '');
+    const itemCoupons = coupons.filter(({ target }) => !target || isTargetedProduct(target, name, category));
+    return group.flatMap((item) => {
+      const store = storesById.get(item.storeId);
+      const acceptedCoupons = itemCoupons.filter((coupon) => coupon.storeIds.includes(item.storeId));
+      return store ? [{ item, store, name, coupons: acceptedCoupons }] : [];
+    });
+  });
 }
 
 function matchEntries(
   entries: { entry: ListItemRow; name: ProductName }[],
-  groups: ReturnType<typeof groupCandidatesByName>,
+  candidates: Candidate[],
 ): Offer[] {
-  const barcodedCandidates = groups
-    .flatMap((group) => group.candidates)
-    .flatMap((candidate) =>
-      candidate.item.barcode ? [{ candidate, barcode: normalizeBarcode(candidate.item.barcode) }] : [],
-    );
+  const byBarcode = groupBy(candidates, ({ item }) => normalizeBarcode(item.barcode));
+  const byPrefixKey = groupBy(candidates, ({ name }) => name.blockingKeys[0]);
+  const byConsonantKey = groupBy(candidates, ({ name }) => name.blockingKeys[1]);
   return entries.flatMap(({ entry, name }) => {
-    const entryBarcode = normalizeBarcode(entry.barcode);
-    const matches = new Set([
-      ...barcodedCandidates
-        .filter(({ barcode }) => barcode === entryBarcode)
-        .map(({ candidate }) => candidate),
-      ...groups.filter((group) => isSameProduct(name, group.name)).flatMap((group) => group.candidates),
+    const barcodeMatches = entry.barcode ? (byBarcode.get(normalizeBarcode(entry.barcode)) ?? []) : [];
+    const [prefixKey, consonantKey] = name.blockingKeys;
+    const similar = new Set([
+      ...(byPrefixKey.get(prefixKey) ?? []),
+      ...(byConsonantKey.get(consonantKey) ?? []),
     ]);
-    return createOffers(entry, name, [...matches]);
+    const nameMatches = [...similar].filter((candidate) => isSameProduct(name, candidate.name));
+    return createOffers(entry, name, [...new Set([...barcodeMatches, ...nameMatches])]);
   });
 }
 
@@ -152,5 +142,5 @@ export async function findOffers(database: Database, { userId, entries, position
     }),
     selectUsableCoupons(database, userId, storeIds, now),
   ]);
-  return matchEntries(namedEntries, groupCandidatesByName(items, stores, couponRows.map(createDealCoupon)));
+  return matchEntries(namedEntries, createCandidates(items, stores, couponRows.map(createDealCoupon)));
 }

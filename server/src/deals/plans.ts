@@ -1,10 +1,11 @@
 import { calculateDiscount, type DealCoupon } from './coupon-rules.js';
+import { groupBy } from './group-by.js';
 import type { Offer } from './offers.js';
-import { groupOffers, groupOffersByStore, pricePurchase, sortByDistance, type Purchase } from './purchase.js';
+import { groupOffersByStore, pricePurchase, sortByDistance, type Purchase } from './purchase.js';
 
 /** The offer with the lowest shelf price for each entry, the first one on a tie. */
 function selectCheapestOffers(offers: Offer[]): Offer[] {
-  return groupOffers(offers, (offer) => offer.entryId).map((entryOffers) =>
+  return [...groupBy(offers, (offer) => offer.entryId).values()].map((entryOffers) =>
     entryOffers.reduce((cheapest, offer) =>
       offer.subtotalMinor < cheapest.subtotalMinor ? offer : cheapest,
     ),

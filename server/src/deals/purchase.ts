@@ -1,4 +1,5 @@
 import { calculateDiscount, type DealCoupon } from './coupon-rules.js';
+import { groupBy } from './group-by.js';
 import type { Offer } from './offers.js';
 
 export interface Discount {
@@ -26,18 +27,8 @@ export function sortByDistance(offers: Offer[]): Offer[] {
   return [...offers].sort((first, second) => first.store.chordMeters - second.store.chordMeters);
 }
 
-export function groupOffers(offers: Offer[], getKey: (offer: Offer) => string): Offer[][] {
-  const groups = new Map<string, Offer[]>();
-  for (const offer of offers) {
-    const group = groups.get(getKey(offer)) ?? [];
-    group.push(offer);
-    groups.set(getKey(offer), group);
-  }
-  return [...groups.values()];
-}
-
 export function groupOffersByStore(offers: Offer[]): Offer[][] {
-  return groupOffers(offers, (offer) => offer.store.storeId);
+  return [...groupBy(offers, (offer) => offer.store.storeId).values()];
 }
 
 /** Lists the discounts that are possible on `offers`, a part of one store's purchase of `spendMinor`. */

@@ -5,7 +5,9 @@ import type { Currency } from '../money/currencies.js';
 import { SEARCH_RADIUS_METERS } from '../regions/distance.js';
 
 /** Bounds the work of a comparison, however many stores lie within the radius. */
-export const MAX_COMPARED_STORE_COUNT = 100;
+const MAX_COMPARED_STORE_COUNT = 100;
+/** The nearest stores that are examined to find those: some have no catalogue or another currency. */
+const MAX_SCANNED_STORE_COUNT = 1000;
 const MAX_COMPARED_COUPON_COUNT = 50;
 
 export interface StoreRow extends Pick<
@@ -25,19 +27,20 @@ interface StoreSearch {
 }
 
 const DISTANCE = 'earth_point <-> (SELECT to_earth_point($2, $3))';
-const IS_OPEN_NEARBY = `closed_at IS NULL
-  AND earth_point <@ (SELECT cube_enlarge(to_earth_point($2, $3), ${SEARCH_RADIUS_METERS}, 3))`;
+const NEAREST_STORES = `SELECT id, brand_id, currency, ${DISTANCE} AS chord_meters
+  FROM stores WHERE closed_at IS NULL ORDER BY chord_meters`;
 
-// A nearest-neighbour index scan with every filter inside it, so that it stops at the limit.
+// The filters stay outside the nearest-neighbour scan. With them inside, the planner expects a few rows and sorts
+// every store in the radius instead, which is ten times slower in a city of 20,000 stores.
 const STORE_QUERY = `
   WITH store_ids AS (
     (
-      SELECT id FROM stores
-      WHERE ${IS_OPEN_NEARBY}
-        AND currency = coalesce($4, (SELECT currency FROM stores WHERE ${IS_OPEN_NEARBY} ORDER BY ${DISTANCE} LIMIT 1))
+      SELECT id FROM (${NEAREST_STORES} LIMIT ${MAX_SCANNED_STORE_COUNT}) AS nearest
+      WHERE chord_meters <= ${SEARCH_RADIUS_METERS}
+        AND currency = coalesce($4, (SELECT currency FROM (${NEAREST_STORES} LIMIT 1) AS first_store))
         AND brand_id <> ALL (ARRAY(SELECT brand_id FROM hidden_brands WHERE user_id = $1))
-        AND EXISTS (SELECT FROM catalogue_items WHERE store_id = stores.id OFFSET 0)
-      ORDER BY ${DISTANCE} LIMIT ${MAX_COMPARED_STORE_COUNT}
+        AND EXISTS (SELECT FROM catalogue_items WHERE store_id = nearest.id OFFSET 0)
+      ORDER BY chord_meters LIMIT ${MAX_COMPARED_STORE_COUNT}
     )
     UNION SELECT unnest($5::uuid[])
   )

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +23,7 @@ import {
 } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootNavigation } from '../../navigation/types';
-import { useList, useListActions } from '../../services/list';
+import { useList, useListActions, useRefreshStaleList } from '../../services/list';
 import { spacing } from '../../themes';
 import type { ListEntry } from '../../utils/listEdits';
 import { createListRows, type ListRowData } from '../../utils/listRows';
@@ -35,6 +35,7 @@ export function ListScreen() {
   const navigation = useNavigation<RootNavigation>();
   const { query, entries } = useList();
   const { updateItem, removeItems, insertItems } = useListActions();
+  useFocusEffect(useRefreshStaleList());
   const [editedId, setEditedId] = useState<string | null>(null);
   const rows = useMemo(() => createListRows(entries), [entries]);
   const checkedEntries = entries.filter((entry) => entry.isChecked);
