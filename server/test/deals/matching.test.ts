@@ -30,6 +30,12 @@ describe('product names', () => {
     expect(recall).toBeGreaterThanOrEqual(0.85);
   });
 
+  test('keep the documented figures on the held-out pairs', () => {
+    const { precision, recall } = evaluatePairs('held-out-name-pairs.tsv');
+    expect(precision).toBeGreaterThanOrEqual(39 / 41);
+    expect(recall).toBeGreaterThanOrEqual(39 / 46);
+  });
+
   test('match "cappucino" to "Cappuccino"', () => {
     expect(isMatch('cappucino', 'Cappuccino')).toBe(true);
   });
