@@ -6,7 +6,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-function replaceDatabaseName(databaseUrl: string, name: string): string {
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = name;
   return url.href;
@@ -24,11 +24,20 @@ async function createDatabase(databaseUrl: string, templateName = 'template0'): 
   await runOnServer(databaseUrl, `CREATE DATABASE ${name} TEMPLATE ${template} ENCODING 'UTF8'`);
 }
 
-export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
+export async function hasDatabase(databaseUrl: string): Promise<boolean> {
   const { rowCount } = await runOnServer(databaseUrl, 'SELECT FROM pg_database WHERE datname = $1', [
     getDatabaseName(databaseUrl),
   ]);
-  if (rowCount === 0) await createDatabase(databaseUrl);
+  return rowCount === 1;
+}
+
+export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
+  if (!(await hasDatabase(databaseUrl))) await createDatabase(databaseUrl);
+}
+
+export async function renameDatabase(databaseUrl: string, newUrl: string): Promise<void> {
+  const [name, newName] = [databaseUrl, newUrl].map((url) => pg.escapeIdentifier(getDatabaseName(url)));
+  await runOnServer(databaseUrl, `ALTER DATABASE ${name} RENAME TO ${newName}`);
 }
 
 /** Creates a database with a random name on the server of `databaseUrl`, and returns its URL. */
