@@ -3,7 +3,7 @@ import { createProblem } from '../support';
 import { fakePlayer } from './fakeVideo';
 import { advanceTime, createLoss, FINISH_ROUTE, pressButton, startMoment } from './renderMoment';
 
-jest.mock('expo-video', () => require('./fakeVideo'));
+jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
 
 const QUESTION = { text: 'Which bean?', choices: ['Arabica', 'Robusta'] };
 const chooseAnswer = (name: string) => fireEvent.press(screen.getByRole('radio', { name }));

@@ -4,7 +4,7 @@ import { createOffer } from '../feed/fixtures';
 import { renderScreen } from '../support';
 import { pressButton } from './renderMoment';
 
-jest.mock('expo-video', () => require('./fakeVideo'));
+jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
 
 async function submitPreviewCode(outcome: object) {
   const { api } = await renderScreen(MomentPreviewScreen, {
