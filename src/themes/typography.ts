@@ -67,7 +67,7 @@ const typefaces: Record<Script, Record<FontRole, Typeface>> = {
     label: arabicText,
     body: arabicText,
     bodyBold: { ...arabicDisplay, sizeRatio: 1 },
-    numeral: { ...arabicDisplay, sizeRatio: 0.68 },
+    numeral: { ...arabicDisplay, sizeRatio: 0.74 },
   },
   han: {
     title: hanDisplay,
@@ -98,7 +98,8 @@ function detectScript(text: string): Script {
 
 /** Returns the font properties that display `text` in `role` at the nominal (Latin) `size`. */
 export function getFontStyle(role: FontRole, text: string, size = defaultFontSizes[role]) {
-  const typeface = typefaces[detectScript(text)][role];
+  const script = detectScript(text);
+  const typeface = typefaces[script][role];
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * (typeface.sizeRatio ?? 1)));
   return {
     fontFamily: typeface.family,
@@ -107,6 +108,8 @@ export function getFontStyle(role: FontRole, text: string, size = defaultFontSiz
     lineHeight: Math.round(fontSize * typeface.lineHeightRatio),
     letterSpacing: fontSize * (typeface.letterSpacingRatio ?? 0),
     textTransform: typeface.isUppercase ? 'uppercase' : 'none',
+    // Digits and signs have no direction of their own; an Arabic currency symbol gives them one.
+    writingDirection: role === 'numeral' && script !== 'arabic' ? 'ltr' : undefined,
   } satisfies TextStyle;
 }
 

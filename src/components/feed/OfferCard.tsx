@@ -65,7 +65,7 @@ export function OfferCard({
           <AppText variant="heading" numberOfLines={1}>
             {brandName}
           </AppText>
-          <AppText variant="label" color="textMuted" numberOfLines={1}>
+          <AppText variant="label" color="textMuted" numberOfLines={2}>
             {caption}
           </AppText>
         </View>

@@ -35,7 +35,7 @@ function ItemTile({ item, category, isOpened, onPress }: ItemTileProps) {
         <AppText variant="heading" size={18} numberOfLines={2}>
           {item.name}
         </AppText>
-        <AppText variant="numeral" size={18} color={color}>
+        <AppText variant="numeral" size={21} color={color}>
           {formatMoney(item.price)}
         </AppText>
       </Shape>

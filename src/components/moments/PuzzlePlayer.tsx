@@ -52,8 +52,9 @@ export function PuzzlePlayer({ offer, challenge, round, controls }: PlayerProps<
       <Stage>
         {(width) => {
           const tileSize = Math.floor(width / GRID_SIZE);
+          // The picture does not mirror in a right-to-left layout.
           return (
-            <View style={{ width: tileSize * GRID_SIZE, height: tileSize * GRID_SIZE }}>
+            <View style={{ width: tileSize * GRID_SIZE, height: tileSize * GRID_SIZE, direction: 'ltr' }}>
               {challenge.tiles.map((tile) => {
                 const slotIndex = board.indexOf(tile);
                 return (

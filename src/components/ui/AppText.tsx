@@ -64,7 +64,6 @@ export function AppText({
       style={[
         getFontStyle(variant, extractText(children), size),
         { color: resolvedColor, textAlign: getTextAlign(align, isRightToLeft), includeFontPadding: false },
-        variant === 'numeral' && { writingDirection: 'ltr' },
         preservesCase && { textTransform: 'none' },
         style,
       ]}

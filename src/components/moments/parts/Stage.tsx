@@ -9,12 +9,12 @@ interface StageProps {
   children: (width: number) => ReactNode;
 }
 
-/** Gives a game the largest box of `aspectRatio` that fits the free space. Game geometry never mirrors. */
+/** Gives a game the largest box of `aspectRatio` that fits the free space. */
 export function Stage({ aspectRatio = 1, children }: StageProps) {
   const [width, setWidth] = useState(240);
   return (
     <View
-      style={[styles.stage, { direction: 'ltr' }]}
+      style={styles.stage}
       onLayout={({ nativeEvent: { layout } }) =>
         setWidth(Math.floor(Math.min(MAX_STAGE_SIZE, layout.width, layout.height * aspectRatio)))
       }
