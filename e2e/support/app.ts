@@ -64,7 +64,7 @@ export async function createApp(browser: Browser, options: AppOptions = {}) {
   page.on('pageerror', (error) => pageErrors.push(error));
   const t = createTranslate(options.language ?? 'en');
 
-  async function start(path = options.path ?? '/') {
+  async function loadApp(path = options.path ?? '/') {
     await page.goto(appUrl + path);
     await page
       .locator('#root :is([role=button], [role=tab], [role=heading])')
@@ -77,9 +77,9 @@ export async function createApp(browser: Browser, options: AppOptions = {}) {
     page,
     t,
     pageErrors,
-    start,
+    start: loadApp,
     /** A cold start: memory is lost, storage is kept. Works offline. */
-    restart: () => start('/'),
+    restart: () => loadApp('/'),
     async goOffline() {
       // A phone has the bundle installed, so the app's own files stay available.
       await context.route(`${appUrl}/**`, async (route) => route.fulfill({ response: await route.fetch() }));

@@ -24,6 +24,7 @@ export const EXPORT_QUERIES = {
   listItems:
     'SELECT name, quantity, is_checked, added_at FROM list_items WHERE user_id = $1 ORDER BY added_at',
   listEdits: 'SELECT received_at, refusal_code FROM list_edits WHERE user_id = $1',
+  campaignViews: 'SELECT campaign_id, day FROM campaign_views WHERE user_id = $1 ORDER BY day',
   visits:
     'SELECT name AS store_name, visited_at FROM visits JOIN stores ON stores.id = store_id WHERE user_id = $1',
   notices: 'SELECT kind, coupon_id, created_at, read_at FROM notices WHERE user_id = $1 ORDER BY id',
@@ -42,6 +43,10 @@ export const EXPORT_QUERIES = {
   campaigns: `SELECT id, state, format, config, title, body, media_url, permit_number, duration_sec, start_at, end_at,
       reward, currency, coupon_valid_days, stock_total, win_probability, created_at
     FROM campaigns WHERE brand_id = ${OWNED_BRAND_ID}`,
+  paymentCards: `SELECT network, last_digits, expiry_month, expiry_year
+    FROM payment_cards WHERE brand_id = ${OWNED_BRAND_ID}`,
+  invoices: `SELECT number, month, currency, amount_minor, redemption_count, issued_at, paid_at
+    FROM invoices WHERE brand_id = ${OWNED_BRAND_ID} ORDER BY number`,
 };
 
 export async function listUserRecords(

@@ -60,10 +60,11 @@ export async function stopBrandActivity(transaction: Database, brandId: string, 
 
 /** The rows of the brand and its stores stay, because customers' coupons and invoices name them. */
 const BRAND_REMOVAL_STATEMENTS = [
-  "DELETE FROM campaigns WHERE brand_id = $1 AND state = 'draft'",
+  // Deleting a draft would scan coupons, cooldowns and views for its foreign keys, once per draft.
+  "UPDATE campaigns SET title = '', body = '', permit_number = NULL WHERE brand_id = $1 AND state = 'draft'",
+  'DELETE FROM brand_insights WHERE brand_id = $1',
   'DELETE FROM staff_members WHERE store_id IN (SELECT id FROM stores WHERE brand_id = $1)',
   'DELETE FROM catalogue_items WHERE store_id IN (SELECT id FROM stores WHERE brand_id = $1)',
-  'DELETE FROM hidden_brands WHERE brand_id = $1',
 ];
 
 export async function closeBrand(transaction: Database, brandId: string, now: Date) {

@@ -142,17 +142,20 @@ describe('deleting a brand owner', () => {
     expect(await listCouponStatuses(buyer)).toEqual(['expired']);
   });
 
-  test('ends campaigns, deletes drafts and closes stores', async () => {
+  test('ends campaigns, blanks drafts and closes stores', async () => {
     const partner = await createPartner(server);
     await publishCampaign(server, partner);
     await createDraft(server, partner);
     await deleteAccount(partner.owner);
     expect(
       await server.query(
-        'SELECT state, closed_at FROM campaigns JOIN stores USING (brand_id) WHERE brand_id = $1',
+        'SELECT state, title, closed_at FROM campaigns JOIN stores USING (brand_id) WHERE brand_id = $1 ORDER BY state',
         [partner.brand.id],
       ),
-    ).toEqual([{ state: 'ended', closed_at: server.clock.getNow() }]);
+    ).toEqual([
+      { state: 'draft', title: '', closed_at: server.clock.getNow() },
+      { state: 'ended', title: 'Spin for 25% off', closed_at: server.clock.getNow() },
+    ]);
   });
 
   test('queues the removal of uploaded media', async () => {

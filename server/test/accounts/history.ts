@@ -28,6 +28,7 @@ export async function createMemberWithHistory(server) {
   await readBody(
     member.post(`/campaigns/${campaigns[0].id}/reports`, { reason: 'other', comment: member.email }),
   );
+  await readBody(member.post('/campaign-views', { campaignIds: [campaigns[0].id] }));
   await readBody(member.put(`/me/hidden-brands/${brand.id}`));
   await readBody(member.patch('/me', { homeArea: 'Sidi Bou Said', ageBand: '25-34' }));
   await readBody(server.anonymous.post('/auth/email-codes', { email: member.email }));
