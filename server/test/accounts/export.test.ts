@@ -16,6 +16,7 @@ test('exports the profile and the history', async () => {
     'redeemed',
     'transferred-out',
   ]);
+  expect(records.listItems).toMatchObject([{ name: 'Milk' }]);
   expect(records.brands).toMatchObject([{ name: 'Atelier Nour' }]);
 });
 

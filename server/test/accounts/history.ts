@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readBody } from '../support/client.js';
 import {
   addItems,
@@ -29,6 +30,15 @@ export async function createMemberWithHistory(server) {
     member.post(`/campaigns/${campaigns[0].id}/reports`, { reason: 'other', comment: member.email }),
   );
   await readBody(member.post('/campaign-views', { campaignIds: [campaigns[0].id] }));
+  const listEdit = {
+    id: randomUUID(),
+    itemId: randomUUID(),
+    type: 'add',
+    name: 'Milk',
+    quantity: 1,
+    isChecked: false,
+  };
+  await readBody(member.post('/list', { edits: [{ ...listEdit, addedAt: server.clock.getNow() }] }));
   await readBody(member.put(`/me/hidden-brands/${brand.id}`));
   await readBody(member.patch('/me', { homeArea: 'Sidi Bou Said', ageBand: '25-34' }));
   await readBody(server.anonymous.post('/auth/email-codes', { email: member.email }));
