@@ -33,6 +33,6 @@ export function useRemoveStaff(storeId: string) {
   return useMutation({
     mutationFn: (staffId: string) =>
       api.delete('/stores/{storeId}/staff/{staffId}', { path: { storeId, staffId } }),
-    onSuccess: () => refreshStaff(queryClient, storeId),
+    onSuccess: () => void refreshStaff(queryClient, storeId),
   });
 }

@@ -13,6 +13,12 @@ export function StaffRow({ storeId, member }: { storeId: string; member: StaffMe
   const { t } = useTranslation(['staff', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
   const removal = useRemoveStaff(storeId);
+
+  function reportRemoval() {
+    setIsConfirming(false);
+    toast.success(t('removed'));
+  }
+
   return (
     <Panel accent="secondary" style={styles.row}>
       <Icon name="badge-account" size={24} color="primary" />
@@ -38,7 +44,7 @@ export function StaffRow({ storeId, member }: { storeId: string; member: StaffMe
         isLoading={removal.isPending}
         error={removal.error ? getErrorMessage(removal.error) : undefined}
         onCancel={() => setIsConfirming(false)}
-        onConfirm={() => removal.mutate(member.id, { onSuccess: () => toast.success(t('removed')) })}
+        onConfirm={() => removal.mutate(member.id, { onSuccess: reportRemoval })}
       />
     </Panel>
   );

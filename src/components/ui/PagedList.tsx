@@ -1,11 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDirection } from '../../hooks/useDirection';
 import { spacing } from '../../themes';
 import { Button } from './Button';
 import { EnterView } from './EnterView';
+import { ItemCountContext, ListCell } from './ListCell';
 import { Spinner } from './Spinner';
 import { useBottomClearance } from './useBottomClearance';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -53,6 +54,10 @@ export function PagedList<Item>({
   const rowStyle = [styles.margins, { direction: useDirection(), paddingBottom: gap }];
   const paddingBottom = useBottomClearance();
   const refreshControl = usePullToRefresh(query?.refetch);
+  const itemCountRef = useRef(items.length);
+  useLayoutEffect(() => {
+    itemCountRef.current = items.length;
+  }, [items.length]);
 
   function loadNextPage() {
     if (query?.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
@@ -61,34 +66,37 @@ export function PagedList<Item>({
   // FlashList positions its cells for left-to-right only, so each cell sets the direction again.
   return (
     <View style={[styles.frame, { direction: 'ltr' }]}>
-      <FlashList
-        {...listProps}
-        ref={listRef}
-        data={items}
-        keyExtractor={getKey}
-        renderItem={({ item, index }) => (
-          <EnterView index={index} style={rowStyle}>
-            {renderItem(item, index)}
-          </EnterView>
-        )}
-        ListHeaderComponent={header && <View style={[rowStyle, { gap }]}>{header}</View>}
-        ListEmptyComponent={empty && <View style={rowStyle}>{empty}</View>}
-        ListFooterComponent={
-          <View style={[rowStyle, { gap, paddingBottom }]}>
-            {query?.isFetchingNextPage && <Spinner />}
-            {query?.isFetchNextPageError && !query.isFetchingNextPage && (
-              <Button variant="secondary" size="small" label={t('loadMore')} onPress={loadNextPage} />
-            )}
-            {footer}
-          </View>
-        }
-        refreshControl={refreshControl}
-        onEndReached={loadNextPage}
-        onEndReachedThreshold={1}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-      />
+      <ItemCountContext value={itemCountRef}>
+        <FlashList
+          {...listProps}
+          ref={listRef}
+          data={items}
+          CellRendererComponent={ListCell}
+          keyExtractor={getKey}
+          renderItem={({ item, index }) => (
+            <EnterView index={index} style={rowStyle}>
+              {renderItem(item, index)}
+            </EnterView>
+          )}
+          ListHeaderComponent={header && <View style={[rowStyle, { gap }]}>{header}</View>}
+          ListEmptyComponent={empty && <View style={rowStyle}>{empty}</View>}
+          ListFooterComponent={
+            <View style={[rowStyle, { gap, paddingBottom }]}>
+              {query?.isFetchingNextPage && <Spinner />}
+              {query?.isFetchNextPageError && !query.isFetchingNextPage && (
+                <Button variant="secondary" size="small" label={t('loadMore')} onPress={loadNextPage} />
+              )}
+              {footer}
+            </View>
+          }
+          refreshControl={refreshControl}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        />
+      </ItemCountContext>
     </View>
   );
 }
