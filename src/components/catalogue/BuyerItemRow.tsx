@@ -6,6 +6,9 @@ import { MAX_LIST_QUANTITY, useCatalogueList } from '../../services/list';
 import { Badge, IconButton } from '../ui';
 import { ItemRow } from './ItemRow';
 
+/** Short, because the toast covers the header's buttons. */
+const TOAST_DURATION_MS = 1500;
+
 interface BuyerItemRowProps {
   item: CatalogueItem;
   store: CatalogueStore;
@@ -20,7 +23,7 @@ export function BuyerItemRow({ item, store, onPress }: BuyerItemRowProps) {
   function addToList() {
     if (!setQuantity(item, store, quantity + 1)) return;
     void selectionAsync();
-    toast.success(t('item.added', { name: item.name }), { id: 'addedToList' });
+    toast.success(t('item.added', { name: item.name }), { id: 'addedToList', duration: TOAST_DURATION_MS });
   }
 
   return (

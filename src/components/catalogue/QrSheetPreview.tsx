@@ -8,25 +8,30 @@ import { AppText } from '../ui';
 
 const A4_ASPECT_RATIO = 210 / 297;
 const PAGE_WIDTH = 240;
+/** A card is laid out at this width and then scaled down, because AppText has a minimum font size. */
+const CARD_WIDTH = 360;
+const QR_SIZE = 230;
+
+const TEXT_PROPS = { align: 'center', allowFontScaling: false, color: 'ink' } as const;
 
 function CardPreview({ sheet, width }: { sheet: QrSheet; width: number }) {
   const { colors } = useTheme();
-  const scale = width / PAGE_WIDTH;
-  const textProps = { align: 'center', allowFontScaling: false, color: 'ink' } as const;
   return (
-    <View style={[styles.card, { width, padding: 14 * scale, borderColor: colors.outline }]}>
-      <AppText {...textProps} variant="title" size={22 * scale} numberOfLines={1}>
-        {sheet.store.brandName}
-      </AppText>
-      <View style={[styles.banner, { backgroundColor: sheet.bannerColor, padding: 6 * scale }]}>
-        <AppText {...textProps} variant="title" size={17 * scale} numberOfLines={2}>
-          {sheet.texts.headline}
+    <View style={[styles.cell, { width, height: width / A4_ASPECT_RATIO, borderColor: colors.outline }]}>
+      <View style={[styles.card, { transform: [{ scale: width / CARD_WIDTH }] }]}>
+        <AppText {...TEXT_PROPS} variant="title" size={32} numberOfLines={1}>
+          {sheet.store.brandName}
+        </AppText>
+        <View style={[styles.banner, { backgroundColor: sheet.bannerColor }]}>
+          <AppText {...TEXT_PROPS} variant="title" size={23} numberOfLines={2}>
+            {sheet.texts.headline}
+          </AppText>
+        </View>
+        <SvgXml xml={createQrSvg(sheet.url)} width={QR_SIZE} height={QR_SIZE} />
+        <AppText {...TEXT_PROPS} size={13}>
+          {sheet.texts.pitch}
         </AppText>
       </View>
-      <SvgXml xml={createQrSvg(sheet.url)} width={165 * scale} height={165 * scale} />
-      <AppText {...textProps} size={9 * scale} numberOfLines={3}>
-        {sheet.texts.pitch}
-      </AppText>
     </View>
   );
 }
@@ -58,12 +63,19 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     marginVertical: spacing.xs,
   },
-  card: {
-    aspectRatio: A4_ASPECT_RATIO,
+  cell: {
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'center',
+    overflow: 'hidden',
     borderWidth: StyleSheet.hairlineWidth,
     borderStyle: 'dashed',
   },
-  banner: { alignSelf: 'stretch', transform: [{ rotate: '-2deg' }] },
+  card: {
+    width: CARD_WIDTH,
+    height: CARD_WIDTH / A4_ASPECT_RATIO,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: spacing.xl,
+  },
+  banner: { alignSelf: 'stretch', padding: spacing.sm, transform: [{ rotate: '-2deg' }] },
 });

@@ -10,16 +10,16 @@ import {
   Panel,
   Screen,
   ScreenHeader,
+  SectionLabel,
   Toggle,
 } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { getErrorMessage } from '../../services/api';
 import { useCopyCatalogue } from '../../services/catalogue';
 import { useOwnedStores } from '../../services/partner';
-import { spacing } from '../../themes';
 
 export function CatalogueCopyScreen({ route, navigation }: ScreenProps<'CatalogueCopy'>) {
-  const { t } = useTranslation('catalogue');
+  const { t } = useTranslation(['catalogue', 'common']);
   const stores = useOwnedStores();
   const copyCatalogue = useCopyCatalogue(route.params.storeId);
   const [storeIds, setStoreIds] = useState<string[]>([]);
@@ -55,17 +55,19 @@ export function CatalogueCopyScreen({ route, navigation }: ScreenProps<'Catalogu
     >
       <PagedList
         items={otherStores}
-        gap={spacing.sm}
         getKey={({ id }) => id}
         header={
           <>
             <AppText color="textMuted">{t('copy.intro', { name: source?.name })}</AppText>
-            <Toggle
-              label={t('copy.updateExisting')}
-              description={t('copy.updateExistingHint')}
-              value={updatesExistingItems}
-              onChange={setUpdatesExistingItems}
-            />
+            <Panel>
+              <Toggle
+                label={t('copy.updateExisting')}
+                description={t('copy.updateExistingHint')}
+                value={updatesExistingItems}
+                onChange={setUpdatesExistingItems}
+              />
+            </Panel>
+            <SectionLabel title={t('common:tabs.Stores')} />
             {eligibleIds.length > 1 && (
               <Checkbox
                 label={t('copy.allStores')}
