@@ -41,7 +41,7 @@ export function CatalogueScreen({ route, navigation }: ScreenProps<'Catalogue'>)
             accent="primary"
             leading={<BrandLogo name={brandName} logoUrl={logoUrl} />}
             title={brandName}
-            subtitle={`${name} · ${t('itemCount', { count: itemCount })}`}
+            subtitle={`${t('itemCount', { count: itemCount })} · ${name}`}
             onPress={openStore}
           />
         )}
