@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../i18n/languages';
 import { spacing } from '../../themes';
-import { AppText, Icon, Shape, Touchable } from '../ui';
+import { AppText, Shape, Touchable } from '../ui';
 
 interface LanguageGridProps {
   value: Language;
@@ -29,7 +29,6 @@ export function LanguageGrid({ value, onChange }: LanguageGridProps) {
               shadow={isSelected ? 'secondary' : undefined}
               style={styles.option}
             >
-              {isSelected && <Icon name="check-bold" size={16} color="textOnAccent" />}
               <AppText variant="heading" size={21} color={isSelected ? 'textOnAccent' : 'text'}>
                 {LANGUAGE_NAMES[language]}
               </AppText>
@@ -46,10 +45,8 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, minWidth: '30%' },
   option: {
     minHeight: 48,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     paddingHorizontal: spacing.md,
   },
 });

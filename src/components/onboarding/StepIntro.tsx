@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { spacing, type IconName } from '../../themes';
 import { AppText, EnterView, Icon, Shape } from '../ui';
 
@@ -10,7 +11,7 @@ interface StepIntroProps {
 
 /** The heading of an onboarding step. A short screen omits the emblem, so that the field stays above the keyboard. */
 export function StepIntro({ icon, title, message }: StepIntroProps) {
-  const isCompact = useWindowDimensions().height < 700;
+  const isCompact = useIsCompactHeight();
   return (
     <EnterView style={styles.intro}>
       {!isCompact && (

@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { formatStyles, spacing, type FormatName } from '../../themes';
 import { AppText, EnterView, Icon, Shape } from '../ui';
 
@@ -6,7 +7,7 @@ const FORMATS: FormatName[] = ['fortune', 'quiz', 'reveal', 'tap', 'puzzle'];
 
 /** The app's name on a full-width banner, under a row of game tiles. */
 export function Wordmark() {
-  const isCompact = useWindowDimensions().height < 700;
+  const isCompact = useIsCompactHeight();
   const tileSize = isCompact ? 38 : 54;
   return (
     <View style={[styles.wordmark, !isCompact && styles.spacious]}>
