@@ -58,7 +58,7 @@ export function useCounter(storeId: string) {
   function handleScan(text: string): void {
     const now = Date.now();
     const isSameText = text === lastScan.current.text;
-    const isRepeat = isSameText && now - lastScan.current.seenAt < RESCAN_GAP_MS;
+    const isRepeat = isSameText && (state.step !== 'idle' || now - lastScan.current.seenAt < RESCAN_GAP_MS);
     // Another code must not replace the coupon that the cashier is about to confirm.
     if (isBusy.current && !isSameText) return;
     lastScan.current = { text, seenAt: now };

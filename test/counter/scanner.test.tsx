@@ -172,6 +172,19 @@ describe('typed entry', () => {
     expect(screen.queryByTestId('scanner-view')).toBeNull();
   });
 
+  test('keeps the camera off until the outcome closes', async () => {
+    await renderScanner();
+    await pressButton('Type the 6 digits instead');
+    fireEvent.changeText(screen.getByLabelText('6-digit code'), '048213');
+    await pressButton('Confirm');
+    await screen.findByText('Redeemed');
+    expect(screen.queryByTestId('scanner-view', { includeHiddenElements: true })).toBeNull();
+
+    await pressButton('Next customer');
+
+    expect(getScannerView()).toBeOnTheScreen();
+  });
+
   test('returns unknown digits to the field for correction', async () => {
     await renderScanner({ routes: { [LOOKUP_ROUTE]: createProblem(404, 'coupon_not_found') } });
     await pressButton('Type the 6 digits instead');

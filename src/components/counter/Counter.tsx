@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
@@ -26,7 +26,7 @@ export function Counter(props: StoreChoice & { exit: CounterExit }) {
   const { status: permissionStatus, request: requestPermission } = permission;
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  // Null while the cashier has not chosen to type.
+  // Null unless the cashier types. It is kept until the outcome closes: a running camera would find the same coupon.
   const [typedCode, setTypedCode] = useState<string | null>(null);
   const [undoTarget, setUndoTarget] = useState<Redemption | null>(null);
   const isCameraDenied = permissionStatus === 'denied' || permissionStatus === 'blocked';
@@ -38,15 +38,10 @@ export function Counter(props: StoreChoice & { exit: CounterExit }) {
     if (permissionStatus === 'undetermined') void requestPermission();
   }, [permissionStatus, requestPermission]);
 
-  function submitTypedCode(code: string) {
+  const closeCoupon = useCallback(() => {
     setTypedCode(null);
-    void lookUpCode(code);
-  }
-
-  function correctCode(code: string) {
-    setTypedCode(code);
     resetCounter();
-  }
+  }, [resetCounter]);
 
   const torch = isCameraOn ? { isOn: isTorchOn, onToggle: () => setIsTorchOn(!isTorchOn) } : undefined;
   return (
@@ -61,7 +56,7 @@ export function Counter(props: StoreChoice & { exit: CounterExit }) {
               code={typedCode ?? ''}
               cameraPermission={permission}
               onChangeCode={setTypedCode}
-              onSubmit={submitTypedCode}
+              onSubmit={(code) => void lookUpCode(code)}
               onUseCamera={() => setTypedCode(null)}
             />
           ) : (
@@ -76,7 +71,7 @@ export function Counter(props: StoreChoice & { exit: CounterExit }) {
               onPress={() => setTypedCode('')}
             />
           )}
-          {state.step === 'idle' && typedCode === null && (
+          {state.step === 'idle' && (isCameraDenied ? !typedCode : !isTyping) && (
             <CounterSheet>
               <IdlePanel storeId={props.store.id} onUndo={setUndoTarget} />
             </CounterSheet>
@@ -96,19 +91,19 @@ export function Counter(props: StoreChoice & { exit: CounterExit }) {
                 coupon={state.coupon}
                 confirmError={state.confirmError}
                 onConfirm={() => void confirmRedemption()}
-                onCancel={resetCounter}
+                onCancel={closeCoupon}
               />
             </CounterSheet>
           )}
         </Screen>
       </View>
-      {state.step === 'redeemed' && <RedeemedOverlay redemption={state.redemption} onClose={resetCounter} />}
+      {state.step === 'redeemed' && <RedeemedOverlay redemption={state.redemption} onClose={closeCoupon} />}
       {state.step === 'failed' && (
         <FailureOverlay
           error={state.error}
           onRetry={() => void lookUpCode(state.code)}
-          onCorrect={/^\d{6}$/.test(state.code) ? () => correctCode(state.code) : undefined}
-          onClose={resetCounter}
+          onCorrect={isTyping ? resetCounter : undefined}
+          onClose={closeCoupon}
         />
       )}
       {undoTarget && <UndoDialog redemption={undoTarget} onClose={() => setUndoTarget(null)} />}

@@ -61,6 +61,6 @@ export function TypedEntry({ code, cameraPermission, onChangeCode, onSubmit, onU
 }
 
 const styles = StyleSheet.create({
-  entry: { flex: 1 },
+  entry: { flex: 1, minHeight: 110 },
   content: { gap: spacing.lg, paddingVertical: spacing.sm },
 });
