@@ -13,6 +13,7 @@ export type Coupon = Schemas['Coupon'];
 export type CouponStatus = Coupon['status'];
 export type PastCouponStatus = Exclude<CouponStatus, 'active'>;
 
+const RELOAD_RETRY_INTERVAL_MS = 30_000;
 const COUPON_POLL_INTERVAL_MS = 2000;
 /** Twice the counter's undo window, which allows for a phone clock that is off. */
 const POLL_AFTER_REDEMPTION_MS = 10 * 60_000;
@@ -39,6 +40,8 @@ export function useActiveCoupons() {
   return useQuery({
     queryKey: activeCouponsKey,
     queryFn: ({ signal }) => fetchActiveCoupons(signal),
+    // The reload that a gift triggers may fail, and nothing else would repeat it while the app stays open.
+    refetchInterval: ({ state }) => state.status === 'error' && RELOAD_RETRY_INTERVAL_MS,
     meta: { persist: true },
   });
 }
