@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePartner } from '../../services/partner';
 import { useTodayRedemptions, type Redemption } from '../../services/redemptions';
-import { AppText, Banner, Button } from '../ui';
+import { spacing } from '../../themes';
+import { AppText, Banner, Button, IconButton } from '../ui';
 import { RedemptionRow } from './RedemptionRow';
 
 /** Between two customers: the latest redemption of the store, and the way to the others. */
@@ -16,6 +19,7 @@ export function IdlePanel({
   const { t } = useTranslation(['counter', 'common']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const hasBrand = Boolean(usePartner().data?.brand);
   const latestRedemption = useTodayRedemptions(storeId).data?.[0];
   return (
     <>
@@ -24,15 +28,36 @@ export function IdlePanel({
       </AppText>
       {!isOnline && <Banner icon="wifi-off" message={t('common:errors.offline')} />}
       {isOnline && latestRedemption && (
-        <RedemptionRow redemption={latestRedemption} fill="background" onUndo={onUndo} />
+        <View style={styles.latest}>
+          <AppText variant="label" color="textMuted">
+            {t('lastRedemption')}
+          </AppText>
+          <RedemptionRow redemption={latestRedemption} fill="background" onUndo={onUndo} />
+        </View>
       )}
-      <Button
-        variant="secondary"
-        size="small"
-        icon="history"
-        label={t('log.open')}
-        onPress={() => navigation.navigate('RedemptionLog', { storeId })}
-      />
+      <View style={styles.actions}>
+        <Button
+          style={styles.logButton}
+          variant="secondary"
+          size="small"
+          icon="history"
+          label={t('log.open')}
+          onPress={() => navigation.navigate('RedemptionLog', { storeId })}
+        />
+        {!hasBrand && (
+          <IconButton
+            icon="store-plus"
+            label={t('createBrand')}
+            onPress={() => navigation.navigate('BrandSetup')}
+          />
+        )}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  latest: { gap: spacing.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  logButton: { flex: 1 },
+});

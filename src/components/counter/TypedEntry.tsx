@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Permission } from '../../hooks/usePermission';
 import { spacing } from '../../themes';
-import { Button, CodeInput, InfoLine } from '../ui';
+import { AppText, Button, CodeInput, InfoLine } from '../ui';
 
 const CODE_LENGTH = 6;
 
@@ -25,6 +25,11 @@ export function TypedEntry({ code, cameraPermission, onChangeCode, onSubmit, onU
       style={styles.entry}
       contentContainerStyle={styles.content}
     >
+      {hasCamera && (
+        <AppText role="heading" variant="title" size={26}>
+          {t('typeTitle')}
+        </AppText>
+      )}
       <CodeInput
         label={t('codeLabel')}
         value={code}
