@@ -48,14 +48,18 @@ export function ActiveGroup({ now }: { now: number }) {
 export function PastGroup({ status, now }: { status: PastCouponStatus; now: number }) {
   const { t } = useTranslation('wallet');
   const query = usePastCoupons(status);
+  const activeQuery = useActiveCoupons();
   // A coupon that expired since the last fetch is still in the active list, possibly for days when offline.
-  const newlyExpiredCoupons = (useActiveCoupons().data ?? [])
+  const newlyExpiredCoupons = (activeQuery.data ?? [])
     .filter((coupon) => getCouponStatus(coupon, now) === status)
     .filter((coupon) => !query.data?.some(({ id }) => id === coupon.id))
     .reverse();
   const data = newlyExpiredCoupons.length > 0 ? [...newlyExpiredCoupons, ...(query.data ?? [])] : query.data;
   return (
-    <QueryBoundary query={{ ...query, data, dataUpdatedAt: query.dataUpdatedAt || now }} skeleton={skeleton}>
+    <QueryBoundary
+      query={{ ...query, data, dataUpdatedAt: query.dataUpdatedAt || activeQuery.dataUpdatedAt }}
+      skeleton={skeleton}
+    >
       {(coupons) => (
         <CouponList
           coupons={coupons}
