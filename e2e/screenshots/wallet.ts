@@ -8,7 +8,7 @@ async function openGroup(context: SceneContext, status: string) {
 }
 
 async function openCoupon(context: SceneContext, status = 'active') {
-  const { items } = await context.user!.get(`/wallet?status=${status}`);
+  const { items } = await context.user?.get(`/wallet?status=${status}`);
   await context.start(`/coupons/${items.find(({ isGift }) => !isGift).id}`);
 }
 
