@@ -28,7 +28,10 @@ export async function drawMenuPhoto({ page }: App, html = MENU_HTML): Promise<st
 
 export async function openMenuImport(app: App): Promise<void> {
   await app.openTab('PartnerCatalogue');
-  await app.pressButton(app.t('catalogue:partner.import'));
+  // An empty catalogue offers the import under another label than a filled one.
+  await app.pressButton(
+    new RegExp(`^(${app.t('catalogue:partner.import')}|${app.t('catalogue:tools.MenuImport')})$`),
+  );
 }
 
 export async function addMenuPhoto(app: App, photoPath: string): Promise<void> {
