@@ -33,6 +33,7 @@ function paintMenu(context, rows, { heading = '', ink = '#222', paper = '#fdf6e3
     context.textAlign = side;
     context.fillText(text, edges[side], y);
   };
+  context.direction = isRightToLeft ? 'rtl' : 'ltr';
   context.fillStyle = paper;
   context.fillRect(0, 0, WIDTH, HEIGHT);
   context.fillStyle = ink;

@@ -58,3 +58,12 @@ test('names the setting when the Russian pack is absent', async () => {
     message: expect.stringContaining('OCR_DATA_DIRECTORY'),
   });
 });
+
+test.each([
+  ['Arabic-Indic digits', ['٢٤', '٣٨', '٧٥']],
+  ['a currency word', ['24 ريال', '38 ريال', '75 ريال']],
+])('reads Arabic prices with %s', async (_label, prices) => {
+  const rows = ['عصير برتقال', 'شوربة عدس', 'كباب لحم'].map((name, index) => [name, prices[index]]);
+  const items = await extractContent('photos', drawPhoto(rows, { isRightToLeft: true }), { language: 'ar' });
+  expect(items.map((item) => item.priceMinor)).toEqual([2400, 3800, 7500]);
+});

@@ -64,3 +64,33 @@ test('adds the visible items that JSON-LD omits', () => {
 test('ignores invalid JSON-LD', () => {
   expect(readHtml(`<script type="application/ld+json">{oops</script>${DESSERTS}`)).toHaveLength(2);
 });
+
+test.each([
+  [
+    'a price before the name',
+    (name, price) =>
+      `<div><div><span>${price}</span></div><div><h3>${name}</h3><p>Tomato, basil</p></div></div>`,
+  ],
+  [
+    'a repeated price',
+    (name, price) =>
+      `<div><i class="price-top">${price}</i><h3>${name}</h3><p>Tomato, basil</p><p class="price-end">${price}</p></div>`,
+  ],
+  [
+    'a rating',
+    (name, price) =>
+      `<div><h3>${name}</h3><p class="rating">4.8</p><p>Price: ${price}</p><button>Add</button></div>`,
+  ],
+  [
+    'a former price',
+    (name, price) => `<div><h3>${name}</h3><span class="old-price">$20</span><span>${price}</span></div>`,
+  ],
+])('reads cards with %s', (_label, createCard) => {
+  const items = readHtml(
+    `<h2>Pizzas</h2>${createCard('Margherita', '$9.50')}${createCard('Diavola', '$11')}`,
+  );
+  expect(listNamesAndPrices(items)).toEqual([
+    ['Margherita', 950],
+    ['Diavola', 1100],
+  ]);
+});

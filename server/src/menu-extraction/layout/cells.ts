@@ -4,7 +4,7 @@ import { findFalsePrices, findItemNumbers } from './false-prices.js';
 import { groupAdjacentSpans, isRightToLeft, joinSpans, mirrorSpan, orderForReading } from './lines.js';
 import { correctOcrText } from './ocr-corrections.js';
 import { findPrices, normalizeLine, type PriceMatch } from './price-syntax.js';
-import { CURRENCY_SOURCE, isSizeLabel } from './vocabulary.js';
+import { CURRENCY_SOURCE, isPriceCaption, isSizeLabel } from './vocabulary.js';
 
 /** In ems: the widest gap between the pieces of a phrase, and between the phrases of a line. */
 const MAX_PIECE_GAP = 0.45;
@@ -97,7 +97,9 @@ export function findCells(page: TextPage): PageCells {
   const prices = numbers.filter((number) => !itemNumbers.has(number));
   const words = lineCells
     .flatMap((cells) => cells.texts)
-    .filter(({ text }) => /[\p{L}\p{N}]/u.test(text) && !CURRENCY_ONLY_PATTERN.test(text));
+    .filter(
+      ({ text }) => /[\p{L}\p{N}]/u.test(text) && !CURRENCY_ONLY_PATTERN.test(text) && !isPriceCaption(text),
+    );
   const falsePrices = findFalsePrices(prices, words);
   const truePrices = prices.filter((price) => !falsePrices.has(price));
   const isPrice = new Set<TextSpan>(truePrices);

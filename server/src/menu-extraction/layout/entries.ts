@@ -31,25 +31,21 @@ interface Context extends ColumnLinks {
   maxLineGap: number;
   pricedLines: Set<TextSpan>;
   headings: Set<TextSpan>;
-  usedLines: Set<TextSpan>;
+  entriesByLine: Map<TextSpan, Entry>;
 }
 
 function isFree(line: TextSpan, context: Context): boolean {
-  return !context.pricedLines.has(line) && !context.headings.has(line) && !context.usedLines.has(line);
+  return !context.pricedLines.has(line) && !context.headings.has(line) && !context.entriesByLine.has(line);
 }
 
 /** `line` and the free lines that precede it closely, from top to bottom. */
 function collectBlock(line: TextSpan, context: Context): TextSpan[] {
   const block = [line];
-  let above = context.findAbove(line);
-  while (
-    above &&
-    above.gap <= context.maxLineGap &&
-    isFree(above.line, context) &&
-    block.length < MAX_LINE_COUNT
-  ) {
+  let maxGap = context.maxLineGap;
+  for (let above = context.findAbove(line); above; above = context.findAbove(above.line)) {
+    if (above.gap > maxGap || !isFree(above.line, context) || block.length === MAX_LINE_COUNT) break;
+    maxGap = Math.min(maxGap, Math.max(above.gap, 0) + PARAGRAPH_GAP);
     block.unshift(above.line);
-    above = context.findAbove(above.line);
   }
   return block;
 }
@@ -105,8 +101,7 @@ function createEntry(row: PricedRow, isNameAbove: boolean, context: Context): En
   const candidate = findNameLine(block, context) ?? row.line;
   const isDescription =
     isDescriptive(row.line.text) && isMoreProminent(candidate, row.line) && !isInList(row.line, context);
-  const nameLine =
-    row.isStacked || isNameAbove || isDescription || isSizeLabel(row.line.text) ? candidate : row.line;
+  const nameLine = row.isStacked || isNameAbove || isDescription ? candidate : row.line;
   const continuesName = (index: number) => {
     const [upper, lower] = [block[index - 1], block[index]];
     return upper !== undefined && lower !== undefined && isWrapped(upper, lower, row, context);
@@ -153,7 +148,7 @@ function appendFollowingLines(entry: Entry, context: Context): void {
     const isUnfinishedName = entry.descriptionLines.length === 0 && isNameRemainder(line, entry);
     if (hasNameStyle && !isUnfinishedName && !isDescriptive(line.text) && gap > PARAGRAPH_GAP) return;
     (hasNameStyle && isUnfinishedName ? entry.nameLines : entry.descriptionLines).push(line);
-    context.usedLines.add(line);
+    context.entriesByLine.set(line, entry);
   }
 }
 
@@ -166,62 +161,59 @@ function findParentLine(line: TextSpan, context: Context): TextSpan | undefined 
   return above?.line;
 }
 
+/** The entry that `line` is part of, or whose description it continues. */
+function findOwningEntry(line: TextSpan, context: Context): Entry | undefined {
+  const above = context.findAbove(line);
+  const entryAbove = above && context.entriesByLine.get(above.line);
+  const isDescription = entryAbove?.nameLines.some((nameLine) => isMoreProminent(nameLine, line));
+  return context.entriesByLine.get(line) ?? (isDescription ? entryAbove : undefined);
+}
+
+/** Adds the prices of a size row to the entry above it, or returns a new entry if that has no price yet. */
+function attachSizeRow(row: PricedRow, context: Context): Entry | null {
+  const parentLine = findParentLine(row.line, context);
+  if (!parentLine) return null;
+  const prices = row.prices.map((price, index) =>
+    index === 0 ? { ...price, sizeLabel: row.line.text } : price,
+  );
+  const parentEntry = findOwningEntry(parentLine, context);
+  if (!parentEntry) return createEntry({ line: parentLine, prices, isStacked: true }, true, context);
+  parentEntry.prices.push(...prices);
+  return null;
+}
+
+function createContext(rows: PricedRow[], headings: Set<TextSpan>, links: ColumnLinks): Context {
+  const gaps = rows.map((row) => links.findAbove(row.line)?.gap ?? 0);
+  const maxLineGap = Math.min(Math.max(computeQuantile(gaps, 0.4) * 1.2, MIN_GAP_LIMIT), MAX_GAP_LIMIT);
+  const pricedLines = new Set(rows.map((row) => row.line));
+  return { ...links, maxLineGap, headings, pricedLines, entriesByLine: new Map() };
+}
+
 /** Builds an entry around each priced row. */
 export function findEntries(rows: PricedRow[], headings: Set<TextSpan>, links: ColumnLinks): Entry[] {
-  const typicalGap = computeQuantile(
-    rows.map((row) => links.findAbove(row.line)?.gap ?? 0),
-    0.4,
-  );
-  const maxLineGap = Math.min(Math.max(typicalGap * 1.2, MIN_GAP_LIMIT), MAX_GAP_LIMIT);
-  const context = {
-    ...links,
-    maxLineGap,
-    headings,
-    pricedLines: new Set(rows.map((row) => row.line)),
-    usedLines: new Set<TextSpan>(),
-  };
-  const isNameAbove = hasPricesAfterDescriptions(
-    rows.filter((row) => !row.isStacked && !isSizeLabel(row.line.text)),
-    context,
-  );
+  const context = createContext(rows, headings, links);
+  const sideBySideRows = rows.filter((row) => !row.isStacked && !isSizeLabel(row.line.text));
+  const isNameAbove = hasPricesAfterDescriptions(sideBySideRows, context);
   const isTable = computeShare(rows, (row) => findNameCell(row.line, context) !== undefined) >= 0.7;
+
+  function readRow(row: PricedRow): Entry | null {
+    const { line, prices } = row;
+    const nameCell = isTable ? findNameCell(line, context) : undefined;
+    if (nameCell) return { nameLines: [nameCell], descriptionLines: [line], prices };
+    if (isSizeLabel(line.text)) return attachSizeRow(row, context);
+    const parentLine = VARIANT_PATTERN.test(line.text) ? findParentLine(line, context) : undefined;
+    if (parentLine) return { nameLines: [parentLine, line], descriptionLines: [], prices };
+    return createEntry(row, isNameAbove, context);
+  }
+
   const entries: Entry[] = [];
-  const entriesByLine = new Map<TextSpan, Entry>();
-
-  function addEntry(entry: Entry) {
-    entries.push(entry);
-    for (const line of [...entry.nameLines, ...entry.descriptionLines]) {
-      context.usedLines.add(line);
-      entriesByLine.set(line, entry);
-    }
-  }
-
   for (const row of rows.toSorted((first, second) => first.line.top - second.line.top)) {
-    const isSize = isSizeLabel(row.line.text);
-    const parentLine =
-      isSize || VARIANT_PATTERN.test(row.line.text) ? findParentLine(row.line, context) : undefined;
-    const nameCell = isTable ? findNameCell(row.line, context) : undefined;
-    if (nameCell) addEntry({ nameLines: [nameCell], descriptionLines: [row.line], prices: row.prices });
-    else if (!parentLine) {
-      if (!isSize) addEntry(createEntry(row, isNameAbove, context));
-    } else if (!isSize)
-      addEntry({ nameLines: [parentLine, row.line], descriptionLines: [], prices: row.prices });
-    else {
-      const prices = row.prices.map((price, index) =>
-        index === 0 ? { ...price, sizeLabel: row.line.text } : price,
-      );
-      const parentEntry = entriesByLine.get(parentLine) ?? findEntryOfDescription(parentLine);
-      if (parentEntry) parentEntry.prices.push(...prices);
-      else addEntry(createEntry({ line: parentLine, prices, isStacked: true }, isNameAbove, context));
-    }
+    const entry = readRow(row);
+    if (!entry) continue;
+    entries.push(entry);
+    for (const line of [...entry.nameLines, ...entry.descriptionLines])
+      context.entriesByLine.set(line, entry);
   }
-
-  function findEntryOfDescription(line: TextSpan): Entry | undefined {
-    const above = context.findAbove(line);
-    const entry = above && entriesByLine.get(above.line);
-    return entry?.nameLines.some((nameLine) => isMoreProminent(nameLine, line)) ? entry : undefined;
-  }
-
   for (const entry of entries) appendFollowingLines(entry, context);
   return entries;
 }

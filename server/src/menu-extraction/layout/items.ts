@@ -40,7 +40,8 @@ function splitInlineDescription(text: string): [name: string, description: strin
     /^([^\p{Ll}]{6,}?)[\s:–-]+(\(?\p{Lu}?\p{Ll}.{5,}|[(\d].*\p{Ll}{4}.*)$/u.exec(text) ?? [];
   if (isUpperCase(capitals)) return [capitals, rest];
   const [, name = '', description = ''] = /^(.{3,}?)(?:\s?:\s|\s[-–—|]\s|\s(?=\())(.+)$/u.exec(text) ?? [];
-  const isDescription = text.length > LONG_NAME_LENGTH || /[,،].*[,،]/.test(description);
+  const isPhrase = /^\p{L}.*(?:[,،]|\s\p{Ll}{4})/u.test(description);
+  const isDescription = text.length > LONG_NAME_LENGTH || isPhrase || /[,،].*[,،]/.test(description);
   return name && isDescription ? [name, description] : [text, ''];
 }
 

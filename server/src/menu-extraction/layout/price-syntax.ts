@@ -28,6 +28,13 @@ const STARTS_WITH_UNIT_PATTERN = new RegExp(
   'iu',
 );
 
+/** The end of a range, a denominator, a footnote or a rating. */
+const OTHER_NUMBER_PREFIX_PATTERN = /(?:\d[-⁄]|\(|[★⭐] ?)$/u;
+/** Litres, which drink lists often give without the unit. */
+const VOLUME_PATTERN = /^0[.,](?:\d|25|33|75)$/;
+/** "+1.50" and "(+ 1.50", but not the "+" that ends a name. */
+const SURCHARGE_PREFIX_PATTERN = /\+$|(?<!\p{L} )\+ $/u;
+
 /** Rewrites the typography of prices into one form: "12€50", "12⁵⁰" and "١٢٫٥٠" all have the amount 12.50. */
 export function normalizeLine(text: string): string {
   const withoutSuperscripts = text
@@ -51,14 +58,18 @@ export function findPrices(text: string): PriceMatch[] {
     const [textBefore, textAfter] = [text.slice(0, match.index), text.slice(endIndex)];
     const hasCurrency = Boolean(prefix ?? suffix ?? dash);
     const isQuantity =
-      !hasCurrency && (STARTS_WITH_UNIT_PATTERN.test(textAfter) || /\d[-⁄]$/.test(textBefore));
-    const isSurcharge =
-      (/\+ ?$/.test(textBefore) && !/\p{L} \+ $/u.test(textBefore)) || /\+$/.test(textBefore);
-    const isInParentheses =
-      (/\($/.test(textBefore) && !hasCurrency) || (/\([^)]+$/.test(textBefore) && /^[^(]*\)/.test(textAfter));
-    const isVolume = !hasCurrency && /^0[.,](?:\d|25|33|75)$/.test(amount);
+      STARTS_WITH_UNIT_PATTERN.test(textAfter) ||
+      OTHER_NUMBER_PREFIX_PATTERN.test(textBefore) ||
+      VOLUME_PATTERN.test(amount);
     const isCode = /^0\d/.test(amount) || !/[1-9]/.test(amount);
-    if (isQuantity || isVolume || isSurcharge || isInParentheses || isCode) return [];
+    const isInParentheses = /\([^)]+$/.test(textBefore) && /^[^(]*\)/.test(textAfter);
+    if (
+      (isQuantity && !hasCurrency) ||
+      isCode ||
+      isInParentheses ||
+      SURCHARGE_PREFIX_PATTERN.test(textBefore)
+    )
+      return [];
     return { startIndex: match.index, endIndex, amountText: amount, hasCurrency };
   });
 }

@@ -45,8 +45,20 @@ const ENDS_WITH_CONNECTOR_PATTERN = new RegExp(
 );
 
 const CONTACT_PATTERN =
-  /www\.|https?:|@|\.com\b|©|(?<!\p{L})(?:t[eé]l|telefon|teléfono|téléphone|phone|fax|whatsapp|page|seite|página|since|depuis|seit|тел|стр|هاتف|جوال|واتساب)(?!\p{L})|电话/iu;
+  /www\.|\d{3}-\d{4}|https?:|@|\.com\b|©|(?<!\p{L})(?:t[eé]l|telefon|teléfono|téléphone|phone|fax|whatsapp|page|seite|página|since|depuis|seit|тел|стр|هاتف|جوال|واتساب)(?!\p{L})|电话/iu;
 const SURCHARGE_PATTERN = /^\W*(?:add|ajoutez|añade|agrega|aufpreis|aufschlag)\s/iu;
+
+const PRICE_CAPTION_PATTERN = new RegExp(
+  `^${createAlternation(`
+  price from starting_at prix dès à_partir_de preis ab precio desde цена от السعر سعر 价格 售价
+`)}$`,
+  'iu',
+);
+
+/** True for the words that introduce a price, such as "Price" and "from". */
+export function isPriceCaption(text: string): boolean {
+  return PRICE_CAPTION_PATTERN.test(text);
+}
 
 /** True for "Large", "33 cl", "0,4" and the like. */
 export function isSizeLabel(text: string): boolean {

@@ -1,15 +1,11 @@
 import type { CheerioAPI } from 'cheerio';
 import { isRightToLeft, mirrorSpan } from '../layout/lines.js';
 import { isPriceText } from '../layout/price-syntax.js';
-import { isSizeLabel } from '../layout/vocabulary.js';
 import type { TextPage, TextSpan } from '../types.js';
+import { type Element, getText, isElement, isText } from './dom.js';
 
-type Node = ReturnType<ReturnType<CheerioAPI['root']>['contents']>[number];
-type Element = Extract<Node, { attribs: unknown }>;
 type Font = Pick<TextSpan, 'fontSize' | 'fontWeight' | 'fontId'>;
 
-const IGNORED_SELECTOR =
-  'head, script, style, noscript, template, svg, nav, body > footer, select, button, del, s, strike, .sr-only, .screen-reader-text, .visually-hidden';
 const INLINE_TAGS = new Set(
   'a abbr b bdi bdo data em font i ins label mark small span strong sub sup time u'.split(' '),
 );
@@ -28,17 +24,10 @@ const CATEGORY_CLASS_PATTERN =
   /categor\w*([-_]+(title|name|head\w*))?$|[-_]cat$|section[-_]*(title|name|head)/i;
 const NAME_CLASS_PATTERN = /name|title|titre|nombre|\bnom\b|bold/i;
 const SECONDARY_CLASS_PATTERN = /desc|badge|tag\b|ingredient|allerg|subtitle/i;
-/** In ems. Lines are further apart the more elements end and start between them. */
-const GAP_PER_BOUNDARY = 0.1;
+/** In ems. The gap between two lines grows with the size of the smallest element that holds both. */
+const GAP_PER_DOUBLING = 0.22;
+const MAX_GAP = 1.05;
 const CHARACTER_WIDTH = 0.5;
-
-const isElement = (node: Node): node is Element => 'attribs' in node;
-const isText = (node: Node) => node.nodeType === 3;
-
-function getText(node: Node): string {
-  if (isElement(node)) return node.children.map(getText).join('');
-  return isText(node) && 'data' in node ? node.data : '';
-}
 
 /** Stylesheets are not fetched, so the font is inferred from the tag and from conventional class names. */
 function inferFont(element: Element, parentFont: Font): Font {
@@ -69,41 +58,23 @@ function isOwnLine(element: Element, parent: Element): boolean {
   return isField || (!(parent.name in HEADING_FONT_SIZES) && !siblings.some(isText));
 }
 
-/** Writes each size heading of a table before the prices of its column, as in "Large 4.50". */
-function labelTablePrices($: CheerioAPI): void {
-  for (const table of $('table')) {
-    let sizeLabels: string[] = [];
-    for (const row of $(table).find('tr')) {
-      const cells = $(row).children().toArray().reverse();
-      const texts = cells.map((cell) => getText(cell).trim());
-      if (texts.filter(isSizeLabel).length >= 2 && !texts.some(isPriceText)) {
-        sizeLabels = texts.map((text) => (isSizeLabel(text) ? text : ''));
-        $(cells.filter((_, index) => sizeLabels[index])).remove();
-        continue;
-      }
-      for (const [index, cell] of cells.entries()) {
-        const text = texts[index] ?? '';
-        if (sizeLabels[index] && isPriceText(text)) $(cell).text(`${sizeLabels[index]}: ${text}`);
-      }
-    }
-  }
+interface Line extends Font {
+  text: string;
+  /** The elements that hold the line, from the outermost. */
+  containers: { lineCount: number }[];
 }
 
-/** Lays the document out as one column of positioned text. It removes the non-content elements from `$`. */
-export function layOutHtml($: CheerioAPI): TextPage {
-  $(IGNORED_SELECTOR).remove();
-  labelTablePrices($);
-  const spans: TextSpan[] = [];
+function collectLines($: CheerioAPI): Line[] {
+  const lines: Line[] = [];
+  const containers = [{ lineCount: 0 }];
   let pendingText = '';
-  let y = 0;
 
   function endLine(font: Font) {
     const text = pendingText.replace(/\s+/g, ' ').trim();
     pendingText = '';
     if (!/[\p{L}\p{N}\p{Sc}]/u.test(text)) return;
-    const right = text.length * font.fontSize * CHARACTER_WIDTH;
-    spans.push({ ...font, text, left: 0, right, top: y, bottom: y + font.fontSize, confidence: null });
-    y += font.fontSize;
+    for (const container of containers) container.lineCount++;
+    lines.push({ ...font, text, containers: [...containers] });
   }
 
   function visitChildren(parent: Element, font: Font) {
@@ -118,10 +89,10 @@ export function layOutHtml($: CheerioAPI): TextPage {
       else if (isOwnLine(node, parent)) {
         const childFont = inferFont(node, font);
         endLine(font);
-        y += GAP_PER_BOUNDARY;
+        containers.push({ lineCount: 0 });
         visitChildren(node, childFont);
         endLine(childFont);
-        y += GAP_PER_BOUNDARY;
+        containers.pop();
       } else visitChildren(node, font);
     }
   }
@@ -129,5 +100,28 @@ export function layOutHtml($: CheerioAPI): TextPage {
   const bodyFont = { fontSize: 1, fontWeight: 1, fontId: 'body' };
   for (const body of $('body')) visitChildren(body, bodyFont);
   endLine(bodyFont);
+  return lines;
+}
+
+/** Lays the document out as one column of positioned text. */
+export function layOutHtml($: CheerioAPI): TextPage {
+  const lines = collectLines($);
+  let bottom = 0;
+  const spans = lines.map(({ containers, ...line }, lineIndex): TextSpan => {
+    const previousContainers = lines[lineIndex - 1]?.containers;
+    const sharedContainer = containers.findLast(
+      (container, depth) => previousContainers?.[depth] === container,
+    );
+    const top = bottom + Math.min(MAX_GAP, GAP_PER_DOUBLING * Math.log2(sharedContainer?.lineCount ?? 1));
+    bottom = top + line.fontSize;
+    return {
+      ...line,
+      left: 0,
+      right: line.text.length * line.fontSize * CHARACTER_WIDTH,
+      top,
+      bottom,
+      confidence: null,
+    };
+  });
   return isRightToLeft(spans.map((span) => span.text).join('')) ? spans.map(mirrorSpan) : spans;
 }
