@@ -47,5 +47,5 @@ export function SourceKindPicker({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
   option: { flex: 1 },
-  tile: { alignItems: 'center', gap: spacing.xs, padding: spacing.md },
+  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, padding: spacing.md },
 });

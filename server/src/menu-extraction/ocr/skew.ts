@@ -18,16 +18,19 @@ export function estimateSkewDegrees(glyphs: Box[]): number {
     (_, index) => (index - stepCount) * SKEW_STEP_DEGREES,
   );
   angles.sort((first, second) => Math.abs(first) - Math.abs(second));
-  const bestAngle = findMinimum(angles, (degrees) => {
+  function measureAlignment(degrees: number): number {
     const [sine, cosine] = [Math.sin((degrees * Math.PI) / 180), Math.cos((degrees * Math.PI) / 180)];
     const rowCounts = new Map<number, number>();
     for (const glyph of glyphs) {
       const rowIndex = Math.round((getCenterY(glyph) * cosine - getCenterX(glyph) * sine) / rowHeight);
       rowCounts.set(rowIndex, (rowCounts.get(rowIndex) ?? 0) + 1);
     }
-    return -[...rowCounts.values()].reduce((total, count) => total + count ** 2, 0);
-  });
-  return bestAngle ?? 0;
+    return [...rowCounts.values()].reduce((total, count) => total + count ** 2, 0);
+  }
+  const bestAngle = findMinimum(angles, (degrees) => -measureAlignment(degrees)) ?? 0;
+  // With few glyphs, some angle aligns them a little better by chance.
+  const minGain = 1 + 2 / Math.sqrt(glyphs.length);
+  return measureAlignment(bestAngle) > measureAlignment(0) * minGain ? bestAngle : 0;
 }
 
 interface WeightedPoint {
