@@ -72,8 +72,10 @@ export function formatRelativeTime(
   now: DateInput = Date.now(),
   language: Language = getLanguage(),
 ): string {
-  return formatDistanceStrict(parseDate(date), parseDate(now), {
+  const text = formatDistanceStrict(parseDate(date), parseDate(now), {
     addSuffix: true,
     locale: DATE_FORMATS[language].locale,
   });
+  // date-fns ends a Chinese future time with "within" (内); a point in time needs "after" (后).
+  return text.replace(/内$/, '后');
 }
