@@ -17,7 +17,6 @@ async function startHttpServer(context: AppContext, app: RequestListener): Promi
   const options = { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
   const server = createServer(options, app).listen(context.config.PORT);
   await once(server, 'listening');
-  context.logger.info({ port: (server.address() as AddressInfo).port }, 'API is listening');
   return server;
 }
 
@@ -35,8 +34,13 @@ export async function startService(context: AppContext, app: RequestListener) {
   const role = context.config.PROCESS_ROLE;
   const worker = role === 'api' ? null : await startWorker(context, JOBS);
   const server = role === 'worker' ? null : await startHttpServer(context, app);
+  context.logger.info(
+    { role, port: (server?.address() as AddressInfo | undefined)?.port },
+    'Service started',
+  );
 
   async function stopService(): Promise<void> {
+    context.logger.info('Service is stopping');
     await Promise.all([server && stopHttpServer(server), worker?.stop()]);
     await context.pool.end();
     context.logger.info('Service stopped');
