@@ -18,3 +18,11 @@ export function rethrowDatabaseError(error: unknown): never {
 export function isConstraintViolation(error: unknown, ...constraintNames: string[]): boolean {
   return error instanceof pg.DatabaseError && constraintNames.includes(error.constraint ?? '');
 }
+
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '40P01';
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23503';
+}

@@ -1,5 +1,5 @@
-import type pg from 'pg';
-import { rethrowDatabaseError } from './errors.js';
+import pg from 'pg';
+import { isDeadlock, rethrowDatabaseError } from './errors.js';
 
 /** The pool, or the client of a transaction. */
 export type Database = pg.Pool | pg.PoolClient;
@@ -23,10 +23,20 @@ function getPropertyName({ name: columnName }: pg.FieldDef): string {
   return propertyName;
 }
 
+/**
+ * Deleting an account locks the user before the rows that reference it, and a write of that user locks them the other
+ * way round. PostgreSQL then rolls one of the two back, after which it can simply run again.
+ */
+function retryAfterDeadlock<Result>(run: () => Promise<Result>): Promise<Result> {
+  return run().catch((error: unknown) => (isDeadlock(error) ? run() : Promise.reject(error)));
+}
+
 function runStatement(database: Database, text: string, values: unknown[]) {
-  return database
-    .query({ name: getStatementName(text), text, values, rowMode: 'array' })
-    .catch(rethrowDatabaseError);
+  const run = () =>
+    database
+      .query({ name: getStatementName(text), text, values, rowMode: 'array' })
+      .catch(rethrowDatabaseError);
+  return database instanceof pg.Pool ? retryAfterDeadlock(run) : run();
 }
 
 /** Returns the rows, with snake_case column names converted to camelCase. */
@@ -70,7 +80,7 @@ export async function executeStatement(
   return rowCount ?? 0;
 }
 
-export async function runInTransaction<Result>(
+async function attemptTransaction<Result>(
   pool: pg.Pool,
   run: (transaction: pg.PoolClient) => Promise<Result>,
 ): Promise<Result> {
@@ -89,4 +99,12 @@ export async function runInTransaction<Result>(
     );
     throw error;
   }
+}
+
+/** `run` is repeated after a deadlock, so it must have no effect outside the transaction. */
+export function runInTransaction<Result>(
+  pool: pg.Pool,
+  run: (transaction: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  return retryAfterDeadlock(() => attemptTransaction(pool, run));
 }

@@ -34,7 +34,7 @@ export const AnswersSchema = z
       .describe('Social'),
     itemIds: z.array(z.guid()).max(100).describe('Market'),
     swaps: z
-      .array(z.array(z.int().min(0).max(8)).length(2))
+      .array(z.array(z.int().min(0).max(8)).min(2).max(2))
       .max(1000)
       .describe('Puzzle: pairs of board indexes, in order'),
   })

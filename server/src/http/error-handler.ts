@@ -1,5 +1,5 @@
 import type { ErrorRequestHandler } from 'express';
-import { DatabaseUnavailableError } from '../database/errors.js';
+import { DatabaseUnavailableError, isForeignKeyViolation } from '../database/errors.js';
 import type { Logger } from '../logger.js';
 import { ApiError } from './api-error.js';
 
@@ -14,6 +14,9 @@ function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof DatabaseUnavailableError) {
     return new ApiError('service_unavailable', 'The database is unavailable. Retry the request.');
+  }
+  if (isForeignKeyViolation(error)) {
+    return new ApiError('not_found', 'A record that the request refers to was deleted meanwhile.');
   }
   const { status = 500, type, limit } = error as HttpError;
   if (type === 'entity.too.large') {

@@ -49,14 +49,25 @@ export const InstantInputSchema = z.iso
   .regex(/^2\d{3}/)
   .transform((text) => new Date(text));
 
-export const LatitudeSchema = z.number().min(-90).max(90);
+/** Seven decimals are a centimetre. Rounding also removes subnormal values, on which PostgreSQL's radians() underflows. */
+function limitDegrees<Schema extends z.ZodNumber | z.ZodCoercedNumber>(
+  schema: Schema,
+  maximum: number,
+): Schema {
+  return schema
+    .min(-maximum)
+    .max(maximum)
+    .overwrite((degrees) => Number(degrees.toFixed(7))) as Schema;
+}
 
-export const LongitudeSchema = z.number().min(-180).max(180);
+export const LatitudeSchema = limitDegrees(z.number(), 90);
+
+export const LongitudeSchema = limitDegrees(z.number(), 180);
 
 /** The `lat` and `lng` query parameters. */
 export const PositionQuerySchema = z.object({
-  lat: z.coerce.number().min(-90).max(90),
-  lng: z.coerce.number().min(-180).max(180),
+  lat: limitDegrees(z.coerce.number(), 90),
+  lng: limitDegrees(z.coerce.number(), 180),
 });
 
 export const PATH_PARAMETER_PATTERN = /:(\w+)/g;

@@ -1,8 +1,11 @@
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
+import { startAppleServer } from '../apple/apple-server.js';
 import { useTestServer } from '../support/server.js';
 import { createInput, createWorld, OPERATIONS, sendOperation } from './operations.js';
 
-const server = useTestServer();
+const apple = await startAppleServer();
+afterAll(apple.stop);
+const server = useTestServer({ settings: apple.settings });
 
 const encodeCursor = (key) => Buffer.from(JSON.stringify(key)).toString('base64url');
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
