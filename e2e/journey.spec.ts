@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
-import { createEmail, createIsolatedPosition, createUser, expect, test } from './support';
+import { createEmail, createUser, expect, test } from './support';
 import { setUpBrand } from './support/brandSetup';
 import { typeCouponCode } from './support/counter';
 import { winMoment } from './support/moments';
 import { signUp } from './support/signUp';
 
 const BRAND_NAME = 'Café Lumière';
+/** Tozeur: Brand setup takes the country from the nearest city, and no other test has a store there. */
+const STORE_POSITION = { lat: 33.92, lng: 8.134 };
 const MAX_TAP_COUNT = 20;
 
 /** Counts every pointer press on the page from now on, including those that helpers make. Typing makes none. */
@@ -21,8 +23,7 @@ async function createTapCounter(page: Page) {
 test('a new owner launches a campaign, a buyer wins it, and the coupon is redeemed once', async ({
   openApp,
 }) => {
-  const position = createIsolatedPosition();
-  const ownerApp = await openApp({ position });
+  const ownerApp = await openApp({ position: STORE_POSITION });
   const { page, t, pressButton } = ownerApp;
 
   await test.step(`from a fresh install to a live campaign in at most ${MAX_TAP_COUNT} taps`, async () => {
@@ -45,7 +46,7 @@ test('a new owner launches a campaign, a buyer wins it, and the coupon is redeem
   });
 
   const code = await test.step('a buyer wins it and reads the code', async () => {
-    const buyerApp = await openApp({ user: await createUser(), position });
+    const buyerApp = await openApp({ user: await createUser(), position: STORE_POSITION });
     await winMoment(buyerApp, BRAND_NAME, 'fortune');
     await buyerApp.pressButton(t('moments:result.showCoupon'));
     const codeText = await buyerApp.page.getByText(/^\W?\d{3}\s\d{3}\W?$/).innerText();

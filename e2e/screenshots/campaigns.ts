@@ -6,6 +6,10 @@ import { addCatalogueItems, openBuilder, openBuilderStep, publishDraft } from '.
 const CAMPAIGN_LIST_PATH = /^\/brands\/[^/]+\/campaigns$/;
 const EDITED_FORMATS = ['fortune', 'tap', 'watch', 'quiz', 'survey', 'social', 'market', 'puzzle'] as const;
 
+function waitForRows({ page, t }: SceneContext) {
+  return page.getByText(t('campaigns:won'), { exact: true }).first().waitFor();
+}
+
 async function openCampaign({ page, t }: SceneContext, status: string) {
   const statusText = t(`campaigns:statuses.${status}`);
   await page.getByRole('radio', { name: statusText, exact: true }).click();
@@ -32,11 +36,11 @@ async function createSceneBrand({ user }: SceneContext) {
 }
 
 const ownerScenes: Scene[] = [
-  { name: 'list' },
+  { name: 'list', run: waitForRows },
   { name: 'list-loading', prepare: ({ page }) => stallRequests(page, CAMPAIGN_LIST_PATH) },
   { name: 'list-empty', prepare: ({ page }) => stubResponse(page, CAMPAIGN_LIST_PATH) },
   { name: 'list-error', prepare: ({ page }) => failRequests(page, CAMPAIGN_LIST_PATH) },
-  { name: 'list-offline', run: (app) => app.goOffline() },
+  { name: 'list-offline', run: (app) => waitForRows(app).then(app.goOffline) },
   { name: 'detail-live', run: (app) => openCampaign(app, 'live') },
   { name: 'detail-draft', run: (app) => openCampaign(app, 'draft') },
   { name: 'detail-ended', run: (app) => openCampaign(app, 'ended') },
