@@ -6,8 +6,8 @@ import { winMoment } from './support/moments';
 import { signUp } from './support/signUp';
 
 const BRAND_NAME = 'Café Lumière';
-/** Tozeur: Brand setup takes the country from the nearest city, and no other test has a store there. */
-const STORE_POSITION = { lat: 33.92, lng: 8.134 };
+/** Gabès: Brand setup takes the country from the nearest city, and no other test has a store there. */
+const STORE_POSITION = { lat: 33.881, lng: 10.098 };
 const MAX_TAP_COUNT = 20;
 
 /** Counts every pointer press on the page from now on, including those that helpers make. Typing makes none. */

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useBuilderForm } from '../../../hooks/builder/useBuilderForm';
 import type { DraftGeneration } from '../../../hooks/builder/useDraftGeneration';
 import { formatStyles, spacing, type FormatName } from '../../../themes';
@@ -18,6 +18,7 @@ function FormatTile({ format, isSelected, ...touchableProps }: FormatTileProps) 
   const { t } = useTranslation('ui');
   const { color, icon } = formatStyles[format];
   const label = t(`formats.${format}`);
+  const labelSize = useWindowDimensions().width < 360 ? 16 : 20;
   return (
     <Touchable
       role="radio"
@@ -28,7 +29,7 @@ function FormatTile({ format, isSelected, ...touchableProps }: FormatTileProps) 
     >
       <Shape fill={isSelected ? color : 'surface'} edgeSize={9} style={styles.tile}>
         <Icon name={icon} size={32} color={isSelected ? 'textOnAccent' : color} />
-        <AppText variant="heading" size={20} color={isSelected ? 'textOnAccent' : 'text'} shrinksToFit>
+        <AppText variant="heading" size={labelSize} color={isSelected ? 'textOnAccent' : 'text'} shrinksToFit>
           {label}
         </AppText>
       </Shape>
@@ -89,6 +90,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
   },
 });
