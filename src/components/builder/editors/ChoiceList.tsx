@@ -90,6 +90,6 @@ export function ChoiceList({
 
 const styles = StyleSheet.create({
   choice: { flexDirection: 'row', alignItems: 'flex-start' },
-  radio: { width: MIN_TOUCH_SIZE, height: 50, justifyContent: 'center' },
+  radio: { width: MIN_TOUCH_SIZE, height: 50, alignItems: 'flex-start', justifyContent: 'center' },
   input: { flex: 1 },
 });
