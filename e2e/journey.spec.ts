@@ -63,7 +63,7 @@ test('a new owner launches a campaign, a buyer wins it, and the coupon is redeem
 
   await test.step('the same code is refused the second time', async () => {
     await pressButton(t('counter:next'));
-    await page.getByRole('textbox', { name: t('counter:codeLabel') }).fill(code);
+    await typeCouponCode(ownerApp, code);
     await expect(page.getByText(t('counter:refusals.alreadyRedeemed'), { exact: true })).toBeVisible();
   });
 });
