@@ -54,6 +54,8 @@ export async function createApp(browser: Browser, options: AppOptions = {}) {
     locale: 'en-GB',
     timezoneId: options.timezoneId ?? 'Africa/Tunis',
     reducedMotion: options.reducedMotion,
+    // After an offline restart the page comes from a route, and Chromium then needs this to let it reach the API.
+    permissions: ['local-network-access'],
     storageState: {
       cookies: [],
       origins: [{ origin: appUrl, localStorage: await getInitialStorage(options) }],
