@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDirection } from '../../hooks/useDirection';
 import { spacing } from '../../themes';
 import { getRewardSubject, getRewardTerms, getRewardValueText, type Reward } from '../../utils/rewards';
 import { AppText } from '../ui';
@@ -10,6 +11,8 @@ const GLYPH_WIDTH_RATIO = 0.52;
 export function RewardInstruction({ reward, isOnAccent = false }: { reward: Reward; isOnAccent?: boolean }) {
   const { t } = useTranslation(['counter', 'wallet']);
   const { width, height } = useWindowDimensions();
+  // The numeral variant is always left-to-right, which would detach the percent sign in an Arabic phrase.
+  const valueVariant = useDirection() === 'rtl' ? 'title' : 'numeral';
   const value = getRewardValueText(reward);
   const size = Math.min(84, height * 0.1, (width - 2 * spacing.screen) / (value.length * GLYPH_WIDTH_RATIO));
   const getColor = (color: string) => (isOnAccent ? 'textOnAccent' : color);
@@ -18,7 +21,7 @@ export function RewardInstruction({ reward, isOnAccent = false }: { reward: Rewa
       <AppText variant="label" size={14} color={getColor('textMuted')}>
         {t('give')}
       </AppText>
-      <AppText variant="numeral" size={size} color={getColor('primary')} shrinksToFit>
+      <AppText variant={valueVariant} size={size} color={getColor('primary')} shrinksToFit>
         {value}
       </AppText>
       <AppText variant="title" size={28} color={getColor('text')}>

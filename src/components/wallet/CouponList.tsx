@@ -28,7 +28,7 @@ function WalletRow({ coupon, now }: { coupon: Coupon; now: number }) {
   const giftLabel = senderHandle && t('giftFrom', { handle: formatHandle(senderHandle) });
   return (
     <CouponRow
-      brandName={giftLabel ? `${brand.name} · ${giftLabel}` : brand.name}
+      brandName={giftLabel ? t('row.gift', { brand: brand.name, gift: giftLabel }) : brand.name}
       reward={coupon.reward}
       format={coupon.format}
       caption={getCaption()}

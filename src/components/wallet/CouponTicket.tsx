@@ -87,6 +87,7 @@ function StatusStamp({ coupon, status }: { coupon: Coupon; status: PastCouponSta
 /** Shows the codes only while `status` is active, so that a cashier is never handed a dead code. */
 export function CouponTicket({ coupon, status }: { coupon: Coupon; status: CouponStatus }) {
   const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < 360;
   const isActive = status === 'active';
   const backgroundColor = isActive ? formatStyles[coupon.format].color : colors.surfaceRaised;
   const textColor = isActive ? 'textOnAccent' : 'text';
@@ -97,11 +98,11 @@ export function CouponTicket({ coupon, status }: { coupon: Coupon; status: Coupo
           <AppText variant="label" color={textColor}>
             {coupon.brand.name}
           </AppText>
-          <AppText role="heading" variant="title" size={25} color={textColor}>
+          <AppText role="heading" variant="title" size={isNarrow ? 21 : 25} color={textColor}>
             {getRewardSubject(coupon.reward)}
           </AppText>
         </View>
-        <RewardValue reward={coupon.reward} color={textColor} size={58} maxWidth={116} />
+        <RewardValue reward={coupon.reward} color={textColor} size={58} maxWidth={isNarrow ? 92 : 116} />
       </View>
       {isActive ? <CouponCodes coupon={coupon} /> : <StatusStamp coupon={coupon} status={status} />}
     </Shape>
