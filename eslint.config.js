@@ -1,6 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const { parser: typescriptParser } = require('typescript-eslint');
 
 const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
 
@@ -55,6 +56,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
     },
   },
+  // Expo's configuration does not match this extension.
+  { files: ['**/*.mts'], languageOptions: { parser: typescriptParser } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['dev/index.tsx', 'test/support/setup.ts'],

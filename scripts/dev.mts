@@ -5,7 +5,7 @@ import { parseEnv } from 'node:util';
 
 const SETTINGS_FILE = 'server/.env';
 const fileSettings = existsSync(SETTINGS_FILE) ? parseEnv(readFileSync(SETTINGS_FILE, 'utf8')) : {};
-const settings: NodeJS.ProcessEnv = { ...fileSettings, ...process.env };
+const settings: Record<string, string | undefined> = { ...fileSettings, ...process.env };
 const apiPort = settings.PORT ?? '4000';
 const metroPort = settings.METRO_PORT ?? '8081';
 const apiUrl = `http://localhost:${apiPort}`;

@@ -85,7 +85,8 @@ export async function startServers({ isSeeded }: { isSeeded: boolean }): Promise
 }
 
 export function getServerUrls(): { appUrl: string; apiUrl: string } {
-  const { E2E_APP_URL: appUrl, E2E_API_URL: apiUrl } = process.env;
+  const appUrl = process.env.E2E_APP_URL;
+  const apiUrl = process.env.E2E_API_URL;
   if (!appUrl || !apiUrl)
     throw new Error('E2E_APP_URL and E2E_API_URL are not set; call startServers() first.');
   return { appUrl, apiUrl };
