@@ -85,5 +85,6 @@ test('invited staff land on the scanner until the owner removes them', async ({ 
   await pressButton(t('remove'));
   await expect(page.getByText(t('staff:emptyTitle'))).toBeVisible();
   await staffApp.restart();
-  await expect(staffApp.page.getByRole('button', { name: t('stores:setup.submit') })).toBeVisible();
+  await expect(staffApp.page.getByText(t('counter:removed.title'))).toBeVisible();
+  await expect(staffApp.page.getByTestId('scanner-view')).toHaveCount(0);
 });

@@ -10,6 +10,8 @@ import { StorePin } from './StorePin';
 
 const FRAMED_STORE_COUNT = 6;
 const MIN_SPAN_METERS = 600;
+/** About the height of the preview and the tab bar together. */
+const PREVIEW_CLEARANCE = 290;
 
 /** Wide enough for the nearest stores, with room for their pins. */
 function getSpanMeters(stores: NearbyStore[]): number {
@@ -55,7 +57,7 @@ export function NearbyMap({
     <View style={[styles.frame, isExpanded ? styles.expanded : { height: windowHeight * 0.27 }]}>
       <MapView
         center={stores.find((store) => store.id === centeredId) ?? area}
-        bottomInset={isExpanded ? windowHeight * 0.33 : 0}
+        bottomInset={isExpanded ? PREVIEW_CLEARANCE : 0}
         spanMeters={getSpanMeters(stores)}
         markers={markers}
         isPannable={isExpanded}

@@ -7,12 +7,14 @@ import { Screen, ScreenHeader } from '../../components/ui';
 import { useSearchArea } from '../../context/SearchAreaContext';
 
 export function NearbyScreen() {
-  const { t } = useTranslation('nearby');
+  const { t } = useTranslation();
   const { area, isLocating } = useSearchArea();
   if (area)
-    return <NearbyStores area={area} title={<ScreenHeader title={t('title')} trailing={<AreaButton />} />} />;
+    return (
+      <NearbyStores area={area} title={<ScreenHeader title={t('tabs.Nearby')} trailing={<AreaButton />} />} />
+    );
   return (
-    <Screen layout="list" header={<ScreenHeader title={t('title')} trailing={<ScanButton />} />}>
+    <Screen layout="list" header={<ScreenHeader title={t('tabs.Nearby')} trailing={<ScanButton />} />}>
       {isLocating ? <NearbySkeleton /> : <AreaSearch />}
     </Screen>
   );
