@@ -7,7 +7,7 @@ import { useRemoveStaff, type StaffMember } from '../../services/staff';
 import { spacing } from '../../themes';
 import { formatDate } from '../../utils/dates';
 import { isolateLeftToRight } from '../../utils/text';
-import { AppText, ConfirmDialog, Icon, IconButton, Panel } from '../ui';
+import { AppText, ConfirmDialog, IconButton, Panel } from '../ui';
 
 export function StaffRow({ storeId, member }: { storeId: string; member: StaffMember }) {
   const { t } = useTranslation(['staff', 'common']);
@@ -21,7 +21,6 @@ export function StaffRow({ storeId, member }: { storeId: string; member: StaffMe
 
   return (
     <Panel accent="secondary" style={styles.row}>
-      <Icon name="badge-account" size={24} color="primary" />
       <View style={styles.text}>
         <AppText variant="bodyBold">{member.email}</AppText>
         <AppText variant="label" color="textMuted">
