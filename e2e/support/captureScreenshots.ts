@@ -11,7 +11,7 @@ import type { Scene } from './scenes';
 import { startServers } from './servers';
 
 const SCENE_DIRECTORY = path.resolve(__dirname, '../screenshots');
-const ANIMATION_SETTLE_MS = 1200;
+const ANIMATION_SETTLE_MS = 900;
 
 const { values: options } = parseArgs({
   options: {
@@ -19,7 +19,7 @@ const { values: options } = parseArgs({
     language: { type: 'string', default: 'en,ar,de,ru,zh' },
     size: { type: 'string', default: '390x844,320x568' },
     output: { type: 'string', default: 'screenshots' },
-    workers: { type: 'string', default: '1' },
+    workers: { type: 'string', default: '2' },
   },
 });
 
@@ -41,24 +41,38 @@ async function getSceneUser({ account = 'buyer' }: Scene) {
   return account === 'new' ? createUser() : getDemoUser(account);
 }
 
-async function captureScene(browser: Browser, scene: Scene, language: Language, size: string): Promise<void> {
+function parseViewport(size: string) {
   const [width = 0, height = 0] = size.split('x').map(Number);
+  return { width, height };
+}
+
+/** The scene is set up once, at the first size, and the window is then resized for the others. */
+async function captureScene(browser: Browser, scene: Scene, language: Language): Promise<void> {
+  const sizes = options.size.split(',');
   const user = await getSceneUser(scene);
   const mode = scene.account === 'owner' || scene.account === 'staff' ? 'partner' : 'buyer';
-  const app = await createApp(browser, { mode, ...scene, user, language, viewport: { width, height } });
-  const filePath = path.join(options.output, `${scene.name}.${language}.${size}.png`);
+  const app = await createApp(browser, {
+    mode,
+    ...scene,
+    user,
+    language,
+    viewport: parseViewport(sizes[0] ?? ''),
+  });
   app.page.setDefaultTimeout(15_000);
   try {
     await scene.prepare?.({ ...app, user });
     await app.start();
     await scene.run?.({ ...app, user });
-    await app.page.waitForTimeout(ANIMATION_SETTLE_MS);
-    console.info(filePath);
+    console.info(`${scene.name}.${language}`);
   } catch (error) {
     process.exitCode = 1;
-    console.error(`FAILED ${filePath}`, error, ...app.pageErrors);
+    console.error(`FAILED ${scene.name}.${language}`, error, ...app.pageErrors);
   }
-  await app.page.screenshot({ path: filePath });
+  for (const size of sizes) {
+    await app.page.setViewportSize(parseViewport(size));
+    await app.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await app.page.screenshot({ path: path.join(options.output, `${scene.name}.${language}.${size}.png`) });
+  }
   await app.close();
 }
 
@@ -69,10 +83,10 @@ async function main(): Promise<void> {
   try {
     // One language at a time: the language follows the account, and the scenes share the demo accounts.
     for (const language of options.language.split(',').filter(isLanguage)) {
-      const queue = scenes.flatMap((scene) => options.size.split(',').map((size) => ({ scene, size })));
+      const queue = [...scenes];
       const drainQueue = async () => {
-        for (let job = queue.shift(); job; job = queue.shift())
-          await captureScene(browser, job.scene, language, job.size);
+        for (let scene = queue.shift(); scene; scene = queue.shift())
+          await captureScene(browser, scene, language);
       };
       await Promise.all(Array.from({ length: Number(options.workers) }, drainQueue));
     }

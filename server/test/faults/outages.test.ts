@@ -39,7 +39,7 @@ test('a worker resumes its jobs when PostgreSQL is back', async () => {
 
   proxy.interrupt();
   await enqueueJob(server.context.pool, 'expire_coupons', {}, 1);
-  await waitUntil(() => worker.logs.some(({ msg }) => msg?.includes('Failed to acquire job')));
+  await waitUntil(() => worker.logs.some(({ msg }) => msg?.includes('Error with notify listener')));
   await proxy.restore();
 
   expect(
