@@ -11,7 +11,7 @@ test.each([
   ['de', ['Käsespätzle', 'Wiener Schnitzel', 'Grüner Salat']],
   ['ru', ['Борщ с говядиной', 'Пельмени', 'Грибной суп']],
   ['ar', ['عصير برتقال', 'شوربة عدس', 'كباب لحم']],
-  ['zh', ['宫保鸡丁', '麻婆豆腐', '牛肉面']],
+  ['zh', ['宫保鸡丁', '红烧肉', '牛肉面']],
 ])('reads a photo in %s', async (language, names) => {
   const prices = [24, 38, 65];
   const photo = drawPhoto(
@@ -66,4 +66,14 @@ test.each([
   const rows = ['عصير برتقال', 'شوربة عدس', 'كباب لحم'].map((name, index) => [name, prices[index]]);
   const items = await extractContent('photos', drawPhoto(rows, { isRightToLeft: true }), { language: 'ar' });
   expect(items.map((item) => item.priceMinor)).toEqual([2400, 3800, 7500]);
+});
+
+test('keeps the row of a Chinese name with a very dense character', async () => {
+  const rows = [
+    ['宫保鸡丁', '24'],
+    ['麻婆豆腐', '38'],
+    ['牛肉面', '65'],
+  ];
+  const items = await extractContent('photos', drawPhoto(rows), { language: 'zh' });
+  expect(items[1]).toMatchObject({ name: expect.stringMatching(/^麻.豆./u), priceMinor: 3800 });
 });

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { ProgressStep } from '../../components/menuImport/ProgressStep';
 import { ReviewStep } from '../../components/menuImport/ReviewStep';
 import { getSourceFiles, type SourceValues } from '../../components/menuImport/sourceValues';
@@ -15,9 +15,12 @@ export function MenuImportScreen({ route, navigation }: ScreenProps<'MenuImport'
     defaultValues: { kind: 'photos', photos: [], pdf: null, url: '', language: useLanguage() },
   });
   const { state, startExtraction, cancelExtraction } = useMenuExtraction(storeId);
-  const [photos, pdf, url] = form.watch(['photos', 'pdf', 'url']);
+  const [kind, photos, pdf, url] = useWatch({
+    control: form.control,
+    name: ['kind', 'photos', 'pdf', 'url'],
+  });
   const { discardDialog, allowLeaving } = useDiscardGuard(photos.length > 0 || pdf !== null || url !== '');
-  const sourcePhotos = form.getValues('kind') === 'photos' ? photos : [];
+  const sourcePhotos = kind === 'photos' ? photos : [];
 
   function closeAfterSave() {
     allowLeaving();

@@ -9,7 +9,7 @@ import { drawRegion, findTextRegions, type TextRegion } from './text-regions.js'
 const MIN_CORRECTED_SKEW_DEGREES = 0.5;
 const SAMPLE_COUNT = 6;
 const SAMPLE_ASPECT_RATIO = 7;
-const UPRIGHT_CONFIDENCE = 0.72;
+const UPRIGHT_CONFIDENCE = 0.6;
 /** Most photos are upright, so another orientation must read clearly better. */
 const ROTATION_MARGIN = 0.1;
 

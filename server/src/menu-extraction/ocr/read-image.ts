@@ -56,6 +56,8 @@ function isLegible({ region, reading: { text, confidence } }: RegionReading): bo
   if (characterCount === 0) return /[$€£¥₽]/.test(text) && confidence > 0.6;
   const characterAspectRatio = getWidth(region) / getHeight(region) / text.length;
   if (characterAspectRatio < 0.12 || characterAspectRatio > 1.7) return false;
+  // One dense character lowers the confidence of a whole Chinese name; a doubtful row is better than none.
+  if (/^(?:\p{Script=Han} ?){3,}$/u.test(text)) return confidence >= 0.2;
   const isShort = characterCount <= 3 && !/\p{Script=Han}{2}|\d{2}/u.test(text);
   return confidence >= (isShort ? 0.6 : 0.35);
 }
