@@ -4,6 +4,7 @@ import { queryOptionalRow, queryRows, type Database } from '../database/query.js
 import type { Category } from '../http/schemas.js';
 import type { Currency } from '../money/currencies.js';
 import { SEARCH_RADIUS_METERS } from '../regions/distance.js';
+import { buildNearestStoresScan } from '../regions/queries.js';
 import type { FeedCursor, Offer, OfferCard } from './schemas.js';
 
 // In every query of this file $1 is the current time and $2 is the caller's email hash.
@@ -99,26 +100,24 @@ function buildFeedQuery(chordMeters: string, otherCampaigns: string): string {
 
 const POSITION = '(SELECT to_earth_point($10, $11))';
 
-// A nearest-neighbour index scan over stores that stops when the page is full. Every filter is inside the scan,
-// or pages would come back short. A campaign is listed at its nearest store only.
+// The scan stops when the page is full. Every filter is inside it, or pages would come back short. A campaign is
+// listed at its nearest store only. OFFSET 0 keeps a subquery as one index lookup per row.
 const NEARBY_FEED_QUERY = buildFeedQuery(
   `earth_point <-> ${POSITION}`,
-  `SELECT 1, chord_meters, ${AGE_RANK}, campaigns.id, store_id
-   FROM (
-     SELECT id, earth_point <-> ${POSITION} AS chord_meters FROM stores
-     WHERE earth_point <@ (SELECT cube_enlarge(to_earth_point($10, $11), ${SEARCH_RADIUS_METERS}, 3))
-       AND ${IS_OPEN_STORE_IN_CATEGORY}
-   ) AS nearby
-   JOIN campaign_stores ON store_id = nearby.id
-   JOIN campaigns ON campaigns.id = campaign_id
-   WHERE chord_meters <= ${SEARCH_RADIUS_METERS} AND ${IS_LIVE} AND ${IS_SHOWN_IN_GROUP_ONE}
-     AND ${buildCursorCondition(1, 'chord_meters')}
-     AND NOT EXISTS (
-       SELECT FROM campaign_stores JOIN stores ON stores.id = store_id
-       WHERE campaign_id = campaigns.id AND store_id <> nearby.id AND ${IS_OPEN_STORE_IN_CATEGORY}
-         AND (earth_point <-> ${POSITION}, store_id) < (chord_meters, nearby.id)
-       OFFSET 0
-     )
+  `SELECT 1, chord_meters, age_rank, campaign_id, nearby.id
+   FROM (${buildNearestStoresScan('$10', '$11')}) AS nearby
+   CROSS JOIN LATERAL (
+     SELECT campaign_id, ${AGE_RANK} AS age_rank FROM campaign_stores JOIN campaigns ON campaigns.id = campaign_id
+     WHERE store_id = nearby.id AND ${IS_LIVE} AND ${IS_SHOWN_IN_GROUP_ONE} AND ${buildCursorCondition(1, 'chord_meters')}
+       AND NOT EXISTS (
+         SELECT FROM campaign_stores JOIN stores ON stores.id = store_id
+         WHERE campaign_id = campaigns.id AND store_id <> nearby.id AND ${IS_OPEN_STORE_IN_CATEGORY}
+           AND (earth_point <-> ${POSITION}, store_id) < (chord_meters, nearby.id)
+         OFFSET 0
+       )
+     OFFSET 0
+   ) AS listed
+   WHERE chord_meters BETWEEN (CASE WHEN $5 = 1 THEN $6 ELSE 0 END) AND ${SEARCH_RADIUS_METERS} AND ${IS_OPEN_STORE_IN_CATEGORY}
    ORDER BY chord_meters FETCH FIRST ($9) ROWS WITH TIES`,
 );
 
