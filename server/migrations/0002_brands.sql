@@ -39,6 +39,8 @@ CREATE TABLE brands (
   logo_url text REFERENCES media ON DELETE SET NULL,
   -- The time zone of the first store. It defines the days of the brand's analytics.
   time_zone text NOT NULL,
+  -- Rotates the wording of generated drafts, so that two in a row always differ.
+  generated_draft_count integer NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX brands_logo_index ON brands (logo_url) WHERE logo_url IS NOT NULL;
@@ -92,7 +94,6 @@ CREATE TABLE catalogue_items (
   sort_index integer NOT NULL,
   search_vector tsvector NOT NULL
 );
-CREATE INDEX catalogue_items_store_index ON catalogue_items (store_id, sort_index, id);
 CREATE INDEX catalogue_items_image_index ON catalogue_items (image_url) WHERE image_url IS NOT NULL;
 
 -- The latest visit of each buyer to each store.

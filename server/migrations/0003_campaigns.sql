@@ -19,6 +19,8 @@ CREATE TABLE campaigns (
   coupon_valid_days integer,
   stock_total integer,
   win_probability double precision,
+  -- Lets the builder repeat a first save whose response was lost without creating a second draft.
+  idempotency_key text,
   created_at timestamptz NOT NULL,
   published_at timestamptz,
   CONSTRAINT campaigns_published_check CHECK (
@@ -34,6 +36,8 @@ CREATE TABLE campaigns (
 );
 CREATE INDEX campaigns_brand_index ON campaigns (brand_id, created_at DESC, id DESC);
 CREATE INDEX campaigns_published_index ON campaigns (published_at DESC, id DESC) WHERE state = 'published';
+CREATE UNIQUE INDEX campaigns_idempotency_index ON campaigns (brand_id, idempotency_key)
+  WHERE idempotency_key IS NOT NULL;
 CREATE INDEX campaigns_media_index ON campaigns (media_url) WHERE media_url IS NOT NULL;
 
 CREATE TABLE campaign_stores (
@@ -99,7 +103,8 @@ CREATE INDEX plays_campaign_index ON plays (campaign_id);
 -- Keyed by users.email_hash and not by user id, so that deleting the account does not reset a cooldown.
 CREATE TABLE play_cooldowns (
   email_hash bytea NOT NULL,
-  campaign_id uuid NOT NULL REFERENCES campaigns,
+  -- No foreign key: only drafts are deleted, they have no cooldown, and checking that would scan this table.
+  campaign_id uuid NOT NULL,
   play_id uuid NOT NULL,
   next_play_at timestamptz NOT NULL,
   PRIMARY KEY (email_hash, campaign_id)

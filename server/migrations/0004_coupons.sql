@@ -20,6 +20,7 @@ CREATE TABLE coupons (
 CREATE UNIQUE INDEX coupons_active_code_index ON coupons (code6) WHERE status = 'active';
 CREATE UNIQUE INDEX coupons_brand_code_index ON coupons (brand_id, code6) WHERE is_code_reserved;
 CREATE INDEX coupons_holder_index ON coupons (holder_id);
+CREATE INDEX coupons_campaign_index ON coupons (campaign_id);
 
 -- The first of the candidates that the brand may issue, or null. The unique indexes settle concurrent picks.
 CREATE FUNCTION pick_unused_code(issuing_brand_id uuid, candidates text[]) RETURNS text
@@ -65,7 +66,7 @@ CREATE TABLE redemptions (
   CONSTRAINT redemptions_idempotency_key UNIQUE (staff_id, idempotency_key)
 );
 CREATE UNIQUE INDEX redemptions_effective_index ON redemptions (coupon_id) WHERE undone_at IS NULL;
-CREATE INDEX redemptions_undone_index ON redemptions (coupon_id) WHERE undone_at IS NOT NULL;
+CREATE INDEX redemptions_coupon_index ON redemptions (coupon_id);
 CREATE INDEX redemptions_store_index ON redemptions (store_id, redeemed_at DESC, id DESC);
 CREATE INDEX redemptions_campaign_index ON redemptions (campaign_id, redeemed_at);
 

@@ -1,7 +1,8 @@
 -- Remembers who saw a campaign today, so that a view counts once. The nightly job removes earlier days.
 CREATE TABLE campaign_views (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  campaign_id uuid NOT NULL REFERENCES campaigns,
+  -- No foreign key: only drafts are deleted, they have no views, and checking that would scan this table.
+  campaign_id uuid NOT NULL,
   day date NOT NULL,
   PRIMARY KEY (user_id, campaign_id, day)
 );

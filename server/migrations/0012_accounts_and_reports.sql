@@ -16,7 +16,4 @@ CREATE TABLE campaign_reports (
   resolved_at timestamptz,
   PRIMARY KEY (reporter_id, campaign_id)
 );
-CREATE INDEX campaign_reports_open_index ON campaign_reports (campaign_id) WHERE resolved_at IS NULL;
-
--- Deleting a coupon checks this foreign key, which neither partial index on coupon_id can serve.
-CREATE INDEX redemptions_coupon_index ON redemptions (coupon_id);
+CREATE INDEX campaign_reports_campaign_index ON campaign_reports (campaign_id);

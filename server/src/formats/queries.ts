@@ -20,13 +20,14 @@ export function listMarketItems(database: Database, campaignId: string, limit: n
        FROM campaign_stores
        JOIN stores ON stores.id = store_id AND closed_at IS NULL
        CROSS JOIN LATERAL (
-         SELECT id, name, description, category_name, image_url, price_minor, sort_index FROM catalogue_items
-         WHERE store_id = stores.id AND NOT is_sold_out ORDER BY sort_index LIMIT $2
+         SELECT id, name, description, category_name, image_url, price_minor, category_index, sort_index
+         FROM catalogue_items
+         WHERE store_id = stores.id AND NOT is_sold_out ORDER BY category_index, sort_index LIMIT $2
        ) AS items
        WHERE campaign_id = $1
        ORDER BY items.name, items.id
      ) AS distinct_items
-     ORDER BY sort_index, id LIMIT $2`,
+     ORDER BY category_index, sort_index, id LIMIT $2`,
     [campaignId, limit],
   );
 }

@@ -2,6 +2,7 @@ import { STOCK_LEFT_JOIN } from '../campaigns/queries.js';
 import { queryOptionalRow, queryRows, type Database } from '../database/query.js';
 import type { Category } from '../http/schemas.js';
 import { SEARCH_RADIUS_METERS } from '../regions/distance.js';
+import { buildNearestStoresScan } from '../regions/queries.js';
 import type { StoreDetail, StoreSummary } from './schemas.js';
 
 // In every query of this file $1 is the current time.
@@ -42,17 +43,20 @@ function buildNearbyQuery(candidates: string): string {
     ORDER BY chord_meters, stores.id`;
 }
 
-const SELECT_CANDIDATES = `
-  SELECT id, brand_id, category, open_minutes, time_zone, earth_point <-> (SELECT to_earth_point($2, $3)) AS chord_meters
-  FROM stores WHERE closed_at IS NULL`;
+const NEAREST_STORES = buildNearestStoresScan('$2', '$3');
+const MAX_PROBED_STORE_COUNT = 100;
 
-// A nearest-neighbour index scan that stops when the page is full. The planner always expects few rows inside the
-// cube and would sort them all; a LIMIT whose value it cannot see (null, so no limit) makes it choose the ordered scan.
-const NEARBY_QUERY = buildNearbyQuery(`${SELECT_CANDIDATES}
-  AND earth_point <@ (SELECT cube_enlarge(to_earth_point($2, $3), ${SEARCH_RADIUS_METERS}, 3))
-  ORDER BY chord_meters LIMIT (SELECT NULL::bigint)`);
+const NEARBY_QUERY = buildNearbyQuery(NEAREST_STORES);
 
-const NEARBY_SEARCH_QUERY = buildNearbyQuery(`${SELECT_CANDIDATES} AND search_vector @@ $10::tsquery`);
+const PROBING_SEARCH_QUERY = buildNearbyQuery(`
+  SELECT * FROM (
+    SELECT * FROM (${NEAREST_STORES}) AS nearest ORDER BY chord_meters FETCH FIRST ${MAX_PROBED_STORE_COUNT} ROWS WITH TIES
+  ) AS probed
+  WHERE search_vector @@ $10::tsquery`);
+
+const INDEXED_SEARCH_QUERY = buildNearbyQuery(`
+  SELECT *, earth_point <-> (SELECT to_earth_point($2, $3)) AS chord_meters FROM stores
+  WHERE closed_at IS NULL AND search_vector @@ $10::tsquery OFFSET 0`);
 
 interface NearbyFilter {
   userId: string;
@@ -65,14 +69,18 @@ interface NearbyFilter {
   limit: number;
 }
 
-export function listNearbyStores(database: Database, filter: NearbyFilter, now: Date) {
+type NearbyRow = StoreSummary & { chordMeters: number };
+
+export async function listNearbyStores(database: Database, filter: NearbyFilter, now: Date) {
   const { lat, lng, category, isOpenOnly, userId, cursor, limit, searchQuery } = filter;
   const values = [now, lat, lng, category, isOpenOnly, userId, ...(cursor ?? [-1, NIL_UUID]), limit];
-  return queryRows<StoreSummary & { chordMeters: number }>(
-    database,
-    searchQuery ? NEARBY_SEARCH_QUERY : NEARBY_QUERY,
-    searchQuery ? [...values, searchQuery] : values,
-  );
+  if (!searchQuery) return queryRows<NearbyRow>(database, NEARBY_QUERY, values);
+
+  // A common word fills the page from the nearest stores. A rare one has few matches to sort.
+  const probedRows = await queryRows<NearbyRow>(database, PROBING_SEARCH_QUERY, [...values, searchQuery]);
+  return probedRows.length === limit
+    ? probedRows
+    : queryRows<NearbyRow>(database, INDEXED_SEARCH_QUERY, [...values, searchQuery]);
 }
 
 interface OwnedStoreFilter {
