@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 import permissionTexts from './src/i18n/locales/en/permissions.json';
 
 const LANGUAGES = ['en', 'fr', 'ar', 'es', 'de', 'ru', 'zh'];
@@ -90,4 +91,12 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
 };
 
-export default config;
+// AsyncStorage's default of 6 MB on Android would cap the offline wallet, which is stored twice while it is rewritten.
+export default withGradleProperties(config, (gradleConfig) => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  gradleConfig.modResults = [
+    ...gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
+    { type: 'property', key, value: '100' },
+  ];
+  return gradleConfig;
+});

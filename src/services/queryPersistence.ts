@@ -1,11 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import { readEntries, removeEntries, writeEntry } from './chunkedStorage';
 
 const KEY_PREFIX = 'query:';
 /** Increment when a persisted response changes shape incompatibly; rows of other versions are dropped. */
 const FORMAT_VERSION = 1;
-/** Android cannot read back a row over about 2 MB. */
-const MAX_ROW_BYTES = 1_900_000;
 /** Queries that share their first key element are one resource; its most recent rows survive a restart. */
 const MAX_ROWS_PER_RESOURCE = 20;
 
@@ -33,14 +31,6 @@ function getAccountPrefix(userId: string): string {
   return `${KEY_PREFIX}${FORMAT_VERSION}:${userId}:`;
 }
 
-async function getRowKeys(): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-}
-
-async function removeRows(keys: string[]): Promise<void> {
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-}
-
 /** Creates the query if it is absent and marks it as persisted, which `setQueryData` alone cannot do. */
 function buildPersistedQuery(queryClient: QueryClient, queryKey: QueryKey): Query {
   const options = queryClient.defaultQueryOptions({ queryKey, meta: { persist: true } });
@@ -60,24 +50,22 @@ export function setPersistedQueryData<Data>(
 
 /** Loads the rows of `userId` into `queryClient` as stale data, and removes every other row. */
 export async function restorePersistedQueries(queryClient: QueryClient, userId: string): Promise<void> {
-  const keys = await getRowKeys();
-  const entries = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(getAccountPrefix(userId))));
-  const rows = entries
-    .flatMap(([key, json]) => (json ? [{ key, ...(JSON.parse(json) as QueryRow) }] : []))
+  const rows = (await readEntries<QueryRow>(getAccountPrefix(userId)))
+    .map(([key, row]) => ({ key, ...row }))
     .sort((first, second) => second.updatedAt - first.updatedAt);
 
-  const obsoleteKeys = new Set(keys);
+  const restoredKeys = new Set<string>();
   const rowCounts = new Map<unknown, number>();
   for (const { key, queryKey, data, updatedAt } of rows) {
     const rowCount = rowCounts.get(queryKey[0]) ?? 0;
     if (rowCount === MAX_ROWS_PER_RESOURCE) continue;
     rowCounts.set(queryKey[0], rowCount + 1);
-    obsoleteKeys.delete(key);
+    restoredKeys.add(key);
     const query = buildPersistedQuery(queryClient, queryKey);
     queryClient.setQueryData(queryKey, data, { updatedAt });
     query.invalidate();
   }
-  enqueueWrite(() => removeRows([...obsoleteKeys]));
+  enqueueWrite(() => removeEntries((key) => key.startsWith(KEY_PREFIX) && !restoredKeys.has(key)));
 }
 
 /**
@@ -89,20 +77,15 @@ export function startPersistingQueries(queryClient: QueryClient, userId: string)
     const { meta, queryHash, queryKey, state } = event.query as Query;
     if (!meta?.persist) return;
     const key = getAccountPrefix(userId) + queryHash;
-    if (event.type === 'removed') enqueueWrite(() => AsyncStorage.removeItem(key));
+    if (event.type === 'removed') enqueueWrite(() => removeEntries((storedKey) => storedKey === key));
     if (event.type !== 'updated' || event.action.type !== 'success') return;
 
-    const json = JSON.stringify({
-      queryKey,
-      data: state.data,
-      updatedAt: state.dataUpdatedAt,
-    } satisfies QueryRow);
-    if (new TextEncoder().encode(json).length <= MAX_ROW_BYTES)
-      enqueueWrite(() => AsyncStorage.setItem(key, json));
+    const row: QueryRow = { queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
+    enqueueWrite(() => writeEntry(key, row));
   });
 }
 
 export function clearPersistedQueries(): Promise<void> {
-  enqueueWrite(async () => removeRows(await getRowKeys()));
+  enqueueWrite(() => removeEntries((key) => key.startsWith(KEY_PREFIX)));
   return waitForPersistedQueries();
 }
