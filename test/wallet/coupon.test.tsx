@@ -23,6 +23,13 @@ describe('the wallet', () => {
     expect(await screen.findByText('No coupons yet')).toBeOnTheScreen();
   });
 
+  test('says "No active coupons" to a buyer who has only past ones', async () => {
+    const coupons = [createCoupon({ status: 'expired' })];
+    await renderScreen(WalletScreen, { routes: { 'GET /wallet': createWalletRoute(coupons) } });
+
+    expect(await screen.findByText('No active coupons')).toBeOnTheScreen();
+  });
+
   test('warns of a coupon that expires within a day', async () => {
     const coupon = createCoupon({ expiresAt: new Date(Date.now() + 5 * HOUR_MS).toISOString() });
     await renderScreen(WalletScreen, { routes: { 'GET /wallet': createWalletRoute([coupon]) } });

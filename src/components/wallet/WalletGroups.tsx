@@ -14,9 +14,31 @@ const EMPTY_ICONS = {
 
 const skeleton = <SkeletonRows count={4} height={96} />;
 
-export function ActiveGroup({ now }: { now: number }) {
+function NoActiveCoupons() {
   const { t } = useTranslation('wallet');
   const navigation = useNavigation();
+  const pastQueries = [
+    usePastCoupons('redeemed'),
+    usePastCoupons('expired'),
+    usePastCoupons('transferred-out'),
+  ];
+  const hasPastCoupons = [useActiveCoupons(), ...pastQueries].some(({ data }) => data?.length);
+  if (!hasPastCoupons && pastQueries.some(({ isLoading }) => isLoading)) return skeleton;
+  return (
+    <EmptyState
+      icon="ticket-confirmation"
+      title={t(hasPastCoupons ? 'empty.active.noneLeftTitle' : 'empty.active.title')}
+      message={t('empty.active.message')}
+      action={{
+        label: t('empty.findOffers'),
+        icon: 'lightning-bolt',
+        onPress: () => navigation.navigate('BuyerTabs', { screen: 'Feed' }),
+      }}
+    />
+  );
+}
+
+export function ActiveGroup({ now }: { now: number }) {
   const query = useActiveCoupons();
   const coupons = query.data?.filter((coupon) => getCouponStatus(coupon, now) === 'active') ?? [];
   return (
@@ -27,18 +49,7 @@ export function ActiveGroup({ now }: { now: number }) {
           now={now}
           query={query}
           footer={coupons.length > 0 ? <ReminderPrompt /> : undefined}
-          empty={
-            <EmptyState
-              icon="ticket-confirmation"
-              title={t('empty.active.title')}
-              message={t('empty.active.message')}
-              action={{
-                label: t('empty.findOffers'),
-                icon: 'lightning-bolt',
-                onPress: () => navigation.navigate('BuyerTabs', { screen: 'Feed' }),
-              }}
-            />
-          }
+          empty={<NoActiveCoupons />}
         />
       )}
     </QueryBoundary>
