@@ -53,3 +53,22 @@ test('a pin leads through its preview to the store page and its offer', async ({
   await expect(page.getByRole('button', { name: t('nearby:store.catalogue') })).toBeVisible();
   await expect(page.getByRole('button', { name: /25%/ })).toBeVisible();
 });
+
+test('dragging the enlarged map loads the stores at its new centre', async ({ openApp }) => {
+  // North of every isolated position. Le Phare is outside the 50 km of the buyer's list.
+  const position = { lat: 60, lng: 10 };
+  await createBrand(await createUser(), { position: { ...position, lat: 60.3 } });
+  await createBrand(await createUser(), { name: 'Le Phare', position: { ...position, lat: 60.5 } });
+  const { page, t, openTab, pressButton } = await openApp({ user: await createUser(), position });
+  await openTab('Nearby');
+  await pressButton(t('nearby:map.expand'));
+  const farPin = page.getByRole('button', { name: t('nearby:map.pin', { name: 'Le Phare' }) });
+
+  await page.mouse.move(60, 350);
+  await page.mouse.down();
+  await page.mouse.move(60, 600, { steps: 5 });
+  await page.mouse.up();
+  await farPin.click();
+
+  await expect(page.getByTestId('store-preview')).toContainText(/56\skm/);
+});

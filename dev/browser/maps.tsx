@@ -1,4 +1,4 @@
-import { useState, type MouseEvent } from 'react';
+import { useRef, useState, type PointerEvent } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../src/context/ThemeContext';
 import { MARKER_HEIGHT, toDegreeSpan, type MapsAdapter, type MapViewProps } from '../../src/device/maps';
@@ -7,16 +7,23 @@ import { MapDrawing } from './MapDrawing';
 
 /** Places the real markers at their true offsets from the centre, over a drawn street plan. */
 function MapView({
-  center,
+  center: requestedCenter,
   spanMeters,
   markers,
+  isPannable,
   userPosition,
   bottomInset = 0,
   onMarkerPress,
   onPress,
+  onMoveEnd,
 }: MapViewProps) {
   const { colors } = useTheme();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  // A new `center` prop replaces the dragged centre.
+  const centerKey = `${requestedCenter.lat},${requestedCenter.lng}`;
+  const [drag, setDrag] = useState<{ centerKey: string; center: Position }>();
+  const center = drag?.centerKey === centerKey ? drag.center : requestedCenter;
+  const hasDragged = useRef(false);
   const centerPoint = { x: width / 2, y: (height - bottomInset) / 2 };
   const degreesPerPixel = toDegreeSpan(spanMeters / Math.max(1, Math.min(width, height)), center.lat);
 
@@ -27,7 +34,20 @@ function MapView({
     };
   }
 
-  function reportPress({ nativeEvent: { offsetX, offsetY } }: MouseEvent) {
+  function startDrag({ currentTarget, pointerId }: PointerEvent) {
+    hasDragged.current = false;
+    currentTarget.setPointerCapture(pointerId);
+  }
+
+  function moveCenter({ buttons, movementX, movementY }: PointerEvent) {
+    if (!isPannable || buttons === 0) return;
+    hasDragged.current = true;
+    const lat = center.lat + movementY * degreesPerPixel.lat;
+    setDrag({ centerKey, center: { lat, lng: center.lng - movementX * degreesPerPixel.lng } });
+  }
+
+  function reportRelease({ nativeEvent: { offsetX, offsetY } }: PointerEvent) {
+    if (hasDragged.current) return onMoveEnd?.(center);
     onPress?.({
       lat: center.lat - (offsetY - centerPoint.y) * degreesPerPixel.lat,
       lng: center.lng + (offsetX - centerPoint.x) * degreesPerPixel.lng,
@@ -42,8 +62,13 @@ function MapView({
 
   return (
     <View testID="map-view" style={styles.map} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      <MapDrawing origin={userPoint ?? centerPoint} />
-      <div style={{ position: 'absolute', inset: 0 }} onClick={reportPress} />
+      <MapDrawing origin={projectPosition(userPosition ?? requestedCenter)} />
+      <div
+        style={{ position: 'absolute', inset: 0 }}
+        onPointerDown={startDrag}
+        onPointerMove={moveCenter}
+        onPointerUp={reportRelease}
+      />
       {userPoint && (
         <View
           style={[

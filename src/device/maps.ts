@@ -24,6 +24,8 @@ export interface MapViewProps {
   bottomInset?: number;
   onMarkerPress?: (id: string) => void;
   onPress?: (position: Position) => void;
+  /** Called with the centre of the visible region when the map stops moving. */
+  onMoveEnd?: (center: Position) => void;
 }
 
 export interface MapsAdapter {

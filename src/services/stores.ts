@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  skipToken,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -8,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 import type { Position } from '../device/types';
 import type { CategoryName } from '../themes';
+import { getDistanceMeters } from '../utils/distance';
 import { api, cursorPagination, flattenPages, type Schemas } from './api';
 import { invalidateOffers } from './offers';
 import { partnerKey } from './partner';
@@ -27,17 +29,19 @@ export interface NearbyFilter {
 
 export const EMPTY_NEARBY_FILTER: NearbyFilter = { query: '', category: undefined, isOpenOnly: false };
 
+const MAP_STORE_LIMIT = 50;
+
 export const ownedStoresKey = ['ownedStores'];
 const nearbyStoresKey = ['nearbyStores'];
 const storeKey = ['store'];
 
-export function useNearbyStores(position: Position, { query, category, isOpenOnly }: NearbyFilter) {
-  const filter = {
-    ...position,
-    category,
-    query: query || undefined,
-    openNow: isOpenOnly ? ('true' as const) : undefined,
-  };
+function toFilterQuery({ query, category, isOpenOnly }: NearbyFilter) {
+  return { category, query: query || undefined, openNow: isOpenOnly ? ('true' as const) : undefined };
+}
+
+export function useNearbyStores(position: Position, nearbyFilter: NearbyFilter) {
+  const { query, category, isOpenOnly } = nearbyFilter;
+  const filter = { ...position, ...toFilterQuery(nearbyFilter) };
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: [...nearbyStoresKey, filter],
@@ -46,6 +50,18 @@ export function useNearbyStores(position: Position, { query, category, isOpenOnl
     select: flattenPages,
     placeholderData: keepPreviousData,
     meta: { persist: !query && !category && !isOpenOnly },
+  });
+}
+
+/** The stores nearest to the centre of a moved map, each with its distance from `origin`. Idle without a centre. */
+export function useMapStores(mapCenter: Position | undefined, origin: Position, filter: NearbyFilter) {
+  const query = mapCenter && { ...mapCenter, ...toFilterQuery(filter), limit: MAP_STORE_LIMIT };
+  return useQuery({
+    queryKey: [...nearbyStoresKey, 'map', query],
+    queryFn: query ? ({ signal }) => api.get('/stores/nearby', { query, signal }) : skipToken,
+    select: ({ items }) =>
+      items.map((store) => ({ ...store, distanceMeters: getDistanceMeters(origin, store) })),
+    placeholderData: query && keepPreviousData,
   });
 }
 

@@ -35,6 +35,25 @@ describe('Nearby', () => {
     expect(device.maps.openDirections).toHaveBeenCalledWith({ lat: STORE.lat, lng: STORE.lng });
   });
 
+  it('loads the stores at the centre of a moved map, with their distance from the buyer', async () => {
+    const farStore = {
+      ...STORE,
+      id: 's2',
+      brandName: 'Le Phare',
+      lat: 37.878,
+      lng: 10.325,
+      distanceMeters: 0,
+    };
+    const getStores = ({ query }) => createPage([query.lat === farStore.lat ? farStore : STORE]);
+    await renderScreen(NearbyScreen, { routes: { [NEARBY_ROUTE]: getStores } });
+    fireEvent.press(await screen.findByRole('button', { name: 'Enlarge the map' }));
+
+    fireEvent(screen.getByTestId('map-view'), 'moveEnd', { lat: farStore.lat, lng: farStore.lng });
+    fireEvent.press(await screen.findByRole('button', { name: 'Le Phare on the map' }));
+
+    expect(await screen.findByText(/111\skm/i)).toBeOnTheScreen();
+  });
+
   it('lists the stores in a build without a map', async () => {
     await renderScreen(NearbyScreen, {
       routes,

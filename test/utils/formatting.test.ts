@@ -31,10 +31,10 @@ test.each([
 });
 
 test.each([
-  [348, '350 m'],
-  [997, '1 km'],
-  [1240, '1.2 km'],
-  [24_400, '24 km'],
+  [348, '350\u00a0m'],
+  [997, '1\u00a0km'],
+  [1240, '1.2\u00a0km'],
+  [24_400, '24\u00a0km'],
 ])('formats %i metres', (meters, expected) => {
   expect(formatDistance(meters)).toBe(expected);
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import type { SearchArea } from '../../context/SearchAreaContext';
+import type { Position } from '../../device/types';
 import type { NearbyStore } from '../../services/stores';
 import { spacing } from '../../themes';
 import { IconButton } from '../ui';
@@ -21,26 +22,32 @@ function getSpanMeters(stores: NearbyStore[]): number {
 
 interface NearbyMapProps {
   area: SearchArea;
+  /** The stores of the list, which set the initial zoom. */
+  listedStores: NearbyStore[];
+  /** Every store that has a pin. */
   stores: NearbyStore[];
   selectedId: string | null;
   isExpanded: boolean;
   onSelect: (storeId: string | null) => void;
   onExpandedChange: (isExpanded: boolean) => void;
+  onMoveEnd: (center: Position) => void;
 }
 
 export function NearbyMap({
   area,
+  listedStores,
   stores,
   selectedId,
   isExpanded,
   onSelect,
   onExpandedChange,
+  onMoveEnd,
 }: NearbyMapProps) {
   const { t } = useTranslation('nearby');
   const { MapView } = useDevice().maps;
   const windowHeight = useWindowDimensions().height;
   // The enlarged map moves a pressed pin clear of its preview, and stays there when the preview closes.
-  const [centeredId, setCenteredId] = useState<string | null>(null);
+  const [pressedPosition, setPressedPosition] = useState<Position>();
   if (!MapView) return null;
 
   const markers = stores.map(({ id, lat, lng, brandName, category, liveCampaignCount }) => ({
@@ -56,17 +63,18 @@ export function NearbyMap({
   return (
     <View style={[styles.frame, isExpanded ? styles.expanded : { height: windowHeight * 0.27 }]}>
       <MapView
-        center={stores.find((store) => store.id === centeredId) ?? area}
+        center={pressedPosition ?? area}
         bottomInset={isExpanded ? PREVIEW_CLEARANCE : 0}
-        spanMeters={getSpanMeters(stores)}
+        spanMeters={getSpanMeters(listedStores)}
         markers={markers}
         isPannable={isExpanded}
         userPosition={area.source === 'device' ? area : undefined}
         onMarkerPress={(id) => {
-          if (isExpanded) setCenteredId(id);
+          if (isExpanded) setPressedPosition(stores.find((store) => store.id === id));
           onSelect(id);
         }}
         onPress={() => onSelect(null)}
+        onMoveEnd={isExpanded ? onMoveEnd : undefined}
       />
       <View style={styles.toggle}>
         <IconButton

@@ -3,10 +3,14 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SearchArea } from '../../context/SearchAreaContext';
+import type { Position } from '../../device/types';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { EMPTY_NEARBY_FILTER, useNearbyStores } from '../../services/stores';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../services/api';
+import { EMPTY_NEARBY_FILTER, useMapStores, useNearbyStores } from '../../services/stores';
 import { categoryStyles, spacing } from '../../themes';
 import {
+  Banner,
   EmptyState,
   PagedList,
   Panel,
@@ -33,14 +37,20 @@ export function NearbySkeleton() {
 
 /** The Nearby screen once there is an area: filters, the map, the list and the preview of a pin. */
 export function NearbyStores({ area, title }: { area: SearchArea; title: ReactNode }) {
-  const { t } = useTranslation('nearby');
+  const { t } = useTranslation(['nearby', 'common']);
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const [filter, setFilter] = useState(EMPTY_NEARBY_FILTER);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
+  const [mapCenter, setMapCenter] = useState<Position>();
   const query = useDebouncedValue(filter.query.trim());
   const nearby = useNearbyStores({ lat: area.lat, lng: area.lng }, { ...filter, query });
-  const selectedStore = nearby.data?.find((store) => store.id === selectedId);
+  const mapQuery = useMapStores(mapCenter, area, { ...filter, query });
+  const pinnedStores = new Map(
+    [...(mapQuery.data ?? []), ...(nearby.data ?? [])].map((store) => [store.id, store]),
+  );
+  const selectedStore = selectedId === null ? undefined : pinnedStores.get(selectedId);
   const closePreview = useCallback(() => setSelectedId(null), []);
 
   const header = (
@@ -81,16 +91,27 @@ export function NearbyStores({ area, title }: { area: SearchArea; title: ReactNo
   return (
     <View style={styles.fill}>
       <Screen layout="list" header={header}>
+        {mapQuery.error && !nearby.error && isOnline && (
+          <Banner
+            message={getErrorMessage(mapQuery.error)}
+            action={{ label: t('common:retry'), onPress: () => void mapQuery.refetch() }}
+          />
+        )}
         <QueryBoundary query={nearby} skeleton={<NearbySkeleton />}>
           {(stores) => {
             const map = (
               <NearbyMap
                 area={area}
-                stores={stores}
+                listedStores={stores}
+                stores={[...pinnedStores.values()]}
                 selectedId={selectedId}
                 isExpanded={isMapExpanded}
                 onSelect={setSelectedId}
-                onExpandedChange={setIsMapExpanded}
+                onExpandedChange={(isExpanded) => {
+                  setIsMapExpanded(isExpanded);
+                  setMapCenter(undefined);
+                }}
+                onMoveEnd={setMapCenter}
               />
             );
             if (isMapExpanded && stores.length > 0) return map;

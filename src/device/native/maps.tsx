@@ -13,6 +13,7 @@ function MapView({
   bottomInset = 0,
   onMarkerPress,
   onPress,
+  onMoveEnd,
 }: MapViewProps) {
   const mapRef = useRef<NativeMap>(null);
   const region = useMemo(() => {
@@ -44,6 +45,7 @@ function MapView({
       rotateEnabled={false}
       pitchEnabled={false}
       scrollEnabled={isPannable}
+      onRegionChangeComplete={({ latitude, longitude }) => onMoveEnd?.({ lat: latitude, lng: longitude })}
       onPress={({ nativeEvent: { action, coordinate } }) => {
         if (action !== 'marker-press') onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
       }}
