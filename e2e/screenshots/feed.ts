@@ -1,6 +1,6 @@
-import { createIsolatedPosition } from '../support/api';
-import { openOffer } from '../support/moments';
-import { failRequests, stallRequests, type Scene, type SceneContext } from '../support/scenes';
+import { createIsolatedPosition, winCoupon } from '../support/api';
+import { createOffer, openOffer } from '../support/moments';
+import { failRequests, stallRequests, UNKNOWN_ID, type Scene, type SceneContext } from '../support/scenes';
 
 const openFirstOffer = (context: SceneContext) => openOffer(context, 'Café Jasmin');
 
@@ -26,4 +26,28 @@ export const scenes: Scene[] = [
   },
   { name: 'offer-loading', prepare: ({ page }) => stallRequests(page, '/offers'), run: openFirstOffer },
   { name: 'offer-error', prepare: ({ page }) => failRequests(page, '/offers'), run: openFirstOffer },
+  { name: 'offer-missing', path: `/offers/${UNKNOWN_ID}` },
+  {
+    name: 'offer-offline',
+    async run(context) {
+      await openFirstOffer(context);
+      await context.page.getByText(context.t('feed:offer.terms'), { exact: true }).waitFor();
+      await context.goOffline();
+    },
+  },
+  {
+    name: 'offer-cooldown',
+    account: 'new',
+    async run({ user, start }) {
+      const { campaign } = await createOffer();
+      if (user) await winCoupon(user, campaign);
+      await start(`/offers/${campaign.id}`);
+    },
+  },
+  {
+    name: 'empty-category',
+    account: 'new',
+    position: createIsolatedPosition(),
+    run: ({ page, t }) => page.getByRole('radio', { name: t('categories.cafe') }).click(),
+  },
 ];

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { failRequests, stallRequests, type Scene, type SceneContext } from '../support/scenes';
 
 const DEALS_PATH = /\/deals$/;
+const COMPARISON_PATH = '/list/comparison';
 
 async function openBestDeal({ openTab, pressButton, t }: SceneContext, name = 'Cappuccino') {
   await openTab('List');
@@ -79,5 +80,24 @@ export const scenes: Scene[] = [
       await openComparison(app);
       await app.page.getByRole('radio', { name: app.t('deals:comparison.perItem') }).click();
     },
+  },
+  {
+    name: 'best-deal-offline',
+    async run(app) {
+      await app.openTab('List');
+      await app.page.getByRole('checkbox', { name: 'Cappuccino' }).waitFor();
+      await app.goOffline();
+      await openBestDeal(app);
+    },
+  },
+  {
+    name: 'comparison-loading',
+    prepare: ({ page }) => stallRequests(page, COMPARISON_PATH),
+    run: openComparison,
+  },
+  {
+    name: 'comparison-error',
+    prepare: ({ page }) => failRequests(page, COMPARISON_PATH),
+    run: openComparison,
   },
 ];

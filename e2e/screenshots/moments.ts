@@ -8,7 +8,7 @@ import {
   startMoment,
   tapRepeatedly,
 } from '../support/moments';
-import { stubResponse, type Scene, type SceneContext } from '../support/scenes';
+import { failRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
 
 type Step = (context: SceneContext) => Promise<unknown>;
 
@@ -70,5 +70,16 @@ export const scenes: Scene[] = [
   createPlayScene('lost', 'quiz', async (context) => {
     await answerQuestions(context, [2, 2, 0]);
     await waitForText(context, 'moments:loss.quiz.title');
+  }),
+  createScene('start-error', 'quiz', async (context) => {
+    await failRequests(context.page, /\/plays$/);
+    await openOffer(context, getCardName(context, 'quiz'));
+    await context.pressButton(context.t('feed:offer.play'));
+    await context.pressButton(context.t('moments:start'));
+  }),
+  createPlayScene('finish-offline', 'fortune', async ({ page, t, pressButton, goOffline }) => {
+    await goOffline();
+    await pressButton(t('moments:fortune.spin'));
+    await page.getByRole('button', { name: t('retry') }).waitFor();
   }),
 ];

@@ -1,4 +1,11 @@
-import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+import {
+  failRequests,
+  stallRequests,
+  stubResponse,
+  UNKNOWN_ID,
+  type Scene,
+  type SceneContext,
+} from '../support/scenes';
 
 const STORE_PATH = /^\/stores\/[\da-f-]{36}$/;
 const openNearby = ({ openTab }: SceneContext) => openTab('Nearby');
@@ -13,6 +20,11 @@ async function openPreview({ page, t, openTab }: SceneContext) {
 async function openStore(context: SceneContext) {
   await openPreview(context);
   await context.pressButton(context.t('nearby:store.open'));
+}
+
+async function searchCity({ page, t }: SceneContext, query = 'Sfax') {
+  await page.getByRole('button', { name: t('feed:area.change', { area: '' }) }).click();
+  await page.getByRole('textbox', { name: t('nearby:city.search') }).fill(query);
 }
 
 export const scenes: Scene[] = [
@@ -42,4 +54,25 @@ export const scenes: Scene[] = [
   { name: 'store', run: openStore },
   { name: 'store-loading', prepare: ({ page }) => stallRequests(page, STORE_PATH), run: openStore },
   { name: 'store-error', prepare: ({ page }) => failRequests(page, STORE_PATH), run: openStore },
+  { name: 'store-missing', path: `/stores/${UNKNOWN_ID}` },
+  {
+    name: 'store-offline',
+    async run(context) {
+      await openStore(context);
+      await context.page.getByText(context.t('nearby:store.offers')).waitFor();
+      await context.goOffline();
+    },
+  },
+  {
+    name: 'no-matches',
+    async run({ page, t, openTab }) {
+      await openTab('Nearby');
+      await page.getByRole('textbox', { name: t('nearby:search') }).fill('zzz');
+      await page.getByText(t('nearby:noMatches.title')).waitFor();
+    },
+  },
+  { name: 'area', run: (context) => searchCity(context, '') },
+  { name: 'area-no-matches', run: (context) => searchCity(context, 'Qqqq') },
+  { name: 'area-loading', prepare: ({ page }) => stallRequests(page, /^\/cities$/), run: searchCity },
+  { name: 'area-error', prepare: ({ page }) => failRequests(page, /^\/cities$/), run: searchCity },
 ];

@@ -15,6 +15,7 @@ export const scenes: Scene[] = [
       await pressButton(t('onboarding:signIn.sendCode'));
     },
   },
+  { name: 'code', account: 'signedOut', run: (app) => requestEmailCode(app, createEmail()) },
   {
     name: 'wrong-code',
     account: 'signedOut',

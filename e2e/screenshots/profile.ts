@@ -1,5 +1,12 @@
 import { createBrand, createLiveCampaign, createUser, DEMO_POSITION, winCoupon } from '../support/api';
-import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+import {
+  createOfflineRun,
+  failRequests,
+  stallRequests,
+  stubResponse,
+  type Scene,
+  type SceneContext,
+} from '../support/scenes';
 
 /** Opens Profile and presses the row whose title has translation key `key`. */
 function createRowOpener(key: string) {
@@ -63,12 +70,11 @@ export const scenes: Scene[] = [
     prepare: ({ page }) => failRequests(page, '/me/deletion-preview'),
     run: openDeletion,
   },
+  { name: 'deletion-offline', run: createOfflineRun(openDeletion) },
   {
-    name: 'deletion-offline',
-    async run(context) {
-      await context.goOffline();
-      await openDeletion(context);
-    },
+    name: 'deletion-loading',
+    prepare: ({ page }) => stallRequests(page, '/me/deletion-preview'),
+    run: openDeletion,
   },
   {
     name: 'deletion-confirm',
@@ -94,4 +100,15 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'partner-loading', mode: 'partner', prepare: ({ page }) => stallRequests(page, '/me/partner') },
+  { name: 'privacy-error', prepare: ({ page }) => failRequests(page, '/legal-documents'), run: openPrivacy },
+  {
+    name: 'hidden-brands-loading',
+    prepare: ({ page }) => stallRequests(page, '/me/hidden-brands'),
+    run: openHiddenBrands,
+  },
+  {
+    name: 'hidden-brands-error',
+    prepare: ({ page }) => failRequests(page, '/me/hidden-brands'),
+    run: openHiddenBrands,
+  },
 ];

@@ -1,4 +1,12 @@
-import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+import {
+  createOfflineRun,
+  failRequests,
+  stallRequests,
+  stubResponse,
+  UNKNOWN_ID,
+  type Scene,
+  type SceneContext,
+} from '../support/scenes';
 
 const openWallet = ({ openTab }: SceneContext) => openTab('Wallet');
 
@@ -49,7 +57,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'coupon', run: (context) => openCoupon(context) },
-  { name: 'coupon-missing', path: '/coupons/00000000-0000-4000-8000-000000000000' },
+  { name: 'coupon-missing', path: `/coupons/${UNKNOWN_ID}` },
   { name: 'transfer-confirm', run: (context) => submitRecipient(context, 'lina@example.com') },
   {
     name: 'transfer-refused',
@@ -68,4 +76,32 @@ export const scenes: Scene[] = [
   { name: 'notices-loading', prepare: ({ page }) => stallRequests(page, '/notices'), run: openNotices },
   { name: 'settings', permissions: { notifications: 'granted' }, run: openSettings },
   { name: 'settings-blocked', permissions: { notifications: 'blocked' }, run: openSettings },
+  { name: 'notices-error', prepare: ({ page }) => failRequests(page, '/notices'), run: openNotices },
+  { name: 'notices-offline', run: createOfflineRun(openNotices) },
+  {
+    name: 'none-active',
+    prepare: ({ page }) =>
+      page.route(/\/wallet\?status=active/, async (route) =>
+        route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
+      ),
+    run: openWallet,
+  },
+  {
+    name: 'coupon-loading',
+    prepare: ({ page }) => stallRequests(page, '/coupons'),
+    path: `/coupons/${UNKNOWN_ID}`,
+  },
+  {
+    name: 'coupon-error',
+    prepare: ({ page }) => failRequests(page, '/coupons'),
+    path: `/coupons/${UNKNOWN_ID}`,
+  },
+  {
+    name: 'coupon-offline',
+    async run(context) {
+      await openCoupon(context);
+      await context.page.getByText(context.t('wallet:coupon.showAtCounter')).waitFor();
+      await context.goOffline();
+    },
+  },
 ];

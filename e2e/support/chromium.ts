@@ -17,5 +17,12 @@ function findChromium(): string {
 
 export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath: findChromium(),
-  args: ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--no-pings'],
+  // Without --disable-gpu, headless Chromium emulates a GPU on the CPU, which is slower than software compositing.
+  args: [
+    '--disable-gpu',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+    '--no-pings',
+  ],
 };

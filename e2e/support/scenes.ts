@@ -21,6 +21,17 @@ export interface Scene extends SceneOptions {
   run?: (context: SceneContext) => Promise<unknown>;
 }
 
+/** A well-formed id that no record has. */
+export const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+
+/** The offline state of a screen that has no stored data: `open` runs without a connection. */
+export function createOfflineRun(open: (context: SceneContext) => Promise<unknown>) {
+  return async (context: SceneContext) => {
+    await context.goOffline();
+    await open(context);
+  };
+}
+
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 /** `path` is the start of an API path, or a pattern for the whole path. */

@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingStart: 15,
     paddingEnd: 26,
+    paddingVertical: 2,
     marginTop: 6,
   },
 });

@@ -2,14 +2,29 @@ import { useTranslation } from 'react-i18next';
 import { OfferCardSkeleton } from '../../components/feed/OfferCardSkeleton';
 import { OfferDetails } from '../../components/feed/OfferDetails';
 import { PlayButton } from '../../components/feed/PlayButton';
-import { QueryBoundary, Screen, ScreenHeader, Skeleton, SkeletonRows } from '../../components/ui';
+import { EmptyState, QueryBoundary, Screen, ScreenHeader, Skeleton, SkeletonRows } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
+import { isApiError } from '../../services/api';
 import { useOffer } from '../../services/offers';
 
 export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>) {
-  const { t } = useTranslation('feed');
+  const { t } = useTranslation(['feed', 'common']);
   const { campaignId } = route.params;
   const query = useOffer(campaignId);
+  const header = <ScreenHeader title={t('offer.title')} onBack={navigation.goBack} />;
+
+  if (isApiError(query.error, 'not_found')) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="calendar-remove"
+          title={t('offer.unavailable')}
+          action={{ label: t('common:back'), onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+
   const skeleton = (
     <>
       <OfferCardSkeleton />
@@ -19,7 +34,7 @@ export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>) {
   );
   return (
     <Screen
-      header={<ScreenHeader title={t('offer.title')} onBack={navigation.goBack} />}
+      header={header}
       footer={
         query.data && (
           <PlayButton
