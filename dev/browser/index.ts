@@ -1,6 +1,7 @@
 import { i18n } from '../../src/i18n';
 import { getDirection, isLanguage } from '../../src/i18n/languages';
 import type { Device } from '../../src/device/types';
+import { fakeCardTokenizer } from '../../test/support/fakeCardTokenizer';
 import { scriptedPush } from '../scriptedPush';
 import { camera } from './camera';
 import { DateTimeDialog } from './DateTimeDialog';
@@ -37,6 +38,7 @@ export const browserDevice: Device = {
   },
   notifications,
   push: scriptedPush,
+  cardTokenizer: fakeCardTokenizer,
   appleSignIn: null,
   openSettings: async () => console.info('A phone opens its Settings app here.'),
 };

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { CardTokenizer } from './cardTokenizer';
 import type { MapsAdapter } from './maps';
 import type { NotificationAdapter, PushGateway } from './notificationTypes';
 
@@ -16,6 +17,8 @@ export interface Device {
   notifications: NotificationAdapter;
   /** Null until a push vendor is chosen. */
   push: PushGateway | null;
+  /** Null until a payment vendor is chosen. */
+  cardTokenizer: CardTokenizer | null;
   appleSignIn: AppleSignInAdapter | null;
   openSettings: () => Promise<void>;
 }

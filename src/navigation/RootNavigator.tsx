@@ -11,6 +11,7 @@ import { LocationPromptScreen } from '../screens/onboarding/LocationPromptScreen
 import type { SignInKind } from '../services/sessionStore';
 import { BuyerTabs } from './BuyerTabs';
 import { analyticsScreens } from './groups/analytics';
+import { billingScreens } from './groups/billing';
 import { campaignsScreens } from './groups/campaigns';
 import { catalogueScreens } from './groups/catalogue';
 import { feedScreens } from './groups/feed';
@@ -62,6 +63,7 @@ export function RootNavigator() {
           <Stack.Group navigationKey={mode}>
             <Stack.Screen name={homeRoute} component={mode === 'buyer' ? BuyerTabs : PartnerHome} />
             {analyticsScreens}
+            {billingScreens}
             {campaignsScreens}
             {catalogueScreens}
             {feedScreens}

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AnalyticsRoutes } from './groups/analytics';
+import type { BillingRoutes } from './groups/billing';
 import type { CampaignsRoutes } from './groups/campaigns';
 import type { CatalogueRoutes } from './groups/catalogue';
 import type { FeedRoutes } from './groups/feed';
@@ -23,6 +24,7 @@ export type RootRoutes = {
   PartnerTabs: NavigatorScreenParams<PartnerTabRoutes> | undefined;
   Legal: { document: 'privacy' | 'rules' };
 } & AnalyticsRoutes &
+  BillingRoutes &
   CampaignsRoutes &
   CatalogueRoutes &
   FeedRoutes &

@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 import { create as createQrCode } from 'qrcode';
-import { getDirection, type Language } from '../i18n/languages';
+import type { Language } from '../i18n/languages';
+import { createHtmlDocument } from './html';
 import { formatStoreCode } from './storeCode';
 
 export type SheetLayout = 'cards' | 'poster';
@@ -72,14 +73,6 @@ export function createQrSheetHtml(sheet: QrSheet): string {
       <small>${escapeHtml(texts.codeLabel)} <b dir="ltr">${escapeHtml(formatStoreCode(store.qrSlug))}</b></small>
     </footer>
   </section>`;
-  return `<!doctype html>
-    <html lang="${language}" dir="${getDirection(language)}">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${escapeHtml(store.brandName)}</title>
-        <style>${createStyle(sheet)}</style>
-      </head>
-      <body>${card.repeat(sheet.layout === 'cards' ? 4 : 1)}</body>
-    </html>`;
+  const bodyHtml = card.repeat(sheet.layout === 'cards' ? 4 : 1);
+  return createHtmlDocument({ language, title: store.brandName, style: createStyle(sheet), bodyHtml });
 }

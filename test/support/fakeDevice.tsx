@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 import type { MapViewProps } from '../../src/device/maps';
 import type { Device, PermissionStatus, PickedFile, ScannerViewProps } from '../../src/device/types';
+import { fakeCardTokenizer } from './fakeCardTokenizer';
 
 /** A permission that starts as `status` and becomes `answer` when it is requested. */
 export function createFakePermission(status: PermissionStatus, answer: PermissionStatus = status) {
@@ -73,6 +74,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}): Device {
     display: { maximizeBrightness: jest.fn(async () => {}), restoreBrightness: jest.fn(async () => {}) },
     notifications: createFakeNotifications(),
     push: null,
+    cardTokenizer: fakeCardTokenizer,
     appleSignIn: null,
     openSettings: jest.fn(async () => {}),
     ...overrides,

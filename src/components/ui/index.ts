@@ -28,6 +28,7 @@ export { QueryBoundary } from './QueryBoundary';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { SearchField } from './SearchField';
+export { SectionBoundary } from './SectionBoundary';
 export { Select, SelectDialog } from './Select';
 export { Shape } from './Shape';
 export { Skeleton, SkeletonRows } from './Skeleton';

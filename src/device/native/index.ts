@@ -22,6 +22,7 @@ export const nativeDevice: Device = {
   display,
   notifications,
   push: null,
+  cardTokenizer: null,
   appleSignIn: Platform.OS === 'ios' ? appleSignIn : null,
   openSettings: () => Linking.openSettings(),
 };

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TodayMetrics } from '../../components/analytics/TodayMetrics';
+import { StandingBanner } from '../../components/billing/StandingBanner';
 import { CampaignRow } from '../../components/campaigns/CampaignRow';
 import {
   Button,
@@ -62,6 +64,8 @@ export function CampaignsScreen() {
         <Button icon="plus" label={t('create')} onPress={() => navigation.navigate('CampaignBuilder')} />
       }
     >
+      <TodayMetrics />
+      <StandingBanner />
       <ChipGroup
         label={t('statusFilter')}
         options={[

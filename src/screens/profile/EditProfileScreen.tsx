@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useUpdateProfile } from '../../services/account';
 import { getErrorMessage, setFormErrors, type Schemas } from '../../services/api';
 import { useCountries } from '../../services/cities';
-import { isolateLeftToRight } from '../../utils/text';
+import { formatAgeBand } from '../../utils/ageBands';
 
 const AGE_BANDS: Schemas['AgeBand'][] = ['18-24', '25-34', '35-44', '45-54', '55+'];
 
@@ -56,7 +56,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   );
 
   const ageOptions = [
-    ...AGE_BANDS.map((value) => ({ value, label: isolateLeftToRight(value.replace('-', '–')) })),
+    ...AGE_BANDS.map((value) => ({ value, label: formatAgeBand(value) })),
     { value: 'unspecified' as const, label: t('edit.ageUnspecified') },
   ];
 

@@ -1,0 +1,72 @@
+import { createBrand } from '../support/api';
+import { failRequests, stallRequests, type Scene, type SceneContext } from '../support/scenes';
+
+const ANALYTICS_PATH = /\/analytics$/;
+
+function getChart({ page }: SceneContext) {
+  return page.getByRole('img', { name: /\d/ }).last();
+}
+
+async function openAnalytics(app: SceneContext) {
+  await app.openTab('Analytics');
+  await getChart(app).waitFor();
+}
+
+function scrollToHeading({ page, t }: SceneContext, key: string) {
+  return page
+    .getByRole('heading', { name: t(`analytics:${key}`), exact: true })
+    .last()
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
+async function openSurvey(app: SceneContext) {
+  const { brand } = await app.user?.get('/me/partner');
+  const { items } = await app.user?.get(`/brands/${brand.id}/campaigns`);
+  const survey = items.find(({ format }: { format: string }) => format === 'survey');
+  await openAnalytics(app);
+  await scrollToHeading(app, 'byCampaign');
+  await app.page.getByRole('button', { name: survey.title }).last().click();
+  await app.page.getByText(app.t('analytics:survey.title')).waitFor();
+}
+
+const ownerScenes: Scene[] = [
+  { name: 'overview', run: openAnalytics },
+  {
+    name: 'day',
+    run: async (app) => {
+      await openAnalytics(app);
+      await app.page.getByRole('radio', { name: app.t('analytics:periods.30') }).click();
+      await app.page.getByRole('radio', { name: app.t('analytics:series.viewCount') }).click();
+      await getChart(app).click();
+    },
+  },
+  {
+    name: 'table',
+    run: (app) => openAnalytics(app).then(() => app.pressButton(app.t('analytics:chart.showTable'))),
+  },
+  { name: 'insights', run: (app) => openAnalytics(app).then(() => scrollToHeading(app, 'stores.title')) },
+  { name: 'campaign', run: openSurvey },
+  { name: 'survey', run: (app) => openSurvey(app).then(() => scrollToHeading(app, 'survey.title')) },
+  {
+    name: 'loading',
+    prepare: ({ page }) => stallRequests(page, ANALYTICS_PATH),
+    run: (app) => app.openTab('Analytics'),
+  },
+  {
+    name: 'error',
+    prepare: ({ page }) => failRequests(page, ANALYTICS_PATH),
+    run: (app) => app.openTab('Analytics'),
+  },
+  { name: 'offline', run: (app) => openAnalytics(app).then(app.goOffline) },
+];
+
+export const scenes: Scene[] = [
+  ...ownerScenes.map((scene): Scene => ({ ...scene, account: 'owner' })),
+  {
+    name: 'empty',
+    account: 'new',
+    mode: 'partner',
+    prepare: async ({ user }) => user && createBrand(user),
+    run: (app) => app.openTab('Analytics'),
+  },
+];

@@ -1,0 +1,93 @@
+import { createBrand } from '../support/api';
+import { CARD_NUMBERS, createChargedBrand, openCardForm, submitCard } from '../support/billing';
+import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+
+async function openBilling(app: SceneContext) {
+  await app.openTab('Billing');
+  await app.page.getByText(app.t('billing:balance.accrued'), { exact: true }).waitFor();
+}
+
+async function openInvoice(app: SceneContext) {
+  const { items } = await app.user?.get('/billing/invoices');
+  await openBilling(app);
+  await app.pressButton(new RegExp(app.t('billing:invoice.title', { number: items[0].number })));
+  await app.page.getByRole('button', { name: app.t('billing:invoice.share') }).waitFor();
+}
+
+function createCardScene(name: string, number: string, expiry?: string): Scene {
+  return {
+    name,
+    run: async (app) => {
+      await openBilling(app);
+      await openCardForm(app);
+      await submitCard(app, number, expiry);
+    },
+  };
+}
+
+/** Uses a new brand whose one charge is `dayCount` days old. With `cardToken`, it is invoiced and charged. */
+function createChargedScene(scene: Scene, dayCount: number, cardToken?: string): Scene {
+  return {
+    ...scene,
+    account: 'new',
+    mode: 'partner',
+    prepare: async ({ user }) => {
+      if (!user) return;
+      await createChargedBrand(user, dayCount);
+      if (!cardToken) return;
+      await user.post('/billing/invoices');
+      await user.post('/billing/card', { token: cardToken });
+    },
+  };
+}
+
+const ownerScenes: Scene[] = [
+  { name: 'overview', run: openBilling },
+  {
+    name: 'coming-soon',
+    run: async (app) => {
+      await openBilling(app);
+      await app.page.getByText(app.t('billing:comingSoon.booking')).evaluate((tile) => tile.scrollIntoView());
+    },
+  },
+  { name: 'invoice', run: openInvoice },
+  {
+    name: 'no-processor',
+    prepare: async ({ page, user }) =>
+      stubResponse(page, /^\/billing$/, {
+        ...(await user?.get('/billing')),
+        acceptsCards: false,
+        paymentInstructions: 'Bank transfer to TN59 1000 6035 1835 9847 8831',
+        operatorContact: 'billing@example.com',
+      }),
+    run: openBilling,
+  },
+  {
+    name: 'loading',
+    prepare: ({ page }) => stallRequests(page, '/billing'),
+    run: (app) => app.openTab('Billing'),
+  },
+  {
+    name: 'error',
+    prepare: ({ page }) => failRequests(page, '/billing'),
+    run: (app) => app.openTab('Billing'),
+  },
+  { name: 'offline', run: (app) => openBilling(app).then(app.goOffline) },
+];
+
+export const scenes: Scene[] = [
+  ...ownerScenes.map((scene): Scene => ({ ...scene, account: 'owner' })),
+  {
+    name: 'empty',
+    account: 'new',
+    mode: 'partner',
+    prepare: async ({ user }) => user && createBrand(user),
+    run: openBilling,
+  },
+  createChargedScene({ name: 'warning-on-campaigns' }, 25),
+  createChargedScene({ name: 'blocked', run: openBilling }, 31),
+  createChargedScene(createCardScene('card-invalid', '4242424212345678', '0120'), 1),
+  createChargedScene(createCardScene('card-declined', CARD_NUMBERS.declined), 1),
+  createChargedScene({ name: 'invoice-declined', run: openInvoice }, 1, 'fake_visa_0341_12_2045'),
+  createChargedScene({ name: 'invoice-paid', run: openInvoice }, 1, 'fake_visa_4242_12_2045'),
+];
