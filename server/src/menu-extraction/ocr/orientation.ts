@@ -9,8 +9,8 @@ import { drawRegion, findTextRegions, type TextRegion } from './text-regions.js'
 const MIN_CORRECTED_SKEW_DEGREES = 0.5;
 const SAMPLE_COUNT = 6;
 const SAMPLE_ASPECT_RATIO = 7;
-/** Text on its side reads far worse than this. */
-const HORIZONTAL_CONFIDENCE = 0.6;
+/** Text on its side stays below this. */
+const HORIZONTAL_CONFIDENCE = 0.7;
 /** Upside-down Latin text can reach 0.7, so ruling it out takes more. */
 const UPRIGHT_CONFIDENCE = 0.85;
 /** Most photos are upright, so another orientation must read clearly better. */
@@ -53,7 +53,7 @@ export async function findUprightRegions(engine: OcrEngine, inks: Bitmap[]): Pro
   let bestRegions = await findLevelRegions(inks, engine.options.language);
   let bestLegibility = await measureLegibility(engine, bestRegions);
   let bestDegrees = 0;
-  for (const degrees of [180, 90, 270]) {
+  for (const degrees of [90, 270, 180]) {
     const isOpposite = degrees - bestDegrees === 180;
     if (bestLegibility >= (isOpposite ? UPRIGHT_CONFIDENCE : HORIZONTAL_CONFIDENCE)) continue;
     const regions = await findLevelRegions(await rotateInks(inks, degrees), engine.options.language);
