@@ -17,7 +17,7 @@ interface Typeface {
 const MIN_FONT_SIZE = 12;
 
 const latinTypefaces: Record<FontRole, Typeface> = {
-  title: { family: 'Anton_400Regular', lineHeightRatio: 1.28, isUppercase: true },
+  title: { family: 'Anton_400Regular', lineHeightRatio: 1.36, isUppercase: true },
   heading: {
     family: 'BebasNeue_400Regular',
     lineHeightRatio: 1.15,
@@ -111,6 +111,30 @@ export function getFontStyle(role: FontRole, text: string, size = defaultFontSiz
     // Digits and signs have no direction of their own; an Arabic currency symbol gives them one.
     writingDirection: role === 'numeral' && script !== 'arabic' ? 'ltr' : undefined,
   } satisfies TextStyle;
+}
+
+/** Ascent plus descent per unit of font size, from each font's `hhea` table. */
+const FONT_HEIGHT_RATIOS: Record<string, number> = {
+  Anton_400Regular: 1.505,
+  BarlowCondensed_600SemiBold: 1.2,
+  BebasNeue_400Regular: 1.2,
+  BigShouldersDisplay_800ExtraBold: 1.197,
+  Cairo_500Medium: 1.874,
+  Cairo_800ExtraBold: 1.874,
+  Exo2_400Regular: 1.2,
+  Exo2_700Bold: 1.2,
+  Oswald_500Medium: 1.482,
+  Oswald_700Bold: 1.482,
+};
+
+/** Returns how far the font extends past each edge of its line; negative when the line is the taller one. */
+export function getLineOverflow({
+  fontFamily,
+  fontSize,
+  lineHeight,
+}: ReturnType<typeof getFontStyle>): number {
+  const heightRatio = fontFamily && FONT_HEIGHT_RATIOS[fontFamily];
+  return heightRatio ? (fontSize * heightRatio - lineHeight) / 2 : 0;
 }
 
 const DISPLAY_GLYPH_WIDTHS: Record<Script, number> = { latin: 0.5, cyrillic: 0.55, arabic: 0.5, han: 0.84 };

@@ -2,7 +2,7 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { useThemeColor } from '../../context/ThemeContext';
 import { useDirection } from '../../hooks/useDirection';
-import { getFontStyle, type FontRole, type ThemeColor } from '../../themes';
+import { getFontStyle, getLineOverflow, type FontRole, type ThemeColor } from '../../themes';
 
 type Alignment = 'start' | 'center' | 'end';
 
@@ -37,10 +37,21 @@ function extractText(node: ReactNode): string {
 }
 
 /** iOS and Android swap 'left' and 'right' inside a right-to-left view; a browser does not. */
-function getTextAlign(align: Alignment, isRightToLeft: boolean): TextStyle['textAlign'] {
-  if (align === 'center') return 'center';
-  const needsSwap = isRightToLeft && Platform.OS === 'web';
-  return (align === 'start') === needsSwap ? 'right' : 'left';
+export function getAlignmentStyle(align: Alignment, isRightToLeft: boolean, isNumeric = false): TextStyle {
+  // Android ignores `writingDirection`, and orders text that has no letters by the direction of its view.
+  const hasLeftToRightView = isRightToLeft && isNumeric && Platform.OS === 'android';
+  const needsSwap = hasLeftToRightView || (isRightToLeft && Platform.OS === 'web');
+  const side = (align === 'start') === needsSwap ? 'right' : 'left';
+  return { textAlign: align === 'center' ? 'center' : side, ...(hasLeftToRightView && { direction: 'ltr' }) };
+}
+
+/** Centres the glyphs in their line without changing the height that the text takes in the layout. */
+function getLineStyle(overflow: number, shrinksToFit: boolean): TextStyle | undefined {
+  // A fixed line height does not shrink, so a frame that is rounded below it would get the smallest font.
+  if (shrinksToFit) return { lineHeight: undefined, marginVertical: -overflow };
+  // iOS takes all of the overflow from the top of the line, which cuts off the accents of capitals.
+  if (Platform.OS === 'ios' && overflow > 0) return { paddingTop: overflow, marginBottom: -overflow };
+  return undefined;
 }
 
 export function AppText({
@@ -56,14 +67,17 @@ export function AppText({
 }: AppTextProps) {
   const isRightToLeft = useDirection() === 'rtl';
   const resolvedColor = useThemeColor(color);
+  const fontStyle = getFontStyle(variant, extractText(children), size);
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE[variant]}
       {...(shrinksToFit && { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.6 })}
       {...textProps}
       style={[
-        getFontStyle(variant, extractText(children), size),
-        { color: resolvedColor, textAlign: getTextAlign(align, isRightToLeft), includeFontPadding: false },
+        fontStyle,
+        getLineStyle(getLineOverflow(fontStyle), shrinksToFit),
+        getAlignmentStyle(align, isRightToLeft, fontStyle.writingDirection === 'ltr'),
+        { color: resolvedColor, includeFontPadding: false },
         preservesCase && { textTransform: 'none' },
         style,
       ]}
