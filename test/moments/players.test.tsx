@@ -37,6 +37,13 @@ describe('players, operated as a screen reader does', () => {
     expect(getSubmissions()).toEqual([{ answers: { tapCount: 60 } }]);
   });
 
+  it('Tap counts a VoiceOver double tap as six taps', async () => {
+    const { getSubmissions } = await startMoment({ format: 'tap', tapTarget: 6 });
+    fireEvent(screen.getByLabelText(/^Tap:/), 'accessibilityTap');
+    await advanceTime(1000);
+    expect(getSubmissions()).toEqual([{ answers: { tapCount: 6 } }]);
+  });
+
   it('Quiz sends an answer that was changed by going back', async () => {
     const { getSubmissions } = await startMoment({
       format: 'quiz',

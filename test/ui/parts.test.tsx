@@ -65,7 +65,9 @@ it('Slider steps without floating-point noise for a screen reader', async () => 
   await renderInProviders(
     <Slider label="Odds" value={0.2} valueText="20%" min={0} max={1} step={0.1} onChange={onChange} />,
   );
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   expect(onChange).toHaveBeenCalledWith(0.3);
 });
 

@@ -14,7 +14,7 @@ import { Panel } from './Panel';
 interface DialogProps {
   visible: boolean;
   title: string;
-  /** Called by the close button, the backdrop and Android's back button. */
+  /** Called by the close button, the backdrop, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   accent?: ThemeColor;
   /** Buttons that stay in view below the content. */
@@ -30,7 +30,7 @@ function DialogCard({ title, onClose, accent = 'primary', actions, scrolls = tru
   useEffect(() => scale.set(withSpring(1, { stiffness: 420, damping: 26, mass: 1 })), [scale]);
   const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Animated.View style={[styles.card, springStyle]}>
+    <Animated.View onAccessibilityEscape={onClose} style={[styles.card, springStyle]}>
       <Panel accent={accent} shadow="secondary" style={styles.panel}>
         <View style={styles.heading}>
           <AppText role="heading" variant="title" size={24} style={styles.title}>

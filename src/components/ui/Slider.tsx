@@ -72,7 +72,8 @@ export function Slider({
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS has no trait for role="slider", so VoiceOver could not adjust the value.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={100}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -24,22 +24,28 @@ export function Stepper({
   valueText,
 }: StepperProps) {
   const { t } = useTranslation('ui');
+
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="minus"
         label={t('decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
       />
-      <AppText variant="numeral" size={26} align="center" aria-live="polite" style={styles.value}>
+      <AppText variant="numeral" size={26} align="center" style={styles.value}>
         {valueText ?? value}
       </AppText>
       <IconButton
         icon="plus"
         label={t('increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
       />
     </View>
   );

@@ -1,9 +1,20 @@
+import { isValidElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Toaster } from 'sonner-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useDirection } from '../../hooks/useDirection';
 import { useTranslation } from 'react-i18next';
 import { getFontStyle } from '../../themes';
+import { getAlignmentStyle } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
+
+/** A toast is a live region, which only Android reads aloud. */
+function AnnouncedToast({ children }: { children: ReactNode }) {
+  const title = isValidElement<{ title?: string }>(children) ? children.props.title : undefined;
+  useAnnouncement(Platform.OS === 'ios' ? title : undefined);
+  return children;
+}
 
 /** Mounted once, inside ThemeProvider. Show a toast with `toast.success(text)` from sonner-native. */
 export function ToastHost() {
@@ -12,11 +23,15 @@ export function ToastHost() {
   const direction = useDirection();
   // Toasts are in the interface language, so any translated text selects the right script.
   const sampleText = t('close');
+  const alignment = getAlignmentStyle('start', direction === 'rtl');
   return (
     <Toaster
       theme="dark"
       position="top-center"
       visibleToasts={2}
+      // The iOS overlay is modal, so VoiceOver could reach nothing else while a toast shows.
+      fullWindowOverlay={false}
+      ToastWrapper={AnnouncedToast}
       icons={{
         success: <Icon name="check-circle" color="success" />,
         error: <Icon name="alert-circle" color="error" />,
@@ -31,8 +46,8 @@ export function ToastHost() {
           borderStartWidth: 6,
           borderStartColor: colors.primary,
         },
-        titleStyle: { ...getFontStyle('bodyBold', sampleText), color: colors.text },
-        descriptionStyle: { ...getFontStyle('body', sampleText, 13), color: colors.textMuted },
+        titleStyle: { ...getFontStyle('bodyBold', sampleText), ...alignment, color: colors.text },
+        descriptionStyle: { ...getFontStyle('body', sampleText, 13), ...alignment, color: colors.textMuted },
         actionButtonStyle: {
           backgroundColor: colors.primary,
           borderRadius: 0,

@@ -29,9 +29,10 @@ function ChoiceText({ label, description, isLabelHidden }: ChoiceProps) {
   );
 }
 
-function getTouchableProps({ label, value, onChange, disabled }: ChoiceProps) {
+function getTouchableProps({ label, description, value, onChange, disabled }: ChoiceProps) {
   return {
     'aria-label': label,
+    accessibilityHint: description,
     'aria-checked': value,
     disabled,
     onPress: () => onChange(!value),

@@ -43,6 +43,8 @@ export function VideoFrame({ video, children }: { video: MomentVideo; children?:
         aria-label={t('watch.video')}
         player={video.player}
         nativeControls={false}
+        // iOS would offer Live Text on the frame that is paused at each checkpoint.
+        allowsVideoFrameAnalysis={false}
         contentFit="contain"
         playsInline
         style={styles.video}

@@ -95,6 +95,7 @@ export function PuzzleTile({
         aria-label={t('puzzle.tile', { tile: tile + 1, slot: slotIndex + 1 })}
         accessibilityActions={ACTIVATE_ACTIONS}
         onAccessibilityAction={onSelect}
+        onAccessibilityTap={onSelect}
         style={[styles.tile, { width: size, height: size }, positionStyle]}
       >
         <View style={{ transform: pictureOffset }}>

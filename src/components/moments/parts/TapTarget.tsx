@@ -64,6 +64,8 @@ export function TapTarget({ size, tapCount, tapTarget, onTaps }: TapTargetProps)
         aria-label={t('tap.target', { tapCount, tapTarget })}
         accessibilityActions={ACTIVATE_ACTIONS}
         onAccessibilityAction={() => onTaps(TAPS_PER_ACTIVATION)}
+        // VoiceOver's double tap does not send the `activate` action.
+        onAccessibilityTap={() => onTaps(TAPS_PER_ACTIVATION)}
         style={[styles.centered, { width: size, height: size }]}
       >
         <View style={styles.meter}>
