@@ -7,7 +7,9 @@ export function ReminderPrompt() {
   const { t } = useTranslation('notices');
   const { status, request } = useNotificationPermission();
   const { settings } = useNotificationSettings();
-  if (status !== 'undetermined' || !settings.reminders) return null;
+  // Android 13 and later report `denied` before the prompt has ever been shown.
+  const canAsk = status === 'undetermined' || status === 'denied';
+  if (!canAsk || !settings.reminders) return null;
   return (
     <Button
       variant="ghost"
