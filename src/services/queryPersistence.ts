@@ -2,12 +2,17 @@ import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { readEntries, removeEntries, writeEntry } from './chunkedStorage';
 
 const KEY_PREFIX = 'query:';
-/** Increment when a persisted response changes shape incompatibly; rows of other versions are dropped. */
-const FORMAT_VERSION = 1;
+/**
+ * Entry `n - 1` converts a row's data from version `n` to `n + 1`. Append one when a persisted response changes shape,
+ * and never edit or remove one: a wallet that any released version stored must open offline in every later one.
+ */
+const MIGRATIONS: ((data: unknown, queryKey: QueryKey) => unknown)[] = [];
+const FORMAT_VERSION = MIGRATIONS.length + 1;
 /** Queries that share their first key element are one resource; its most recent rows survive a restart. */
 const MAX_ROWS_PER_RESOURCE = 20;
 
 interface QueryRow {
+  version: number;
   queryKey: QueryKey;
   data: unknown;
   updatedAt: number;
@@ -28,7 +33,7 @@ export function waitForPersistedQueries(): Promise<void> {
 }
 
 function getAccountPrefix(userId: string): string {
-  return `${KEY_PREFIX}${FORMAT_VERSION}:${userId}:`;
+  return `${KEY_PREFIX}${userId}:`;
 }
 
 /** Creates the query if it is absent and marks it as persisted, which `setQueryData` alone cannot do. */
@@ -48,6 +53,10 @@ export function setPersistedQueryData<Data>(
   return waitForPersistedQueries();
 }
 
+function migrateRowData({ version, queryKey, data }: QueryRow): unknown {
+  return MIGRATIONS.slice(version - 1).reduce((current, migrate) => migrate(current, queryKey), data);
+}
+
 /** Loads the rows of `userId` into `queryClient` as stale data, and removes every other row. */
 export async function restorePersistedQueries(queryClient: QueryClient, userId: string): Promise<void> {
   const rows = (await readEntries<QueryRow>(getAccountPrefix(userId)))
@@ -56,13 +65,14 @@ export async function restorePersistedQueries(queryClient: QueryClient, userId: 
 
   const restoredKeys = new Set<string>();
   const rowCounts = new Map<unknown, number>();
-  for (const { key, queryKey, data, updatedAt } of rows) {
+  for (const row of rows) {
+    const { key, queryKey, updatedAt } = row;
     const rowCount = rowCounts.get(queryKey[0]) ?? 0;
     if (rowCount === MAX_ROWS_PER_RESOURCE) continue;
     rowCounts.set(queryKey[0], rowCount + 1);
     restoredKeys.add(key);
     const query = buildPersistedQuery(queryClient, queryKey);
-    queryClient.setQueryData(queryKey, data, { updatedAt });
+    queryClient.setQueryData(queryKey, migrateRowData(row), { updatedAt });
     query.invalidate();
   }
   enqueueWrite(() => removeEntries((key) => key.startsWith(KEY_PREFIX) && !restoredKeys.has(key)));
@@ -80,7 +90,12 @@ export function startPersistingQueries(queryClient: QueryClient, userId: string)
     if (event.type === 'removed') enqueueWrite(() => removeEntries((storedKey) => storedKey === key));
     if (event.type !== 'updated' || event.action.type !== 'success') return;
 
-    const row: QueryRow = { queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
+    const row: QueryRow = {
+      version: FORMAT_VERSION,
+      queryKey,
+      data: state.data,
+      updatedAt: state.dataUpdatedAt,
+    };
     enqueueWrite(() => writeEntry(key, row));
   });
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager } from '@tanstack/react-query';
@@ -11,8 +12,9 @@ import { createQueryClient } from '../../src/services/queryClient';
 import { waitForPersistedQueries } from '../../src/services/queryPersistence';
 import { createSessionStore } from '../../src/services/sessionStore';
 import { refreshWallet, saveCoupon } from '../../src/services/wallet';
-import { createProblem, renderInProviders, setOnline } from '../support';
+import { createFakeDevice, createProblem, renderInProviders, setOnline } from '../support';
 import { createCoupon, createWalletRoute, HOUR_MS } from './fixtures';
+import storageV1 from './storage-v1.json';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -30,10 +32,15 @@ async function syncWallet(coupons) {
   return session;
 }
 
-/** Drops everything in memory, and starts on the wallet or on one coupon with no network, 72 hours later. */
+/** Drops everything in memory and starts again. */
 async function restartOffline({ device }, couponId?: string) {
   screen.unmount();
   await waitForPersistedQueries();
+  await startOffline(device, couponId);
+}
+
+/** Starts on the wallet or on one coupon with no network, 72 hours later. */
+async function startOffline(device, couponId?: string) {
   onlineManager.setOnline(false);
   const getRealNow = Date.now;
   jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() + 72 * HOUR_MS);
@@ -114,4 +121,19 @@ test('a coupon that expires while offline moves from Active to Expired', async (
   fireEvent.press(screen.getByRole('radio', { name: 'Expired' }));
 
   expect(await screen.findByRole('button', { name: /Café Jasmin.*Expired/ })).toBeOnTheScreen();
+});
+
+test.each([
+  ['coupon-1', /048 213/, /25%/],
+  ['coupon-2', /771 904/, /20(\.000)?\sDT/],
+])('%s of a wallet stored in format version 1 opens offline', async (couponId, code, terms) => {
+  const device = createFakeDevice();
+  await device.tokenStorage.setToken('stored-token');
+  await AsyncStorage.multiSet(Object.entries(storageV1).map(([key, value]) => [key, JSON.stringify(value)]));
+
+  await startOffline(device, couponId);
+
+  expect(screen.getByText(code)).toBeOnTheScreen();
+  expect(screen.getByText(terms)).toBeOnTheScreen();
+  expect(screen.getByLabelText('QR code of the coupon')).toBeOnTheScreen();
 });
