@@ -56,6 +56,8 @@ export function RootNavigator() {
           headerShown: false,
           title: 'Perkade',
           animation: isMotionReduced ? 'fade' : 'default',
+          // From iOS 26 a swipe anywhere goes back, which would take over the drag of a slider or a map.
+          fullScreenGestureEnabled: false,
         }}
       >
         {user ? (

@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import { getApiUrl } from '../services/api';
 import type { RootRoutes } from './types';
 
@@ -10,11 +10,21 @@ function consumePendingUrl(): string | null {
   return url;
 }
 
+/** A link that is handled at once must not stay pending, or the next account to sign in would open it too. */
+function subscribeToUrls(listener: (url: string) => void): () => void {
+  const subscription = addEventListener('url', ({ url }) => {
+    clearInitialURL();
+    listener(url);
+  });
+  return () => subscription.remove();
+}
+
 /** A link opens its screen on top of `homeRoute`, so that Back leads into the app. */
 export function createLinking(homeRoute: 'BuyerTabs' | 'PartnerTabs'): LinkingOptions<RootRoutes> {
   return {
     prefixes: [createURL('/'), getApiUrl()],
     getInitialURL: consumePendingUrl,
+    subscribe: subscribeToUrls,
     config: {
       initialRouteName: homeRoute,
       screens: {

@@ -60,6 +60,8 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.primary}
           maxFontSizeMultiplier={2}
+          // iOS scrolls a multiline input above the keyboard only if the input does not scroll itself; it grows instead.
+          scrollEnabled={false}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

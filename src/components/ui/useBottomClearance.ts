@@ -1,12 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../themes';
 
 const TAB_BAR_CONTENT_HEIGHT = 76;
+/** The top of the iOS inset is empty, whereas Android's three-button bar fills all of its inset. */
+const INSET_OVERLAP = Platform.OS === 'ios' ? spacing.md : 0;
 
 export function useTabBarHeight(): number {
-  return TAB_BAR_CONTENT_HEIGHT + Math.max(useSafeAreaInsets().bottom - spacing.md, spacing.xs);
+  return TAB_BAR_CONTENT_HEIGHT + Math.max(useSafeAreaInsets().bottom - INSET_OVERLAP, spacing.xs);
 }
 
 /** Returns the bottom padding that keeps content clear of the tab bar, or of the home indicator outside the tabs. */

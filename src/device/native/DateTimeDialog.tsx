@@ -22,6 +22,8 @@ function IosDateTimeDialog({ title, initialDate, minimumDate, onConfirm, onCance
         mode="datetime"
         display="spinner"
         themeVariant="dark"
+        // The wheels have a fixed width, which can exceed that of the dialog's content.
+        style={{ alignSelf: 'center' }}
         locale={useLanguage()}
         value={date}
         minimumDate={minimumDate}
