@@ -34,7 +34,7 @@ async function measureLegibility(engine: OcrEngine, regions: TextRegion[]): Prom
   const getDeviation = (region: TextRegion) =>
     Math.abs(getWidth(region) / getHeight(region) - SAMPLE_ASPECT_RATIO);
   const samples = regions
-    .filter((region) => region.glyphs.length >= 3)
+    .filter((region) => region.glyphs.length >= 3 && getWidth(region) > 2 * getHeight(region))
     .sort((first, second) => getDeviation(first) - getDeviation(second))
     .slice(0, SAMPLE_COUNT);
   const confidences: number[] = [];
@@ -45,7 +45,8 @@ async function measureLegibility(engine: OcrEngine, regions: TextRegion[]): Prom
     });
     confidences.push(reading.confidence);
   }
-  return computeSum(confidences) / Math.max(confidences.length, 1);
+  // Text on its side yields few samples, and one of them can read well by chance.
+  return computeSum(confidences) / SAMPLE_COUNT;
 }
 
 /** Returns the text regions after correcting skew and a rotation by a multiple of 90 degrees. */
