@@ -48,8 +48,10 @@ export interface LocationAdapter extends PermissionAdapter {
 }
 
 export interface ScannerViewProps {
-  /** Called for every camera frame that holds a QR code, so one code arrives many times. */
+  /** Called for every camera frame that holds a code, so one code arrives many times. */
   onScan: (text: string) => void;
+  /** Default `qr`. `barcode` reads the EAN and UPC codes of products. */
+  codeKind?: 'qr' | 'barcode';
   isTorchOn?: boolean;
   style?: StyleProp<ViewStyle>;
 }

@@ -185,6 +185,15 @@ export function useMoveCategory(storeId: string) {
   );
 }
 
+export function useRenameCategory(storeId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: { name: string; newName: string }) =>
+      api.put('/stores/{storeId}/catalogue/category-name', { path: { storeId }, body }),
+    onSuccess: () => void refreshCatalogue(queryClient, storeId),
+  });
+}
+
 /** One request a store keeps each of them short. After a failure, repeating the copy adds no duplicates. */
 export function useCopyCatalogue(sourceStoreId: string) {
   const queryClient = useQueryClient();

@@ -1,13 +1,17 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { fakePlayer } from '../support/fakeVideo';
 import { createPartner, createStore } from './fixtures';
 import { openStep, pressControl, renderBuilder, typeText } from './renderBuilder';
 
-async function renderEditor(formatName: string) {
-  const rendered = await renderBuilder();
+async function renderEditor(formatName: string, routes = {}) {
+  const rendered = await renderBuilder(routes);
   await pressControl('radio', formatName);
   await openStep('Content');
   return rendered;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it('keeps the correct answer marked when an earlier answer is removed', async () => {
   const { getSavedDraft } = await renderEditor('Quiz');
@@ -100,4 +104,27 @@ it('shows the most that the campaign can cost', async () => {
   await openStep('Review');
 
   expect(await screen.findByText('37.500 DT')).toBeOnTheScreen();
+});
+
+it('warns of a checkpoint past the end of the video', async () => {
+  await renderEditor('Watch', { 'POST /media': { url: '/media/1.mp4', kind: 'video' } });
+  await pressControl('button', /video/);
+  await screen.findByRole('button', { name: 'Replace' });
+  act(() => void fakePlayer.emit('statusChange', { status: 'readyToPlay' }));
+
+  await typeText('Pause the video at', '12');
+  expect(screen.queryByText(/The video ends at/)).toBeNull();
+  await typeText('Pause the video at', '13');
+  expect(screen.getByText(/The video ends at 12/)).toBeOnTheScreen();
+});
+
+it('returns to the previous step on the Android back button', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderEditor('Quiz');
+
+  const isHandled = await act(async () => addListener.mock.lastCall[1]());
+
+  expect(isHandled).toBe(true);
+  expect(screen.getByRole('tab', { name: /Reward/ })).toBeSelected();
 });

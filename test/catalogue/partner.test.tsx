@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { CatalogueCopyScreen } from '../../src/screens/catalogue/CatalogueCopyScreen';
+import { CatalogueOrderScreen } from '../../src/screens/catalogue/CatalogueOrderScreen';
 import { ItemEditorScreen } from '../../src/screens/catalogue/ItemEditorScreen';
 import { PartnerCatalogueScreen } from '../../src/screens/catalogue/PartnerCatalogueScreen';
 import { QrSheetScreen } from '../../src/screens/catalogue/QrSheetScreen';
@@ -49,6 +50,26 @@ test('keeps the suggested category for the next item', async () => {
   await pressButton('Save and add another');
   await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue(''));
   expect(screen.getByLabelText('Category')).toHaveDisplayValue('Pastries');
+});
+
+test('fills the barcode from the camera', async () => {
+  await renderPartnerScreen(ItemEditorScreen);
+  await pressButton('Scan the barcode');
+  fireEvent(await screen.findByTestId('scanner-view'), 'scan', '4006381333931');
+  expect(await screen.findByLabelText('Barcode')).toHaveDisplayValue('4006381333931');
+});
+
+test('keeps the typed category name when another category has it', async () => {
+  const problem = createProblem(422, 'validation_failed', {
+    errors: [{ field: 'newName', code: 'duplicate' }],
+  });
+  const routes = { 'PUT /stores/{storeId}/catalogue/category-name': problem };
+  await renderPartnerScreen(CatalogueOrderScreen, routes, { category: 'Coffee' });
+  await pressButton('Rename the category');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Pastries');
+  await pressButton('Save');
+  await screen.findByText('This one is already in the list');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pastries');
 });
 
 test('removes an item after confirmation', async () => {

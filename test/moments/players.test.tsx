@@ -1,9 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createProblem } from '../support';
-import { fakePlayer } from './fakeVideo';
+import { fakePlayer } from '../support/fakeVideo';
 import { advanceTime, createLoss, FINISH_ROUTE, pressButton, startMoment } from './renderMoment';
-
-jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
 
 const QUESTION = { text: 'Which bean?', choices: ['Arabica', 'Robusta'] };
 const chooseAnswer = (name: string) => fireEvent.press(screen.getByRole('radio', { name }));
@@ -124,6 +122,21 @@ describe('players, operated as a screen reader does', () => {
     act(() => void fakePlayer.emit('timeUpdate', { currentTime: 4.1 }));
     expect(screen.getByText(QUESTION.text)).toBeOnTheScreen();
     expect(fakePlayer.pause).toHaveBeenCalled();
+  });
+
+  it('Watch asks every checkpoint that lies past the end of the video', async () => {
+    await startMoment({
+      format: 'watch',
+      videoUrl: '/media/1.mp4',
+      checkpoints: [
+        { ...QUESTION, atSec: 15 },
+        { ...QUESTION, text: 'Which city?', atSec: 20 },
+      ],
+    });
+    act(() => void fakePlayer.emit('playToEnd', {}));
+    chooseAnswer('Arabica');
+    await advanceTime(1000);
+    expect(await screen.findByText('Which city?')).toBeOnTheScreen();
   });
 });
 

@@ -4,8 +4,6 @@ import { createOffer } from '../feed/fixtures';
 import { renderScreen } from '../support';
 import { pressButton } from './renderMoment';
 
-jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
-
 async function submitPreviewCode(outcome: object) {
   const { api } = await renderScreen(MomentPreviewScreen, {
     params: { campaignId: 'campaign-1' },

@@ -18,7 +18,7 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 // expo-video reads its native classes on import, and jest-expo has none for it.
-jest.mock('expo-video', () => ({ useVideoPlayer: () => ({}), VideoView: require('react-native').View }));
+jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
 // FlashList renders no row until it has measured itself, and Jest has no layout.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

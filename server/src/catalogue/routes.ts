@@ -5,10 +5,20 @@ import { normalizeCode } from '../text/normalize.js';
 import { publicCatalogueRoutes } from './public-routes.js';
 import { deleteItem, findStoreBySlug, listCategories, updateItemIndex, upsertVisit } from './queries.js';
 import { assertStoreOpen, getItem, getItemPage, getItemRow, getOpenStore } from './read-items.js';
-import { addItem, changeItem, copyCatalogue, countItems, editCatalogue, moveCategory } from './save-items.js';
+import {
+  addItem,
+  changeItem,
+  copyCatalogue,
+  countItems,
+  editCatalogue,
+  moveCategory,
+  renameCategory,
+} from './save-items.js';
 import {
   CatalogueSchema,
   CategoryPositionSchema,
+  CategoryRenameSchema,
+  CategorySchema,
   CopyRequestSchema,
   ItemChangesSchema,
   ItemPageSchema,
@@ -116,6 +126,20 @@ export const catalogueRoutes = [
       editCatalogue(context.pool, storeId, (transaction) =>
         moveCategory(transaction, storeId, body.name, body.index),
       ),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/stores/:storeId/catalogue/category-name',
+    summary: 'Rename a category; the new name must differ from those of the other categories',
+    access: 'storeOwner',
+    body: CategoryRenameSchema,
+    response: CategorySchema,
+    async handle({ context, params: { storeId }, body, now }) {
+      await editCatalogue(context.pool, storeId, (transaction) =>
+        renameCategory(transaction, storeId, body, now),
+      );
+      return { name: body.newName };
+    },
   }),
   defineRoute({
     method: 'post',

@@ -86,12 +86,34 @@ export async function changeItem(
   await writeItems(transaction, storeId, [{ ...item, ...position }], now);
 }
 
-export async function moveCategory(transaction: Database, storeId: string, name: string, index: number) {
+/** Returns the names of the store's categories in order. Throws not_found unless `name` is one of them. */
+async function getCategoryNames(transaction: Database, storeId: string, name: string): Promise<string[]> {
   const categories = await listCategories(transaction, storeId);
   const names = categories.map((category) => category.name).filter(Boolean);
   if (!names.includes(name))
     throw new ApiError('not_found', `Store ${storeId} has no category of this name.`);
+  return names;
+}
+
+export async function moveCategory(transaction: Database, storeId: string, name: string, index: number) {
+  const names = await getCategoryNames(transaction, storeId, name);
   await updateCategoryOrder(transaction, storeId, moveElement(names, name, index));
+}
+
+/** Rewrites the items, because their search vectors hold the category name. The caller holds the catalogue's lock. */
+export async function renameCategory(
+  transaction: Database,
+  storeId: string,
+  { name, newName }: { name: string; newName: string },
+  now: Date,
+) {
+  const names = await getCategoryNames(transaction, storeId, name);
+  if (names.some((other) => other !== name && createNameKey(other) === createNameKey(newName))) {
+    throw createValidationError([{ field: 'newName', code: 'duplicate' }]);
+  }
+  const items = await listItems(transaction, storeId, { categoryName: name, limit: MAX_ITEM_COUNT });
+  const renamedItems = items.map((item) => ({ ...item, categoryName: newName }));
+  await writeItems(transaction, storeId, renamedItems, now);
 }
 
 /** Returns, in the order of `items`, the stored item that `upsertCatalogueItems` would update, or null. */

@@ -190,3 +190,30 @@ describe('reordering', () => {
     expect(await listNames()).toEqual(['Croissant', 'Espresso', 'Latte', 'Mocha']);
   });
 });
+
+describe('renaming a category', () => {
+  async function renameCoffee(newName) {
+    const { owner, store, listNames } = await createCatalogue(server, MENU);
+    const response = await owner.put(`/stores/${store.id}/catalogue/category-name`, {
+      name: 'Coffee',
+      newName,
+    });
+    return { response, listNames };
+  }
+
+  it('keeps its items in order and finds them by the new name', async () => {
+    const { response, listNames } = await renameCoffee(' Hot drinks ');
+    expect(response.body).toEqual({ name: 'Hot drinks' });
+    expect(await listNames({ query: 'drinks' })).toEqual(['Espresso', 'Latte', 'Mocha']);
+  });
+
+  it('accepts another spelling of its own name', async () => {
+    const { listNames } = await renameCoffee('COFFEE');
+    expect(await listNames({ category: 'COFFEE' })).toHaveLength(3);
+  });
+
+  it('refuses the name of another category', async () => {
+    const { response } = await renameCoffee('pastries');
+    expect(response.body.errors).toEqual([{ field: 'newName', code: 'duplicate' }]);
+  });
+});

@@ -6,10 +6,11 @@ import { useDraftAutosave } from '../../hooks/builder/useDraftAutosave';
 import { useDraftGeneration } from '../../hooks/builder/useDraftGeneration';
 import { useDraftSubmission } from '../../hooks/builder/useDraftSubmission';
 import { useRevealField } from '../../hooks/builder/useRevealField';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { RootNavigation } from '../../navigation/types';
 import type { Campaign } from '../../services/campaigns';
 import { useIsUploadingMedia } from '../../services/media';
-import { getFieldStep, type BuilderStep } from '../../utils/campaigns/fieldProblems';
+import { BUILDER_STEPS, getFieldStep, type BuilderStep } from '../../utils/campaigns/fieldProblems';
 import { ConfirmDialog, Screen, ScreenHeader } from '../ui';
 import { BuilderActions } from './BuilderActions';
 import { BuilderAlerts } from './BuilderAlerts';
@@ -62,6 +63,14 @@ export function BuilderSteps({ campaignId, onPublished }: BuilderStepsProps) {
     generation.clearError();
     showStep(nextStep);
   }
+
+  const previousStep = BUILDER_STEPS[BUILDER_STEPS.indexOf(step) - 1];
+  useHardwareBack(
+    previousStep &&
+      (() => {
+        if (!isBusy) selectStep(previousStep);
+      }),
+  );
 
   return (
     <Screen

@@ -11,6 +11,7 @@ import {
 import { formatMoney, formatMoneyInput, getCurrencySymbol, parseMoneyInput } from '../../utils/money';
 import { MediaField } from '../media/MediaField';
 import { ChipGroup, FormTextField, Toggle } from '../ui';
+import { BarcodeScanButton } from './BarcodeScanButton';
 
 interface ItemFieldsProps {
   form: UseFormReturn<ItemFormValues>;
@@ -103,8 +104,14 @@ export function ItemFields({ form, catalogue, onUploadingChange }: ItemFieldsPro
         label={t('editor.barcode')}
         placeholder={t('editor.optional')}
         hint={t('editor.barcodeHint')}
-        icon="barcode"
         inputMode="numeric"
+        trailing={
+          <BarcodeScanButton
+            onScan={(barcode) =>
+              form.setValue('barcode', barcode, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        }
       />
       <Controller
         control={control}

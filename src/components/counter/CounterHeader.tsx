@@ -1,15 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PartnerStore } from '../../services/partner';
-import { MIN_TOUCH_SIZE, spacing } from '../../themes';
-import { AppText, Icon, IconButton, SelectDialog, Touchable } from '../ui';
-
-export interface StoreChoice {
-  store: PartnerStore;
-  stores: PartnerStore[];
-  onSelectStore: (storeId: string) => void;
-}
+import { spacing } from '../../themes';
+import { StoreSwitcher, type StoreChoice } from '../stores/StoreSwitcher';
+import { IconButton } from '../ui';
 
 export interface CounterExit {
   label: string;
@@ -24,41 +17,13 @@ interface CounterHeaderProps extends StoreChoice {
   torch?: { isOn: boolean; onToggle: () => void };
 }
 
-export function CounterHeader({
-  store,
-  stores,
-  onSelectStore,
-  exit,
-  isStoreLocked,
-  torch,
-}: CounterHeaderProps) {
+export function CounterHeader({ exit, isStoreLocked, torch, ...storeChoice }: CounterHeaderProps) {
   const { t } = useTranslation('counter');
-  const [isChoosing, setIsChoosing] = useState(false);
-  const canChoose = stores.length > 1 && !isStoreLocked;
-  const storeName = (
-    <>
-      <Icon name="storefront" size={18} />
-      <AppText variant="label" size={15} numberOfLines={1} style={styles.storeName}>
-        {store.name}
-      </AppText>
-    </>
-  );
   return (
     <View style={styles.header}>
       <IconButton {...exit} />
       <View style={styles.center}>
-        {canChoose ? (
-          <Touchable
-            aria-label={t('changeStore', { store: store.name })}
-            onPress={() => setIsChoosing(true)}
-            style={styles.store}
-          >
-            {storeName}
-            <Icon name="chevron-down" size={20} />
-          </Touchable>
-        ) : (
-          <View style={styles.store}>{storeName}</View>
-        )}
+        <StoreSwitcher {...storeChoice} isLocked={isStoreLocked} style={styles.store} />
       </View>
       <View style={styles.torch}>
         {torch && (
@@ -70,18 +35,6 @@ export function CounterHeader({
           />
         )}
       </View>
-      <SelectDialog
-        visible={isChoosing}
-        label={t('chooseStore')}
-        options={stores.map(({ id, name, brandName }) => ({
-          value: id,
-          label: name,
-          description: brandName,
-        }))}
-        value={store.id}
-        onChange={onSelectStore}
-        onClose={() => setIsChoosing(false)}
-      />
     </View>
   );
 }
@@ -89,13 +42,6 @@ export function CounterHeader({
 const styles = StyleSheet.create({
   header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   center: { flex: 1 },
-  store: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-  },
-  storeName: { flexShrink: 1 },
+  store: { justifyContent: 'center' },
   torch: { minWidth: 48 },
 });

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { isApiError } from '../../services/api';
 import { isRefusal, type Redemption } from '../../services/redemptions';
 import { spacing, type IconName } from '../../themes';
@@ -35,14 +36,7 @@ function Overlay({ color, icon, title, detail, action, onClose, children }: Over
   const longestWordLength = Math.max(...title.split(' ').map((word) => word.length));
   const titleSize = Math.min(56, height * 0.07, (width - 96) / (longestWordLength * GLYPH_WIDTH_RATIO));
   useAnnouncement(`${title}. ${detail}`);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <View

@@ -23,6 +23,8 @@ interface MediaFieldProps {
   error?: string;
   /** Lets a form hold back its submission until the upload has finished. */
   onUploadingChange?: (isUploading: boolean) => void;
+  /** Called with the length of the video once its preview has loaded. */
+  onDurationLoad?: (durationSec: number) => void;
 }
 
 export function MediaField({
@@ -34,6 +36,7 @@ export function MediaField({
   hint,
   error,
   onUploadingChange,
+  onDurationLoad,
 }: MediaFieldProps) {
   const { t } = useTranslation(['builder', 'common']);
   const { files, openSettings } = useDevice();
@@ -61,7 +64,7 @@ export function MediaField({
   return (
     <Field label={label} hint={hint ?? limitText} error={error}>
       <View role="group" aria-label={label} style={value && !isSquare ? styles.column : styles.row}>
-        <MediaPreview kind={kind} url={value} isSquare={isSquare} />
+        <MediaPreview kind={kind} url={value} isSquare={isSquare} onDurationLoad={onDurationLoad} />
         {isUploading ? (
           <View style={styles.controls}>
             <View style={styles.progress}>

@@ -1,3 +1,4 @@
+import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
@@ -5,18 +6,26 @@ import { resolveMediaUrl } from '../../services/api';
 import type { MediaKind } from '../../services/media';
 import { Icon, MediaImage } from '../ui';
 
-function VideoPreview({ url }: { url: string }) {
+interface VideoPreviewProps {
+  url: string;
+  onDurationLoad?: (durationSec: number) => void;
+}
+
+function VideoPreview({ url, onDurationLoad }: VideoPreviewProps) {
   const player = useVideoPlayer(resolveMediaUrl(url));
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'readyToPlay') onDurationLoad?.(player.duration);
+  });
   return <VideoView player={player} nativeControls contentFit="contain" style={styles.video} />;
 }
 
-interface MediaPreviewProps {
+interface MediaPreviewProps extends Pick<VideoPreviewProps, 'onDurationLoad'> {
   kind: MediaKind;
   url: string | null;
   isSquare: boolean;
 }
 
-export function MediaPreview({ kind, url, isSquare }: MediaPreviewProps) {
+export function MediaPreview({ kind, url, isSquare, onDurationLoad }: MediaPreviewProps) {
   const { colors } = useTheme();
   const frameStyle = url && !isSquare ? styles.wideFrame : styles.squareFrame;
   return (
@@ -25,7 +34,7 @@ export function MediaPreview({ kind, url, isSquare }: MediaPreviewProps) {
         <Icon name={kind === 'image' ? 'image-plus' : 'movie-plus'} size={34} color="primary" />
       )}
       {url !== null && kind === 'image' && <MediaImage url={url} size="list" />}
-      {url !== null && kind === 'video' && <VideoPreview url={url} />}
+      {url !== null && kind === 'video' && <VideoPreview url={url} onDurationLoad={onDurationLoad} />}
     </View>
   );
 }

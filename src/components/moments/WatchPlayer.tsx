@@ -24,6 +24,7 @@ function Checkpoints({
   );
   const [choiceIndexes, setChoiceIndexes] = useState(savedIndexes);
   const [isAsking, setIsAsking] = useState(false);
+  const [hasVideoEnded, setHasVideoEnded] = useState(false);
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   const checkpoint = checkpoints[choiceIndexes.length];
   const resumeSec = checkpoints[savedIndexes.length - 1]?.atSec ?? 0;
@@ -43,7 +44,10 @@ function Checkpoints({
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (checkpoint && currentTime >= checkpoint.atSec) askQuestion();
   });
-  useEventListener(player, 'playToEnd', askQuestion);
+  useEventListener(player, 'playToEnd', () => {
+    setHasVideoEnded(true);
+    askQuestion();
+  });
 
   function answerQuestion(choiceIndex: number) {
     const nextIndexes = [...choiceIndexes, choiceIndex];
@@ -52,7 +56,7 @@ function Checkpoints({
     if (nextIndexes.length === checkpoints.length)
       controls.finishRound({ choiceIndexes: nextIndexes }, checkpoint?.atSec);
     // Checkpoints past the end of the video are asked one after another.
-    else if (player.currentTime < player.duration) {
+    else if (!hasVideoEnded && player.currentTime < player.duration) {
       setIsAsking(false);
       player.play();
     }

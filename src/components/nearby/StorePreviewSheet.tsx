@@ -1,8 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { NearbyStore } from '../../services/stores';
 import { categoryStyles, spacing } from '../../themes';
 import { AppText, IconButton, Panel, useAnnouncement, useBottomClearance } from '../ui';
@@ -13,16 +12,7 @@ export function StorePreviewSheet({ store, onClose }: { store: NearbyStore; onCl
   const { t } = useTranslation();
   const bottomInset = useBottomClearance();
   useAnnouncement(store.brandName);
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useHardwareBack(onClose);
 
   return (
     <BottomSheet

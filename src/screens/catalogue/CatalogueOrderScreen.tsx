@@ -1,9 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemOrderList } from '../../components/catalogue/ItemOrderList';
 import { OrderRow } from '../../components/catalogue/OrderRow';
-import { AppText, PagedList, QueryBoundary, Screen, ScreenHeader, SkeletonRows } from '../../components/ui';
+import { RenameCategoryDialog } from '../../components/catalogue/RenameCategoryDialog';
+import {
+  AppText,
+  IconButton,
+  PagedList,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+  SkeletonRows,
+} from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
-import { useCatalogue, useMoveCategory, type Catalogue } from '../../services/catalogue';
+import { useCatalogue, useMoveCategory } from '../../services/catalogue';
 import { spacing } from '../../themes';
 
 /** Orders the items of `category`, or the categories when the route names none and the store has several. */
@@ -12,9 +22,16 @@ export function CatalogueOrderScreen({ route, navigation }: ScreenProps<'Catalog
   const { t } = useTranslation(['catalogue', 'common']);
   const query = useCatalogue(storeId);
   const moveCategory = useMoveCategory(storeId);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const categories = query.data?.categories ?? [];
+  const category = categories.length === 1 ? categories[0]?.name : route.params.category;
 
-  function renderRows({ categories }: Catalogue) {
-    const category = categories.length === 1 ? categories[0]?.name : route.params.category;
+  function showRenamedCategory(name: string) {
+    setIsRenaming(false);
+    navigation.setParams({ category: name });
+  }
+
+  function renderRows() {
     if (category !== undefined) {
       const title = category || t(categories.length === 1 ? 'common:all' : 'uncategorized');
       return <ItemOrderList storeId={storeId} category={category} title={title} />;
@@ -46,11 +63,29 @@ export function CatalogueOrderScreen({ route, navigation }: ScreenProps<'Catalog
   return (
     <Screen
       layout="list"
-      header={<ScreenHeader title={t('tools.CatalogueOrder')} onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader
+          title={t('tools.CatalogueOrder')}
+          onBack={navigation.goBack}
+          trailing={
+            category ? (
+              <IconButton icon="pencil" label={t('order.rename')} onPress={() => setIsRenaming(true)} />
+            ) : undefined
+          }
+        />
+      }
     >
       <QueryBoundary query={query} skeleton={<SkeletonRows height={60} />}>
         {renderRows}
       </QueryBoundary>
+      {isRenaming && category ? (
+        <RenameCategoryDialog
+          storeId={storeId}
+          name={category}
+          onRenamed={showRenamedCategory}
+          onCancel={() => setIsRenaming(false)}
+        />
+      ) : null}
     </Screen>
   );
 }

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AvailabilitySwitch } from '../../components/catalogue/AvailabilitySwitch';
 import { CatalogueTools } from '../../components/catalogue/CatalogueTools';
 import { ItemBrowser } from '../../components/catalogue/ItemBrowser';
 import { ItemRow } from '../../components/catalogue/ItemRow';
-import { StoreSwitcher } from '../../components/catalogue/StoreSwitcher';
+import { StoreSwitcher } from '../../components/stores/StoreSwitcher';
 import { Button, EmptyState, IconButton, Screen, ScreenHeader } from '../../components/ui';
 import { useStoredState } from '../../hooks/useStoredState';
 import type { RootNavigation } from '../../navigation/types';
 import { useOwnedStores } from '../../services/partner';
+import { spacing } from '../../themes';
 
 export function PartnerCatalogueScreen() {
   const { t } = useTranslation('catalogue');
@@ -47,7 +49,14 @@ export function PartnerCatalogueScreen() {
             title={t('title')}
             trailing={<IconButton icon="plus" variant="primary" {...addItem} />}
           />
-          {stores.length > 1 && <StoreSwitcher stores={stores} store={store} onChange={selectStore} />}
+          {stores.length > 1 && (
+            <StoreSwitcher
+              stores={stores}
+              store={store}
+              onSelectStore={selectStore}
+              style={styles.switcher}
+            />
+          )}
         </>
       }
     >
@@ -87,3 +96,5 @@ export function PartnerCatalogueScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ switcher: { alignSelf: 'flex-start', marginVertical: -spacing.sm } });

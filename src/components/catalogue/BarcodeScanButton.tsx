@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useDevice } from '../../context/DeviceContext';
+import { usePermission } from '../../hooks/usePermission';
+import { AppText, Button, Dialog, IconButton } from '../ui';
+
+export function BarcodeScanButton({ onScan }: { onScan: (barcode: string) => void }) {
+  const { t } = useTranslation(['catalogue', 'common']);
+  const { camera } = useDevice();
+  const permission = usePermission(camera);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openScanner() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function acceptBarcode(barcode: string) {
+    setIsOpen(false);
+    onScan(barcode);
+  }
+
+  return (
+    <>
+      <IconButton variant="ghost" icon="barcode-scan" label={t('editor.scanBarcode')} onPress={openScanner} />
+      <Dialog visible={isOpen} title={t('editor.scanBarcode')} onClose={() => setIsOpen(false)}>
+        {permission.status === 'granted' ? (
+          <>
+            <camera.ScannerView codeKind="barcode" onScan={acceptBarcode} style={styles.camera} />
+            <AppText color="textMuted">{t('editor.scanBarcodeHint')}</AppText>
+          </>
+        ) : (
+          <>
+            <AppText color="textMuted">{t('scanner.permissionTitle')}</AppText>
+            <Button
+              icon="camera"
+              label={t(permission.status === 'blocked' ? 'common:openSettings' : 'scanner.allowCamera')}
+              onPress={() => void permission.request()}
+            />
+          </>
+        )}
+      </Dialog>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ camera: { aspectRatio: 3 / 2, overflow: 'hidden' } });
