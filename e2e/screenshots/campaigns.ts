@@ -1,23 +1,37 @@
 import type { SceneContext, Scene } from '../support/scenes';
-import { failRequests, stallRequests, stubResponse } from '../support/scenes';
+import { createRequestScenes, failRequests, stallRequests, stubResponse } from '../support/scenes';
 import { createBrand } from '../support/api';
 import { addCatalogueItems, openBuilder, openBuilderStep, publishDraft } from '../support/builder';
 
 const CAMPAIGN_LIST_PATH = /^\/brands\/[^/]+\/campaigns$/;
-const EDITED_FORMATS = ['fortune', 'tap', 'watch', 'quiz', 'survey', 'social', 'market', 'puzzle'] as const;
+const EDITED_FORMATS = [
+  'fortune',
+  'reveal',
+  'tap',
+  'watch',
+  'quiz',
+  'survey',
+  'social',
+  'market',
+  'puzzle',
+] as const;
 
 function waitForRows({ page, t }: SceneContext) {
   return page.getByText(t('campaigns:won'), { exact: true }).first().waitFor();
 }
 
-async function openCampaign({ page, t }: SceneContext, status: string) {
+async function pressCampaignRow({ page, t }: SceneContext, status: string) {
   const statusText = t(`campaigns:statuses.${status}`);
   await page.getByRole('radio', { name: statusText, exact: true }).click();
   await page
     .getByRole('button', { name: `, ${statusText},` })
     .first()
     .click();
-  await page.getByRole('button', { name: t('campaigns:actions.duplicate') }).waitFor();
+}
+
+async function openCampaign(context: SceneContext, status: string) {
+  await pressCampaignRow(context, status);
+  await context.page.getByRole('button', { name: context.t('campaigns:actions.duplicate') }).waitFor();
 }
 
 function createActionScene(name: string, labelKey: string): Scene {
@@ -42,6 +56,11 @@ const ownerScenes: Scene[] = [
   { name: 'list-error', prepare: ({ page }) => failRequests(page, CAMPAIGN_LIST_PATH) },
   { name: 'list-offline', run: (app) => waitForRows(app).then(app.goOffline) },
   { name: 'detail-live', run: (app) => openCampaign(app, 'live') },
+  ...createRequestScenes(
+    { name: 'detail', run: (app) => pressCampaignRow(app, 'live') },
+    /^\/campaigns\/[^/]+$/,
+  ),
+  { name: 'detail-offline', run: (app) => openCampaign(app, 'live').then(app.goOffline) },
   { name: 'detail-draft', run: (app) => openCampaign(app, 'draft') },
   { name: 'detail-ended', run: (app) => openCampaign(app, 'ended') },
   createActionScene('add-stock', 'campaigns:actions.addStock'),
@@ -73,6 +92,15 @@ const builderScenes: Scene[] = [
       await openBuilderStep(app, 'content');
     },
   })),
+  {
+    name: 'builder-offline',
+    run: async (app) => {
+      await openBuilder(app);
+      await app.goOffline();
+      await openBuilderStep(app, 'reward');
+      await app.page.getByRole('alert').waitFor();
+    },
+  },
   {
     name: 'builder-review',
     run: async (app) => {

@@ -1,5 +1,11 @@
 import { createBrand, getDemoUser } from '../support/api';
-import { failRequests, stallRequests, type Scene, type SceneContext } from '../support/scenes';
+import {
+  createRequestScenes,
+  failRequests,
+  stallRequests,
+  type Scene,
+  type SceneContext,
+} from '../support/scenes';
 
 async function getDemoCatalogue() {
   const owner = await getDemoUser('owner');
@@ -28,6 +34,20 @@ async function pressPartnerButtons({ t, openTab, pressButton }: SceneContext, ..
 function createPartnerScene(name: string, ...buttonKeys: string[]): Scene {
   return { name, account: 'owner', run: (context) => pressPartnerButtons(context, ...buttonKeys) };
 }
+
+async function openItemEditor({ openTab, page }: SceneContext) {
+  await openTab('PartnerCatalogue');
+  const { items } = await getDemoCatalogue();
+  await page.getByText(items[0].name, { exact: true }).last().click();
+}
+
+async function openCategory(context: SceneContext) {
+  await pressPartnerButtons(context, 'catalogue:tools.CatalogueOrder');
+  const { items } = await getDemoCatalogue();
+  await context.page.getByText(items[0].categoryName, { exact: true }).last().click();
+}
+
+const itemEditorScene: Scene = { name: 'edit-item', account: 'owner', run: openItemEditor };
 
 export const scenes: Scene[] = [
   {
@@ -60,6 +80,16 @@ export const scenes: Scene[] = [
   { name: 'scanner', path: '/c/000000000000', run: openScanner },
   { name: 'scanner-denied', path: '/c/000000000000', permissions: { camera: 'blocked' }, run: openScanner },
   createPartnerScene('partner'),
+  ...createRequestScenes(createPartnerScene('partner'), /\/catalogue$/),
+  {
+    name: 'partner-offline',
+    account: 'owner',
+    async run({ page, openTab, goOffline }) {
+      await openTab('PartnerCatalogue');
+      await page.getByRole('switch').first().waitFor();
+      await goOffline();
+    },
+  },
   {
     ...createPartnerScene('partner-empty'),
     account: 'new',
@@ -67,14 +97,15 @@ export const scenes: Scene[] = [
     prepare: async ({ user }) => user && createBrand(user),
   },
   createPartnerScene('new-item', 'catalogue:partner.addItem', 'save'),
+  itemEditorScene,
+  ...createRequestScenes(itemEditorScene, /\/items\/[^/]+$/),
+  createPartnerScene('new-item-barcode', 'catalogue:partner.addItem', 'catalogue:editor.scanBarcode'),
+  { name: 'order-items', account: 'owner', run: openCategory },
   {
-    name: 'edit-item',
+    name: 'order-rename',
     account: 'owner',
-    async run({ openTab, page }) {
-      await openTab('PartnerCatalogue');
-      const { items } = await getDemoCatalogue();
-      await page.getByText(items[0].name, { exact: true }).last().click();
-    },
+    run: (context) =>
+      openCategory(context).then(() => context.pressButton(context.t('catalogue:order.rename'))),
   },
   createPartnerScene('order', 'catalogue:tools.CatalogueOrder'),
   createPartnerScene('copy', 'catalogue:tools.CatalogueCopy'),

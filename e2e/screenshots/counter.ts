@@ -1,5 +1,13 @@
-import { failRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+import {
+  createRequestScenes,
+  failRequests,
+  stallRequests,
+  stubResponse,
+  type Scene,
+  type SceneContext,
+} from '../support/scenes';
 
+const LOG_PATH = /^\/stores\/.+\/redemptions$/;
 const MINUTE_MS = 60_000;
 const reward = {
   type: 'percent',
@@ -22,7 +30,7 @@ function stubLog({ page }: SceneContext) {
     createRedemption('771905', 24, true),
     createRedemption('302648', 51),
   ];
-  return stubResponse(page, /^\/stores\/.+\/redemptions$/, { items, nextCursor: null });
+  return stubResponse(page, LOG_PATH, { items, nextCursor: null });
 }
 
 async function scanValidCoupon({ page, scanQrCode }: SceneContext) {
@@ -38,10 +46,17 @@ function createRefusalScene(name: string, problem: object): Scene {
   };
 }
 
+const openLog = ({ t, pressButton }: SceneContext) => pressButton(t('counter:log.open'));
+
 const staffScenes: Scene[] = [
   { name: 'ready', prepare: stubLog },
   { name: 'typing', run: ({ t, pressButton }) => pressButton(t('counter:typeInstead')) },
   { name: 'camera-denied', permissions: { camera: 'blocked' } },
+  {
+    name: 'checking',
+    prepare: ({ page }) => stallRequests(page, '/redemptions/lookup'),
+    run: ({ scanQrCode }) => scanQrCode('perkade:demo'),
+  },
   { name: 'valid', run: scanValidCoupon },
   {
     name: 'redeemed',
@@ -77,11 +92,12 @@ const staffScenes: Scene[] = [
     },
   },
   { name: 'undo', prepare: stubLog, run: ({ t, pressButton }) => pressButton(t('counter:undo.action')) },
-  { name: 'log', prepare: stubLog, run: ({ t, pressButton }) => pressButton(t('counter:log.open')) },
+  { name: 'log', prepare: stubLog, run: openLog },
+  ...createRequestScenes({ name: 'log', run: openLog }, LOG_PATH),
   {
     name: 'log-empty',
-    prepare: ({ page }) => stubResponse(page, /^\/stores\/.+\/redemptions$/),
-    run: ({ t, pressButton }) => pressButton(t('counter:log.open')),
+    prepare: ({ page }) => stubResponse(page, LOG_PATH),
+    run: openLog,
   },
   {
     name: 'removed',
@@ -93,4 +109,7 @@ const staffScenes: Scene[] = [
   },
 ];
 
-export const scenes: Scene[] = staffScenes.map((scene) => ({ ...scene, account: 'staff' }));
+export const scenes: Scene[] = [
+  ...staffScenes.map((scene): Scene => ({ ...scene, account: 'staff' })),
+  { name: 'choose-store', account: 'owner', run: ({ t, pressButton }) => pressButton(t('campaigns:scan')) },
+];

@@ -1,4 +1,11 @@
-import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+import {
+  createRequestScenes,
+  failRequests,
+  stallRequests,
+  stubResponse,
+  type Scene,
+  type SceneContext,
+} from '../support/scenes';
 
 const STORE_LIST_PATH = /^\/brands\/[^/]+\/stores$/;
 const openStores = ({ openTab }: SceneContext) => openTab('Stores');
@@ -42,11 +49,21 @@ export const scenes: Scene[] = [
     run: openStores,
   },
   {
+    name: 'offline',
+    account: 'owner',
+    async run({ page, t, openTab, goOffline }) {
+      await openTab('Stores');
+      await page.getByRole('button', { name: t('stores:brand.edit') }).waitFor();
+      await goOffline();
+    },
+  },
+  {
     name: 'brand-editor',
     account: 'owner',
     run: (context) => pressFirstButton(context, `.*${context.t('stores:brand.edit')}.*`),
   },
   { name: 'editor', account: 'owner', run: openEditor },
+  ...createRequestScenes({ name: 'editor', account: 'owner', run: openEditor }, /^\/stores\/[^/]+$/),
   {
     name: 'hours',
     account: 'owner',
@@ -66,6 +83,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'staff', account: 'owner', run: openStaff },
+  ...createRequestScenes({ name: 'staff', account: 'owner', run: openStaff }, /\/staff$/),
   {
     name: 'staff-empty',
     account: 'owner',

@@ -58,6 +58,14 @@ export function failRequests(page: Page, path: string | RegExp, problem: object 
   );
 }
 
+/** The loading and error states of the screen that `scene` opens, which loads from `path`. */
+export function createRequestScenes(scene: Scene, path: string | RegExp): Scene[] {
+  return [
+    { ...scene, name: `${scene.name}-loading`, prepare: ({ page }) => stallRequests(page, path) },
+    { ...scene, name: `${scene.name}-error`, prepare: ({ page }) => failRequests(page, path) },
+  ];
+}
+
 /** Answers matching requests with `json`; by default an empty list. */
 export function stubResponse(
   page: Page,

@@ -82,7 +82,7 @@ export function useStoreOffers(storeId: string) {
   });
 }
 
-export function useOwnedStores(brandId: string, query: string) {
+export function useBrandStores(brandId: string, query: string) {
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: [...ownedStoresKey, brandId, query],

@@ -16,9 +16,9 @@ import {
 } from './save-items.js';
 import {
   CatalogueSchema,
+  CategoryNameSchema,
   CategoryPositionSchema,
   CategoryRenameSchema,
-  CategorySchema,
   CopyRequestSchema,
   ItemChangesSchema,
   ItemPageSchema,
@@ -133,7 +133,7 @@ export const catalogueRoutes = [
     summary: 'Rename a category; the new name must differ from those of the other categories',
     access: 'storeOwner',
     body: CategoryRenameSchema,
-    response: CategorySchema,
+    response: CategoryNameSchema,
     async handle({ context, params: { storeId }, body, now }) {
       await editCatalogue(context.pool, storeId, (transaction) =>
         renameCategory(transaction, storeId, body, now),

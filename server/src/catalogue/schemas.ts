@@ -99,9 +99,9 @@ export const ItemPositionSchema = z.object({
 
 export const CategoryPositionSchema = z.object({ name: shape.categoryName.min(1), index: IndexSchema });
 
-export const CategorySchema = z.object({ name: shape.categoryName.min(1) });
+export const CategoryNameSchema = z.object({ name: shape.categoryName.min(1) });
 
-export const CategoryRenameSchema = CategorySchema.extend({ newName: CategorySchema.shape.name });
+export const CategoryRenameSchema = CategoryNameSchema.extend({ newName: CategoryNameSchema.shape.name });
 
 export const CopyRequestSchema = z.object({
   sourceStoreId: IdSchema,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import { useCounter } from '../../hooks/useCounter';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { usePermission } from '../../hooks/usePermission';
 import type { Redemption } from '../../services/redemptions';
 import { spacing } from '../../themes';
@@ -43,6 +44,13 @@ export function Counter(props: StoreChoice & { exit: CounterExit }) {
     setTypedCode(null);
     resetCounter();
   }, [resetCounter]);
+
+  // Without this, the back button would close the app for staff. The outcome overlay has its own handler.
+  const isCancellable = state.step === 'valid' || (state.step === 'idle' && typedCode !== null);
+  const cancelUnlessConfirming = () => {
+    if (!progress.isConfirming) closeCoupon();
+  };
+  useHardwareBack(isCancellable ? cancelUnlessConfirming : undefined);
 
   const torch = isCameraOn ? { isOn: isTorchOn, onToggle: () => setIsTorchOn(!isTorchOn) } : undefined;
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import type { SearchArea } from '../../context/SearchAreaContext';
 import type { Position } from '../../device/types';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { NearbyStore } from '../../services/stores';
 import { spacing } from '../../themes';
 import { IconButton } from '../ui';
@@ -48,6 +49,7 @@ export function NearbyMap({
   const windowHeight = useWindowDimensions().height;
   // The enlarged map moves a pressed pin clear of its preview, and stays there when the preview closes.
   const [pressedPosition, setPressedPosition] = useState<Position>();
+  useHardwareBack(isExpanded && !selectedId ? () => onExpandedChange(false) : undefined);
   if (!MapView) return null;
 
   const markers = stores.map(({ id, lat, lng, brandName, category, liveCampaignCount }) => ({

@@ -17,8 +17,8 @@ import {
 } from '../../components/ui';
 import { useAppMode } from '../../context/AppModeContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useBrand, usePartner } from '../../services/partner';
-import { useOwnedStores } from '../../services/stores';
+import { useBrand, useOwnedStores } from '../../services/partner';
+import { useBrandStores } from '../../services/stores';
 
 const MIN_SEARCHABLE_STORE_COUNT = 8;
 
@@ -27,9 +27,9 @@ export function StoresScreen() {
   const navigation = useNavigation();
   const { setMode } = useAppMode();
   const brand = useBrand();
-  const storeCount = usePartner().data?.stores.filter((store) => store.role === 'owner').length ?? 0;
+  const storeCount = useOwnedStores().length;
   const [searchText, setSearchText] = useState('');
-  const stores = useOwnedStores(brand.id, useDebouncedValue(searchText.trim()));
+  const stores = useBrandStores(brand.id, useDebouncedValue(searchText.trim()));
   const openNewStore = () => navigation.navigate('StoreEditor');
 
   const header = (
