@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Campaign } from '../../services/campaigns';
 import { formatStyles, spacing } from '../../themes';
 import { AppText, Badge, Numeral, Panel, ProgressBar } from '../ui';
@@ -7,6 +7,7 @@ import { getStatusCaption, getWonCount, STATUS_COLORS } from './campaignStatus';
 
 export function CampaignRow({ campaign, onPress }: { campaign: Campaign; onPress?: () => void }) {
   const { t } = useTranslation('campaigns');
+  const isNarrow = useWindowDimensions().width < 360;
   const color = STATUS_COLORS[campaign.status];
   const title = campaign.title || t('untitled');
   const statusText = t(`statuses.${campaign.status}`);
@@ -23,16 +24,13 @@ export function CampaignRow({ campaign, onPress }: { campaign: Campaign; onPress
       <View style={styles.row}>
         <View style={styles.text}>
           <Badge label={statusText} icon={formatStyles[campaign.format].icon} color={color} />
-          <AppText variant="heading" size={23} numberOfLines={2}>
+          <AppText variant="heading" size={isNarrow ? 20 : 23} numberOfLines={3}>
             {title}
-          </AppText>
-          <AppText variant="label" color="textMuted">
-            {caption}
           </AppText>
         </View>
         <View style={styles.stock}>
           <View style={styles.fraction}>
-            <Numeral value={wonCount} size={stockTotal < 1000 ? 42 : 28} />
+            <Numeral value={wonCount} size={isNarrow || stockTotal >= 1000 ? 30 : 42} />
             <AppText variant="numeral" size={20}>{`/ ${stockTotal}`}</AppText>
           </View>
           <AppText variant="label" color="textMuted">
@@ -40,6 +38,9 @@ export function CampaignRow({ campaign, onPress }: { campaign: Campaign; onPress
           </AppText>
         </View>
       </View>
+      <AppText variant="label" color="textMuted" style={styles.caption}>
+        {caption}
+      </AppText>
       <ProgressBar value={wonCount / stockTotal} color={color} style={styles.progress} />
     </Panel>
   );
@@ -51,5 +52,6 @@ const styles = StyleSheet.create({
   text: { flex: 1, alignItems: 'flex-start', gap: 2 },
   stock: { alignItems: 'flex-end', justifyContent: 'center' },
   fraction: { direction: 'ltr', flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  caption: { marginTop: -spacing.xs },
   progress: { marginEnd: spacing.sm },
 });
