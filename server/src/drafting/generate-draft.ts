@@ -1,6 +1,7 @@
 import { getRedemptionFee } from '../billing/fees.js';
 import type { AppContext } from '../context.js';
 import type { Database } from '../database/query.js';
+import { queueImageWork } from '../media/images.js';
 import { getMediaPath, storeImage } from '../media/storage.js';
 import { createMoney } from '../money/currencies.js';
 import { shuffleItems } from '../random.js';
@@ -55,7 +56,7 @@ async function createArtwork(
     subjectPhotoPath: rewardItem?.imageUrl ? getMediaPath(context, rewardItem.imageUrl, 'list') : null,
     otherPhotoPaths: shuffleItems(context.random, otherUrls).map((url) => getMediaPath(context, url, 'list')),
   };
-  return storeImage(context, ownerId, await composeArtwork(source, context.random));
+  return storeImage(context, ownerId, await queueImageWork(() => composeArtwork(source, context.random)));
 }
 
 export async function generateDraft(

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../http/api-error.js';
 import type { ImageSize } from './schemas.js';
@@ -11,6 +12,9 @@ const SIZE_PIXELS: Record<ImageSize, number> = { thumbnail: 192, list: 640, full
 
 // Each upload is decoded once, so the operation cache would only hold memory and open files.
 sharp.cache(false);
+
+/** A decoded image takes tens of megabytes, so a burst of them waits in this queue. */
+export const queueImageWork = pLimit(2);
 
 function throwDamagedFileError(error: Error): never {
   throw new ApiError('file_damaged', `The image cannot be decoded: ${error.message.split('\n')[0]}`);

@@ -3,7 +3,7 @@ import { copyFile, mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import type { AppContext } from '../context.js';
 import { ApiError } from '../http/api-error.js';
-import { encodeImageSizes } from './images.js';
+import { encodeImageSizes, queueImageWork } from './images.js';
 import { deleteMediaRow, insertMedia } from './queries.js';
 import { ImageSizeSchema, type ImageSize, type Media } from './schemas.js';
 
@@ -53,7 +53,7 @@ export async function storeImage(
   source: string | Buffer,
 ): Promise<Media> {
   const url = `/media/${randomUUID()}.webp`;
-  const bytesBySize = await encodeImageSizes(source);
+  const bytesBySize = await queueImageWork(() => encodeImageSizes(source));
   await storeMedia(context, url, ownerId, async () => {
     for (const size of ImageSizeSchema.options) {
       await writeFile(getMediaPath(context, url, size), bytesBySize[size], { flush: true });
