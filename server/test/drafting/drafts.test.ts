@@ -173,6 +173,6 @@ test('the explanation states the expected wins, redemptions and cost', async () 
   });
 
   expect(explanation.replace(/\s/g, ' ')).toBe(
-    'With about 112 plays expected and a 50% chance to win, plan on 56 wins, 20 redemptions and TND 6.000 in fees.',
+    'Expected with a 50% chance to win. Plays: about 112, wins: 56, redemptions: 20, fees: 6.000 DT.',
   );
 });

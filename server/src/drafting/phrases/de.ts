@@ -24,15 +24,15 @@ export const germanPhrases: Phrases = {
     },
     survey: {
       hooks: ['Deine Meinung zählt', 'Hilf uns, besser zu werden', 'Sag uns, was du denkst'],
-      instructions: 'Beantworte drei kurze Fragen und der Gutschein gehört dir.',
+      instructions: 'Beantworte drei kurze Fragen und der Coupon gehört dir.',
     },
     social: {
-      hooks: ['Knack den Code', 'Das Geheimwort', 'Finde unseren Code'],
+      hooks: ['Knack den Code', 'Der Geheimcode', 'Finde unseren Code'],
       instructions: 'Finde unseren Geheimcode und gib ihn ein. Du hast drei Versuche.',
     },
     market: {
       hooks: ['Schau dich um', 'Stöbern und gewinnen', 'Unsere Lieblinge'],
-      instructions: 'Öffne ein paar Artikel aus unserem Katalog und der Gutschein gehört dir.',
+      instructions: 'Öffne ein paar Artikel aus unserem Katalog und der Coupon gehört dir.',
     },
     puzzle: {
       hooks: ['Setz das Bild zusammen', 'Neun Teile bis zum Ziel', 'Puzzeln und gewinnen'],
@@ -40,22 +40,22 @@ export const germanPhrases: Phrases = {
     },
   },
   title: (hook, reward) => `${hook} – ${reward}`,
-  percentOffPurchase: (percent) => `${percent} % auf deinen Einkauf`,
-  percentOffItem: (percent, item) => `${percent} % auf ${item}`,
+  percentOffPurchase: (percent) => `${percent} % auf deinen Einkauf`,
+  percentOffItem: (percent, item) => `${percent} % auf ${item}`,
   freeItem: (item) => `${item} gratis`,
   usualPrice: (brand, item, price) => `Bei ${brand} kostet „${item}“ sonst ${price}.`,
-  validAt: (brand) => `Zeig deinen Gutschein bei ${brand}.`,
-  secretCodeHint: 'Du findest den Code in unserem neuesten Beitrag oder an der Theke.',
+  validAt: (brand) => `Zeig deinen Coupon bei ${brand}.`,
+  secretCodeHint: 'Du findest den Code in unserem neuesten Post oder an der Theke.',
   categoryNames: {
     restaurant: 'Restaurant',
     cafe: 'Café',
     boutique: 'Boutique',
     beauty: 'Schönheitssalon',
-    retail: 'Laden',
+    retail: 'Einzelhandel',
   },
   quiz: {
     price: (store, item) => `Was kostet „${item}“ bei ${store}?`,
-    section: (item) => `In welcher Rubrik unseres Katalogs steht „${item}“?`,
+    section: (item) => `In welcher Kategorie unseres Katalogs steht „${item}“?`,
     cheapest: (store) => `Was davon ist bei ${store} am günstigsten?`,
     opening: (store) => `Wann öffnet ${store} montags?`,
     storeCount: (brand) => `Wie viele Filialen hat ${brand} auf Perkade?`,
@@ -89,5 +89,5 @@ export const germanPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `Bei etwa ${plays} Spielen und ${percent} % Gewinnchance kannst du mit ${wins} Gewinnen, ${redemptions} Einlösungen und ${cost} Gebühren rechnen.`,
+    `Prognose bei ${percent} % Gewinnchance. Spiele: etwa ${plays}, Gewinne: ${wins}, Einlösungen: ${redemptions}, Gebühren: ${cost}.`,
 };

@@ -32,7 +32,7 @@ export const englishPhrases: Phrases = {
     },
     market: {
       hooks: ['Take a look around', 'Browse and win', 'Meet our favourites'],
-      instructions: 'Open a few items of our catalogue and the coupon is yours.',
+      instructions: 'Open a few items in our catalogue and the coupon is yours.',
     },
     puzzle: {
       hooks: ['Piece it together', 'Nine tiles to go', 'Solve and win'],
@@ -83,5 +83,5 @@ export const englishPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `With about ${plays} plays expected and a ${percent}% chance to win, plan on ${wins} wins, ${redemptions} redemptions and ${cost} in fees.`,
+    `Expected with a ${percent}% chance to win. Plays: about ${plays}, wins: ${wins}, redemptions: ${redemptions}, fees: ${cost}.`,
 };

@@ -12,11 +12,11 @@ export const spanishPhrases: Phrases = {
     },
     tap: {
       hooks: ['Toca y gana', 'Dedos veloces', 'Vence al reloj'],
-      instructions: 'Llega a la meta antes de que se acabe el tiempo.',
+      instructions: 'Llega al objetivo antes de que se acabe el tiempo.',
     },
     watch: {
       hooks: ['Mira y gana', 'Entre bastidores', 'Dale al play'],
-      instructions: 'Mira nuestro vídeo y responde por el camino.',
+      instructions: 'Mira nuestro vídeo y responde sobre la marcha.',
     },
     quiz: {
       hooks: ['¿Nos conoces bien?', 'Quiz exprés', 'El quiz de los habituales'],
@@ -27,21 +27,21 @@ export const spanishPhrases: Phrases = {
       instructions: 'Responde tres preguntas rápidas y el cupón es tuyo.',
     },
     social: {
-      hooks: ['Descifra el código', 'La palabra secreta', 'Encuentra el código'],
+      hooks: ['Descifra el código', 'El código secreto', 'Encuentra el código'],
       instructions: 'Encuentra nuestro código secreto y escríbelo. Tienes tres intentos.',
     },
     market: {
       hooks: ['Date una vuelta', 'Explora y gana', 'Nuestros favoritos'],
-      instructions: 'Abre unos artículos de nuestro catálogo y el cupón es tuyo.',
+      instructions: 'Abre unos productos de nuestro catálogo y el cupón es tuyo.',
     },
     puzzle: {
-      hooks: ['Arma la imagen', 'Nueve piezas', 'Resuelve y gana'],
+      hooks: ['Recompón la imagen', 'Nueve piezas', 'Resuelve y gana'],
       instructions: 'Recompón la imagen antes de que se acabe el tiempo.',
     },
   },
   title: (hook, reward) => `${hook} – ${reward}`,
-  percentOffPurchase: (percent) => `−${percent} % en tu compra`,
-  percentOffItem: (percent, item) => `−${percent} % en ${item}`,
+  percentOffPurchase: (percent) => `−${percent} % en tu compra`,
+  percentOffItem: (percent, item) => `−${percent} % en ${item}`,
   freeItem: (item) => `${item} gratis`,
   usualPrice: (brand, item, price) => `En ${brand}, «${item}» suele costar ${price}.`,
   validAt: (brand) => `Muestra tu cupón en ${brand}.`,
@@ -55,10 +55,10 @@ export const spanishPhrases: Phrases = {
   },
   quiz: {
     price: (store, item) => `¿Cuánto cuesta «${item}» en ${store}?`,
-    section: (item) => `¿En qué sección de nuestro catálogo está «${item}»?`,
+    section: (item) => `¿En qué categoría de nuestro catálogo está «${item}»?`,
     cheapest: (store) => `¿Qué es lo más barato de esta lista en ${store}?`,
     opening: (store) => `¿A qué hora abre ${store} los lunes?`,
-    storeCount: (brand) => `¿Cuántos locales tiene ${brand} en Perkade?`,
+    storeCount: (brand) => `¿Cuántas tiendas tiene ${brand} en Perkade?`,
     category: (brand) => `¿Qué tipo de negocio es ${brand}?`,
   },
   survey: {
@@ -92,5 +92,5 @@ export const spanishPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `Con unas ${plays} partidas y un ${percent} % de probabilidad de ganar, cuenta con ${wins} premios, ${redemptions} canjes y ${cost} en comisiones.`,
+    `Previsión con un ${percent} % de probabilidad de ganar. Partidas: unas ${plays}, premios: ${wins}, canjes: ${redemptions}, comisiones: ${cost}.`,
 };

@@ -7,19 +7,19 @@ export const frenchPhrases: Phrases = {
       instructions: 'Tournez la roue une fois par jour et voyez où elle s’arrête.',
     },
     reveal: {
-      hooks: ['Grattez et gagnez', 'Que cache la carte ?', 'Votre carte chance'],
+      hooks: ['Grattez et gagnez', 'Que cache la carte ?', 'Votre carte chance'],
       instructions: 'Grattez la carte du jour pour découvrir ce qu’elle cache.',
     },
     tap: {
-      hooks: ['Tapez pour gagner', 'À vos doigts', 'Battez le chrono'],
+      hooks: ['Tapotez et gagnez', 'À vos doigts', 'Battez le chrono'],
       instructions: 'Atteignez l’objectif avant la fin du chrono.',
     },
     watch: {
       hooks: ['Regardez et gagnez', 'Dans nos coulisses', 'Lancez la vidéo'],
-      instructions: 'Regardez notre courte vidéo et répondez en chemin.',
+      instructions: 'Regardez notre courte vidéo et répondez aux questions.',
     },
     quiz: {
-      hooks: ['Vous nous connaissez ?', 'Quiz express', 'Le quiz des habitués'],
+      hooks: ['Vous nous connaissez ?', 'Quiz express', 'Le quiz des habitués'],
       instructions: 'Répondez à quelques questions sur nous.',
     },
     survey: {
@@ -27,7 +27,7 @@ export const frenchPhrases: Phrases = {
       instructions: 'Répondez à trois questions et le coupon est à vous.',
     },
     social: {
-      hooks: ['Trouvez le code', 'Le mot secret', 'Percez notre secret'],
+      hooks: ['Trouvez le code', 'Le code secret', 'Percez notre secret'],
       instructions: 'Trouvez notre code secret et saisissez-le. Vous avez trois essais.',
     },
     market: {
@@ -36,14 +36,14 @@ export const frenchPhrases: Phrases = {
     },
     puzzle: {
       hooks: ['Recomposez l’image', 'Neuf pièces à placer', 'Le puzzle gagnant'],
-      instructions: 'Reconstituez l’image avant la fin du temps.',
+      instructions: 'Reconstituez l’image avant la fin du chrono.',
     },
   },
   title: (hook, reward) => `${hook} – ${reward}`,
-  percentOffPurchase: (percent) => `−${percent} % sur votre achat`,
-  percentOffItem: (percent, item) => `${item} à −${percent} %`,
+  percentOffPurchase: (percent) => `−${percent} % sur votre achat`,
+  percentOffItem: (percent, item) => `${item} à −${percent} %`,
   freeItem: (item) => `${item} en cadeau`,
-  usualPrice: (brand, item, price) => `Chez ${brand}, « ${item} » coûte habituellement ${price}.`,
+  usualPrice: (brand, item, price) => `Chez ${brand}, « ${item} » coûte habituellement ${price}.`,
   validAt: (brand) => `Présentez votre coupon chez ${brand}.`,
   secretCodeHint: 'Cherchez le code dans notre dernière publication ou au comptoir.',
   categoryNames: {
@@ -54,40 +54,40 @@ export const frenchPhrases: Phrases = {
     retail: 'Magasin',
   },
   quiz: {
-    price: (store, item) => `Combien coûte « ${item} » à ${store} ?`,
-    section: (item) => `Dans quelle rubrique de notre catalogue se trouve « ${item} » ?`,
-    cheapest: (store) => `Quel article est le moins cher à ${store} ?`,
-    opening: (store) => `À quelle heure ouvre ${store} le lundi ?`,
-    storeCount: (brand) => `Combien d’adresses ${brand} compte sur Perkade ?`,
-    category: (brand) => `Quel type de commerce est ${brand} ?`,
+    price: (store, item) => `Combien coûte « ${item} » chez ${store} ?`,
+    section: (item) => `Dans quelle catégorie de notre catalogue se trouve « ${item} » ?`,
+    cheapest: (store) => `Quel article est le moins cher chez ${store} ?`,
+    opening: (store) => `À quelle heure ouvre ${store} le lundi ?`,
+    storeCount: (brand) => `Combien de commerces l’enseigne ${brand} compte-t-elle sur Perkade ?`,
+    category: (brand) => `Quel type de commerce est ${brand} ?`,
   },
   survey: {
-    rating: (brand) => `Quelle note donnez-vous à ${brand} ?`,
-    favourite: 'Qu’est-ce qui vous tente le plus ?',
+    rating: (brand) => `Quelle note donnez-vous à l’enseigne ${brand} ?`,
+    favourite: 'Qu’est-ce qui vous tente le plus ?',
     frequency: {
-      text: 'À quelle fréquence venez-vous nous voir ?',
+      text: 'À quelle fréquence venez-vous nous voir ?',
       choices: ['Chaque semaine', 'Chaque mois', 'De temps en temps', 'Pas encore'],
     },
     byCategory: {
       restaurant: {
-        text: 'Quand préférez-vous aller au restaurant ?',
+        text: 'Quand préférez-vous aller au restaurant ?',
         choices: ['Le midi', 'Le soir', 'Le week-end'],
       },
-      cafe: { text: 'Quand faites-vous votre pause ?', choices: ['Le matin', 'L’après-midi', 'Le soir'] },
+      cafe: { text: 'Quand faites-vous votre pause ?', choices: ['Le matin', 'L’après-midi', 'Le soir'] },
       boutique: {
-        text: 'Qu’est-ce qui compte le plus pour un vêtement ?',
+        text: 'Qu’est-ce qui compte le plus pour un vêtement ?',
         choices: ['Le style', 'La qualité', 'Le prix'],
       },
       beauty: {
-        text: 'Quand aimeriez-vous prendre rendez-vous ?',
+        text: 'Quand aimeriez-vous prendre rendez-vous ?',
         choices: ['Le matin en semaine', 'Après le travail', 'Le week-end'],
       },
       retail: {
-        text: 'Qu’est-ce qui compte le plus pour vos courses ?',
+        text: 'Qu’est-ce qui compte le plus pour vos courses ?',
         choices: ['Les petits prix', 'Le choix', 'Une caisse rapide'],
       },
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `Avec environ ${plays} parties et ${percent} % de chances de gagner, prévoyez ${wins} coupons gagnés, ${redemptions} utilisés et ${cost} de frais.`,
+    `Prévision avec ${percent} % de chances de gain. Parties : environ ${plays}, gains : ${wins}, coupons utilisés : ${redemptions}, frais : ${cost}.`,
 };

@@ -7,7 +7,7 @@ export const russianPhrases: Phrases = {
       instructions: 'Крутите колесо раз в день и смотрите, где оно остановится.',
     },
     reveal: {
-      hooks: ['Сотрите и выиграйте', 'Что под фольгой?', 'Ваша счастливая карта'],
+      hooks: ['Сотрите и выиграйте', 'Что под фольгой?', 'Ваша счастливая карточка'],
       instructions: 'Сотрите защитный слой и узнайте, что под ним.',
     },
     tap: {
@@ -27,12 +27,12 @@ export const russianPhrases: Phrases = {
       instructions: 'Ответьте на три коротких вопроса — и купон ваш.',
     },
     social: {
-      hooks: ['Разгадайте код', 'Секретное слово', 'Найдите наш код'],
+      hooks: ['Разгадайте код', 'Секретный код', 'Найдите наш код'],
       instructions: 'Найдите наш секретный код и введите его. У вас три попытки.',
     },
     market: {
       hooks: ['Загляните к нам', 'Листайте и выигрывайте', 'Наши хиты'],
-      instructions: 'Откройте несколько позиций каталога — и купон ваш.',
+      instructions: 'Откройте несколько товаров в каталоге — и купон ваш.',
     },
     puzzle: {
       hooks: ['Соберите картинку', 'Девять деталей', 'Пазл с призом'],
@@ -40,12 +40,12 @@ export const russianPhrases: Phrases = {
     },
   },
   title: (hook, reward) => `${hook} — ${reward}`,
-  percentOffPurchase: (percent) => `скидка ${percent}% на покупку`,
-  percentOffItem: (percent, item) => `${item}: −${percent}%`,
+  percentOffPurchase: (percent) => `скидка ${percent} % на покупку`,
+  percentOffItem: (percent, item) => `${item}: −${percent} %`,
   freeItem: (item) => `${item} в подарок`,
-  usualPrice: (brand, item, price) => `Обычная цена позиции «${item}» в «${brand}» — ${price}.`,
-  validAt: (brand) => `Покажите купон в «${brand}».`,
-  secretCodeHint: 'Ищите код в нашей последней публикации или у кассы.',
+  usualPrice: (brand, item, price) => `Обычная цена товара «${item}» в заведении «${brand}» — ${price}.`,
+  validAt: (brand) => `Покажите купон в заведении «${brand}».`,
+  secretCodeHint: 'Ищите код в нашем последнем посте или у кассы.',
   categoryNames: {
     restaurant: 'Ресторан',
     cafe: 'Кафе',
@@ -54,16 +54,16 @@ export const russianPhrases: Phrases = {
     retail: 'Магазин',
   },
   quiz: {
-    price: (store, item) => `Сколько стоит «${item}» в «${store}»?`,
-    section: (item) => `В каком разделе нашего каталога находится «${item}»?`,
-    cheapest: (store) => `Что из этого дешевле всего в «${store}»?`,
-    opening: (store) => `Во сколько «${store}» открывается по понедельникам?`,
-    storeCount: (brand) => `Сколько точек у «${brand}» в Perkade?`,
-    category: (brand) => `Что такое «${brand}»?`,
+    price: (store, item) => `Сколько стоит «${item}» в заведении «${store}»?`,
+    section: (item) => `В какой категории нашего каталога находится «${item}»?`,
+    cheapest: (store) => `Что из этого дешевле всего в заведении «${store}»?`,
+    opening: (store) => `Во сколько заведение «${store}» открывается по понедельникам?`,
+    storeCount: (brand) => `Сколько точек у бренда «${brand}» в Perkade?`,
+    category: (brand) => `Что за заведение «${brand}»?`,
   },
   survey: {
-    rating: (brand) => `Как вы оцените «${brand}»?`,
-    favourite: 'Что вам хочется больше всего?',
+    rating: (brand) => `Как вы оцените заведение «${brand}»?`,
+    favourite: 'Чего вам хочется больше всего?',
     frequency: {
       text: 'Как часто вы у нас бываете?',
       choices: ['Каждую неделю', 'Каждый месяц', 'Время от времени', 'Пока ни разу'],
@@ -83,5 +83,5 @@ export const russianPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `При шансе на выигрыш ${percent}% ожидается: игр — около ${plays}, выигрышей — ${wins}, погашений — ${redemptions}, комиссия — ${cost}.`,
+    `При шансе на выигрыш ${percent} % ожидается: игр — около ${plays}, выигрышей — ${wins}, погашений — ${redemptions}, комиссия — ${cost}.`,
 };

@@ -24,8 +24,8 @@ export const chinesePhrases: Phrases = {
       instructions: '回答三个小问题，优惠券就是你的。',
     },
     social: {
-      hooks: ['破解暗号', '说出口令', '寻找神秘口令'],
-      instructions: '找到我们的口令并输入，你有三次机会。',
+      hooks: ['破解暗号', '对上暗号', '寻找神秘暗号'],
+      instructions: '找到我们的暗号并输入，你有三次机会。',
     },
     market: {
       hooks: ['进店逛一逛', '边逛边赢', '店里的招牌'],
@@ -39,7 +39,7 @@ export const chinesePhrases: Phrases = {
   freeItem: (item) => `免费送${item}`,
   usualPrice: (brand, item, price) => `${brand}的“${item}”原价 ${price}。`,
   validAt: (brand) => `请在${brand}出示优惠券。`,
-  secretCodeHint: '口令就在我们最新的动态里，柜台也能找到。',
+  secretCodeHint: '暗号就在我们最新的帖子里，收银台也能找到。',
   categoryNames: { restaurant: '餐厅', cafe: '咖啡馆', boutique: '精品店', beauty: '美容院', retail: '商店' },
   quiz: {
     price: (store, item) => `${store}的“${item}”多少钱？`,
@@ -62,5 +62,5 @@ export const chinesePhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `预计约有 ${plays} 次参与，按 ${percent}% 的中奖率，将送出 ${wins} 张券、核销 ${redemptions} 张，费用约 ${cost}。`,
+    `预计约有 ${plays} 次参与，按 ${percent}% 的中奖率，将送出 ${wins} 张券、核销 ${redemptions} 张，服务费约 ${cost}。`,
 };
