@@ -19,15 +19,15 @@ const MESSAGES: Record<Locale, (names: InvitationNames) => { subject: string; pa
   fr: ({ brandName, storeName }) => ({
     subject: `Rejoignez l’équipe ${brandName} sur Perkade`,
     paragraphs: [
-      `${brandName} vous invite dans l’équipe de ${storeName} pour valider les coupons des clients en caisse.`,
-      'Installez Perkade, connectez-vous avec cette adresse e-mail, puis ouvrez Profil et passez en mode partenaire.',
+      `${brandName} vous invite dans l’équipe du commerce « ${storeName} » pour valider les coupons des clients en caisse.`,
+      'Installez Perkade, connectez-vous avec cette adresse e-mail, puis ouvrez « Profil » et passez en mode partenaire.',
       'Si vous n’y travaillez pas, ignorez simplement cet e-mail.',
     ],
   }),
   ar: ({ brandName, storeName }) => ({
     subject: `انضم إلى فريق ${brandName} على Perkade`,
     paragraphs: [
-      `أضافك ${brandName} إلى فريق فرع ${storeName} لتتمكن من قبول قسائم الزبائن عند الدفع.`,
+      `أضافتك علامة ${brandName} إلى فريق فرع ${storeName} لتتمكن من قبول قسائم الزبائن عند الدفع.`,
       'ثبّت تطبيق Perkade وسجّل الدخول بهذا البريد، ثم افتح «حسابي» وانتقل إلى وضع الشريك.',
       'إذا كنت لا تعمل هناك فيمكنك تجاهل هذه الرسالة.',
     ],
@@ -35,7 +35,7 @@ const MESSAGES: Record<Locale, (names: InvitationNames) => { subject: string; pa
   es: ({ brandName, storeName }) => ({
     subject: `Únete al equipo de ${brandName} en Perkade`,
     paragraphs: [
-      `${brandName} te ha añadido al personal de ${storeName} para que canjees los cupones de los clientes en caja.`,
+      `${brandName} te ha añadido al equipo de ${storeName} para que canjees los cupones de los clientes en caja.`,
       'Instala Perkade, inicia sesión con este correo, abre Perfil y cambia al modo socio.',
       'Si no trabajas allí, puedes ignorar este correo.',
     ],
@@ -51,16 +51,16 @@ const MESSAGES: Record<Locale, (names: InvitationNames) => { subject: string; pa
   ru: ({ brandName, storeName }) => ({
     subject: `Приглашение в команду «${brandName}» в Perkade`,
     paragraphs: [
-      `Вас добавили в команду «${brandName}», точка «${storeName}». Теперь вы можете принимать купоны на кассе.`,
+      `Вас добавили в команду «${brandName}», точка «${storeName}». Теперь вы можете погашать купоны на кассе.`,
       'Установите Perkade, войдите с этим адресом, откройте «Профиль» и включите режим партнёра.',
       'Если вы там не работаете, просто не обращайте внимания на это письмо.',
     ],
   }),
   zh: ({ brandName, storeName }) => ({
-    subject: `${brandName} 邀请你加入 Perkade 团队`,
+    subject: `邀请你在 Perkade 加入 ${brandName} 团队`,
     paragraphs: [
-      `${brandName} 已将你添加为「${storeName}」的店员，你可以在收银台核销顾客的优惠券。`,
-      '请安装 Perkade，用此邮箱登录，然后在个人页面切换到商家模式。',
+      `${brandName} 已将你添加为“${storeName}”的店员，你可以在收银台核销顾客的优惠券。`,
+      '请安装 Perkade，用此邮箱登录，然后在“我的”中切换到商家模式。',
       '如果你不在该店工作，请忽略此邮件。',
     ],
   }),

@@ -8,7 +8,7 @@ export const de: LegalTexts = {
     sections: [
       {
         heading: 'Was wir speichern',
-        body: 'Deine E-Mail-Adresse, Name, Nutzername, Sprache und Land sowie Wohngegend und Altersgruppe, wenn du sie angibst. Deine Spiele, Umfrageantworten, Coupons, Übertragungen, Einkaufsliste, Besuche, Meldungen und gesehenen Angebote. Bei Partnern auch Marke, Filialen, Katalog, Uploads und Rechnungen. Kartennummern erreichen uns nie.',
+        body: 'Deine E-Mail-Adresse, Name, Nutzername, Sprache und Land sowie Wohngegend und Altersgruppe, wenn du sie angibst. Deine Spiele, Umfrageantworten, Coupons, verschenkten Coupons, Einkaufsliste, Besuche, Meldungen und gesehenen Angebote. Bei Partnern auch Marke, Filialen, Katalog, Uploads und Rechnungen. Kartennummern erreichen uns nie.',
       },
       {
         heading: 'Wozu',
@@ -20,7 +20,7 @@ export const de: LegalTexts = {
       },
       {
         heading: 'Was andere sehen',
-        body: 'Marken sehen Zahlen, nie deine Identität. Gruppen unter 10 Personen werden ausgeblendet. An der Kasse ist nur die Prämie zu sehen. Bei einer Übertragung sehen beide Seiten Name und Nutzername der anderen.',
+        body: 'Marken sehen Zahlen, nie deine Identität. Gruppen unter 10 Personen werden ausgeblendet. An der Kasse ist nur der Gewinn zu sehen. Beim Verschenken sehen beide Seiten Name und Nutzername der anderen.',
       },
       {
         heading: 'Wer uns hilft',
@@ -28,7 +28,7 @@ export const de: LegalTexts = {
       },
       {
         heading: 'Wie lange',
-        body: 'Bis du dein Konto löschst. Einlösungen, Übertragungen und Rechnungen bleiben danach ohne Bezug zu dir erhalten. Ein verschlüsselter Fingerabdruck deiner E-Mail-Adresse bleibt 24 Stunden nach deinem letzten Spiel, damit das Tageslimit gilt, und wird dann entfernt.',
+        body: 'Bis du dein Konto löschst. Einlösungen, Schenkungen und Rechnungen bleiben danach ohne Bezug zu dir erhalten. Ein verschlüsselter Fingerabdruck deiner E-Mail-Adresse bleibt 24 Stunden nach deinem letzten Spiel, damit das Tageslimit gilt, und wird dann entfernt.',
       },
       {
         heading: 'Deine Rechte',
@@ -46,7 +46,7 @@ export const de: LegalTexts = {
       },
       {
         heading: 'Wer veranstaltet',
-        body: 'Die im Angebot genannte Marke ist Veranstalterin und bezahlt die Prämien. Apple und Google sind keine Sponsoren und in keiner Weise beteiligt.',
+        body: 'Die im Angebot genannte Marke ist Veranstalterin und bezahlt die Gewinne. Apple und Google sind keine Sponsoren und in keiner Weise beteiligt.',
       },
       {
         heading: 'So gewinnst du',
@@ -58,7 +58,7 @@ export const de: LegalTexts = {
       },
       {
         heading: 'Coupon verschenken',
-        body: 'Ein aktiver Coupon lässt sich einmal an ein anderes Mitglied übertragen. Er behält sein Ablaufdatum und bekommt einen neuen Code. Coupons dürfen nicht verkauft werden.',
+        body: 'Ein aktiver Coupon lässt sich einmal an ein anderes Mitglied verschenken. Er behält sein Ablaufdatum und bekommt einen neuen Code. Coupons dürfen nicht verkauft werden.',
       },
       {
         heading: 'Fair spielen',
@@ -72,7 +72,7 @@ export const de: LegalTexts = {
     sections: [
       {
         heading: 'In der App',
-        body: 'Öffne das Profil, wähle Konto löschen und bestätige zweimal. Die Löschung gilt sofort und ist endgültig. Für eine Kopie wähle vorher Daten exportieren.',
+        body: 'Öffne das Profil, wähle „Konto löschen“ und bestätige zweimal. Die Löschung gilt sofort und ist endgültig. Für eine Kopie wähle vorher „Daten exportieren“.',
       },
       {
         heading: 'Ohne die App',
@@ -84,7 +84,7 @@ export const de: LegalTexts = {
       },
       {
         heading: 'Was bleibt',
-        body: 'Anonyme Summen, Einlösungen, Übertragungen und Rechnungen ohne Bezug zu dir. Ein verschlüsselter Fingerabdruck deiner E-Mail-Adresse bleibt 24 Stunden nach deinem letzten Spiel und wird dann entfernt.',
+        body: 'Anonyme Summen, Einlösungen, Schenkungen und Rechnungen ohne Bezug zu dir. Ein verschlüsselter Fingerabdruck deiner E-Mail-Adresse bleibt 24 Stunden nach deinem letzten Spiel und wird dann entfernt.',
       },
     ],
   },

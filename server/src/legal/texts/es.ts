@@ -54,7 +54,7 @@ export const es: LegalTexts = {
       },
       {
         heading: 'Tu cupón',
-        body: 'El cupón llega a tu Cartera al instante. Se usa una vez, en las tiendas indicadas, antes de que caduque y con las condiciones mostradas. No se cambia por dinero. Sigue siendo válido si la oferta termina, salvo que la marca cierre su cuenta.',
+        body: 'El cupón llega a tu cartera al instante. Se usa una vez, en las tiendas indicadas, antes de que caduque y con las condiciones mostradas. No se cambia por dinero. Sigue siendo válido si la oferta termina, salvo que la marca cierre su cuenta.',
       },
       {
         heading: 'Regalar un cupón',
@@ -80,7 +80,7 @@ export const es: LegalTexts = {
       },
       {
         heading: 'Qué se elimina',
-        body: 'Tu perfil, partidas, lista, visitas, archivos y cupones sin usar. Los cupones que regalaste siguen siendo válidos. Si tienes una marca, sus campañas terminan, sus tiendas cierran y los cupones de sus clientes se anulan. Antes hay que saldar los cargos pendientes.',
+        body: 'Tu perfil, partidas, lista, visitas, archivos y cupones sin usar. Los cupones que regalaste siguen siendo válidos. Si tienes una marca, sus campañas terminan, sus tiendas cierran y los cupones de sus clientes se anulan. Antes hay que pagar las comisiones pendientes.',
       },
       {
         heading: 'Qué queda',

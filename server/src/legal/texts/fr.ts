@@ -4,15 +4,15 @@ export const fr: LegalTexts = {
   privacy: {
     title: 'Confidentialité',
     summary:
-      'Nous ne vendons jamais vos données. Les marques ne voient que des totaux anonymes. Vous pouvez tout exporter ou supprimer depuis l’application.',
+      'Nous ne vendons jamais vos données. Les enseignes ne voient que des totaux anonymes. Vous pouvez tout exporter ou supprimer depuis l’appli.',
     sections: [
       {
         heading: 'Ce que nous conservons',
-        body: 'Votre e-mail, nom, pseudo, langue et pays, ainsi que votre quartier et votre tranche d’âge si vous les indiquez. Vos parties, réponses aux sondages, coupons, transferts, liste de courses, visites, signalements et les offres vues. Pour les partenaires, aussi la marque, ses boutiques, son catalogue, ses fichiers et ses factures. Aucun numéro de carte ne nous parvient.',
+        body: 'Votre e-mail, nom, pseudo, langue et pays, ainsi que votre quartier et votre tranche d’âge si vous les indiquez. Vos parties, réponses aux sondages, coupons, transferts, liste de courses, visites, signalements et les offres vues. Pour les partenaires, aussi l’enseigne, ses commerces, son catalogue, ses fichiers et ses factures. Aucun numéro de carte ne nous parvient.',
       },
       {
         heading: 'Pourquoi',
-        body: 'Pour fournir le service auquel vous êtes inscrit : vous connecter, classer les offres, émettre et valider les coupons, facturer les partenaires. Nous les utilisons aussi pour empêcher la triche. Tout est chiffré pendant le transfert.',
+        body: 'Pour fournir le service que vous avez choisi : vous connecter, classer les offres, émettre et valider les coupons, facturer les partenaires. Nous les utilisons aussi pour empêcher la triche. Tout est chiffré pendant la transmission.',
       },
       {
         heading: 'Votre position',
@@ -20,7 +20,7 @@ export const fr: LegalTexts = {
       },
       {
         heading: 'Ce que voient les autres',
-        body: 'Les marques voient des chiffres, jamais votre identité. Les groupes de moins de 10 personnes sont masqués. En caisse, le personnel ne voit que la récompense. Lors d’un transfert, l’expéditeur et le destinataire voient le nom et le pseudo de l’autre.',
+        body: 'Les enseignes voient des chiffres, jamais votre identité. Les groupes de moins de 10 personnes sont masqués. En caisse, le personnel ne voit que la récompense. Lors d’un transfert, l’expéditeur et le destinataire voient le nom et le pseudo de l’autre.',
       },
       {
         heading: 'Nos prestataires',
@@ -32,7 +32,7 @@ export const fr: LegalTexts = {
       },
       {
         heading: 'Vos droits',
-        body: 'Dans Profil, vous pouvez corriger vos informations, exporter vos données et supprimer votre compte. Vous pouvez aussi vous opposer à un traitement en nous écrivant, ou saisir votre autorité de protection des données.',
+        body: 'Dans « Profil », vous pouvez corriger vos informations, exporter vos données et supprimer votre compte. Vous pouvez aussi vous opposer à un traitement en nous écrivant, ou saisir votre autorité de protection des données.',
       },
     ],
   },
@@ -46,41 +46,41 @@ export const fr: LegalTexts = {
       },
       {
         heading: 'Qui organise',
-        body: 'La marque indiquée sur une offre en est l’organisatrice et finance les récompenses. Apple et Google ne parrainent pas ces jeux et n’y participent d’aucune manière.',
+        body: 'L’enseigne indiquée sur une offre en est l’organisatrice et finance les récompenses. Apple et Google ne parrainent pas ces jeux et n’y participent d’aucune manière.',
       },
       {
         heading: 'Comment gagner',
-        body: 'Chaque offre affiche son défi, les chances, le stock restant, les dates et les boutiques avant la partie. Notre serveur décide du résultat : le défi doit être réussi à temps, le tirage suit les chances annoncées et il doit rester un coupon.',
+        body: 'Chaque offre affiche son défi, les chances, le stock restant, les dates et les commerces avant la partie. Notre serveur décide du résultat : le défi doit être réussi à temps, le tirage suit les chances annoncées et il doit rester un coupon.',
       },
       {
         heading: 'Votre coupon',
-        body: 'Le coupon arrive aussitôt dans vos coupons. Il s’utilise une fois, dans les boutiques indiquées, avant son expiration et aux conditions affichées. Il n’est pas échangeable contre de l’argent. Il reste valable si l’offre se termine, sauf si la marque ferme son compte.',
+        body: 'Le coupon apparaît aussitôt dans l’onglet « Coupons ». Il s’utilise une fois, dans les commerces indiqués, avant son expiration et aux conditions affichées. Il n’est pas échangeable contre de l’argent. Il reste valable si l’offre se termine, sauf si l’enseigne ferme son compte.',
       },
       {
         heading: 'Offrir un coupon',
-        body: 'Un coupon actif peut être transféré une fois à un autre membre. Il garde sa date d’expiration et reçoit un nouveau code. La vente de coupons est interdite.',
+        body: 'Un coupon actif peut être offert une fois à un autre membre. Il garde sa date d’expiration et reçoit un nouveau code. La vente de coupons est interdite.',
       },
       {
         heading: 'Jeu loyal',
-        body: 'Le jeu automatisé et les comptes multiples sont interdits. Les offres trompeuses, choquantes ou illégales sont retirées. Depuis la page d’une offre, vous pouvez la signaler ou masquer sa marque.',
+        body: 'Le jeu automatisé et les comptes multiples sont interdits. Les offres trompeuses, choquantes ou illégales sont retirées. Depuis la page d’une offre, vous pouvez la signaler ou masquer son enseigne.',
       },
     ],
   },
   deletion: {
     title: 'Supprimer votre compte',
-    summary: 'Vous pouvez supprimer votre compte Perkade et ses données à tout moment, depuis l’application.',
+    summary: 'Vous pouvez supprimer votre compte Perkade et ses données à tout moment, depuis l’appli.',
     sections: [
       {
-        heading: 'Dans l’application',
-        body: 'Ouvrez Profil, choisissez Supprimer le compte et confirmez deux fois. La suppression est immédiate et définitive. Pour garder une copie, choisissez d’abord Exporter mes données.',
+        heading: 'Dans l’appli',
+        body: 'Ouvrez « Profil », choisissez « Supprimer le compte » et confirmez deux fois. La suppression est immédiate et définitive. Pour garder une copie, choisissez d’abord « Exporter mes données ».',
       },
       {
-        heading: 'Sans l’application',
+        heading: 'Sans l’appli',
         body: 'Écrivez au contact ci-dessous depuis l’adresse e-mail de votre compte, et nous le supprimerons pour vous.',
       },
       {
         heading: 'Ce qui est supprimé',
-        body: 'Votre profil, vos parties, votre liste, vos visites, vos fichiers et vos coupons non utilisés. Les coupons offerts restent valables. Si vous possédez une marque, ses campagnes s’arrêtent, ses boutiques ferment et les coupons de ses clients sont annulés. Les frais impayés doivent d’abord être réglés.',
+        body: 'Votre profil, vos parties, votre liste, vos visites, vos fichiers et vos coupons non utilisés. Les coupons offerts restent valables. Si vous possédez une enseigne, ses campagnes s’arrêtent, ses commerces ferment et les coupons de ses clients sont annulés. Les frais impayés doivent d’abord être réglés.',
       },
       {
         heading: 'Ce qui reste',
