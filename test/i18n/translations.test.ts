@@ -69,3 +69,12 @@ test('selects all six Arabic plural forms', () => {
   const suffixes = [0, 1, 2, 3, 11, 100].map((count) => i18n.services.pluralResolver.getSuffix('ar', count));
   expect(suffixes).toEqual(['_zero', '_one', '_two', '_few', '_many', '_other']);
 });
+
+test('Arabic texts isolate inserted names, whose direction is unknown', () => {
+  const unisolatedNamePattern = /(?<!\u2068)\{\{(name|brand|stores?|item|city)\}\}/;
+  expect(listTexts(resources.ar).filter(([, text]) => unisolatedNamePattern.test(text))).toEqual([]);
+});
+
+test('French texts have no breaking space beside punctuation', () => {
+  expect(listTexts(resources.fr).filter(([, text]) => / [:;?!%»]|« /.test(text))).toEqual([]);
+});
