@@ -152,6 +152,13 @@ describe('round', () => {
     expect(getSubmissions()).toEqual([{ answers: { tapCount: 6 } }]);
   });
 
+  it('leaves the result of a play that a link opened in Partner mode', async () => {
+    const { navigation } = await startMoment({ format: 'reveal' }, createLoss('draw_lost'), 'partner');
+    pressButton('Reveal it all');
+    fireEvent.press(await screen.findByRole('button', { name: 'Back to offers' }));
+    expect(navigation.getCurrentRoute()?.name).toBe('Previous');
+  });
+
   it('asks before a back action leaves the game', async () => {
     const { navigation } = await startMoment({ format: 'fortune' });
     act(() => navigation.goBack());

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { AppMode } from '../../src/context/AppModeContext';
 import { MomentScreen } from '../../src/screens/moments/MomentScreen';
 import type { Challenge } from '../../src/services/plays';
 import { createOffer } from '../feed/fixtures';
@@ -12,7 +13,7 @@ export const pressButton = (name: string) => fireEvent.press(screen.getByRole('b
 export const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Renders a moment and starts it. The server answers its finish with `outcome`. */
-export async function startMoment(challenge: Challenge, outcome: object = WIN) {
+export async function startMoment(challenge: Challenge, outcome: object = WIN, mode: AppMode = 'buyer') {
   const offer = createOffer({
     format: challenge.format,
     videoUrl: 'videoUrl' in challenge ? challenge.videoUrl : null,
@@ -26,6 +27,7 @@ export async function startMoment(challenge: Challenge, outcome: object = WIN) {
     remainingMs: 45_000,
   };
   const rendered = await renderScreen(MomentScreen, {
+    mode,
     params: { campaignId: offer.id },
     routes: { 'GET /offers/{id}': offer, 'POST /campaigns/{id}/plays': play, [FINISH_ROUTE]: outcome },
   });

@@ -5,6 +5,7 @@ import { MomentFlow } from '../../components/moments/MomentFlow';
 import { MomentPlaceholder } from '../../components/moments/MomentPlaceholder';
 import { MomentResult } from '../../components/result/MomentResult';
 import { Button } from '../../components/ui';
+import { useAppMode } from '../../context/AppModeContext';
 import type { RootNavigation, ScreenProps } from '../../navigation/types';
 import { useOffer, type Offer } from '../../services/offers';
 import {
@@ -25,11 +26,18 @@ function PlayResult({
   navigation: RootNavigation;
 }) {
   const { t } = useTranslation('moments');
+  const { mode } = useAppMode();
   const { coupon } = outcome;
   useEffect(stopReopeningPlay, []);
 
+  // A link or a table's QR code can lead to a play in Partner mode, which has no buyer tabs.
+  function returnHome(screen: 'Feed' | 'Wallet') {
+    if (mode === 'buyer') navigation.popTo('BuyerTabs', { screen });
+    else navigation.popToTop();
+  }
+
   function showCoupon(couponId: string) {
-    navigation.popTo('BuyerTabs', { screen: 'Wallet' });
+    returnHome('Wallet');
     navigation.navigate('Coupon', { couponId });
   }
 
@@ -41,7 +49,7 @@ function PlayResult({
       <Button
         variant={coupon ? 'secondary' : 'primary'}
         label={t('result.backToOffers')}
-        onPress={() => navigation.popTo('BuyerTabs', { screen: 'Feed' })}
+        onPress={() => returnHome('Feed')}
       />
     </>
   );
