@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
-import { AppText, Dialog, Stepper } from '../../src/components/ui';
+import { AppText, Dialog, Stepper, TextField } from '../../src/components/ui';
 import { renderInProviders } from '../support';
 
 const isIos = Platform.OS === 'ios';
@@ -36,6 +36,17 @@ describe('AppText', () => {
     expect(getTextStyle('/ 40')).toMatchObject(
       isIos ? { writingDirection: 'ltr', textAlign: 'left' } : { direction: 'ltr', textAlign: 'right' },
     );
+  });
+});
+
+it('TextField keeps groups of digits left-to-right in Arabic', async () => {
+  await renderInProviders(<TextField label="Card" keyboardType="number-pad" value="4242 1881" />, {
+    language: 'ar',
+  });
+  expect(screen.getByLabelText('Card')).toHaveStyle({
+    direction: 'ltr',
+    writingDirection: 'ltr',
+    textAlign: 'right',
   });
 });
 

@@ -11,18 +11,9 @@ interface StepperProps {
   min?: number;
   max?: number;
   step?: number;
-  valueText?: string;
 }
 
-export function Stepper({
-  label,
-  value,
-  onChange,
-  min = 0,
-  max = Infinity,
-  step = 1,
-  valueText,
-}: StepperProps) {
+export function Stepper({ label, value, onChange, min = 0, max = Infinity, step = 1 }: StepperProps) {
   const { t } = useTranslation('ui');
 
   function changeValue(nextValue: number) {
@@ -39,7 +30,7 @@ export function Stepper({
         onPress={() => changeValue(Math.max(min, value - step))}
       />
       <AppText variant="numeral" size={26} align="center" style={styles.value}>
-        {valueText ?? value}
+        {value}
       </AppText>
       <IconButton
         icon="plus"

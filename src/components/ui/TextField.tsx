@@ -75,6 +75,8 @@ export function TextField({
             styles.input,
             inputProps.multiline && styles.multiline,
             { fontFamily, fontSize, textAlign, color: colors.text },
+            // In a right-to-left input, the groups of a card number would appear in reverse order.
+            inputProps.keyboardType === 'number-pad' && { direction: 'ltr', writingDirection: 'ltr' },
           ]}
         />
         {suffix !== undefined && (
