@@ -88,6 +88,6 @@ export const scenes: Scene[] = [
   createImportScene('review', REVIEW, waitForText('review.hint')),
   createImportScene('editor', REVIEW, ({ page }) => page.getByText('Almond Tee').click()),
   createImportScene('stores', REVIEW, ({ pressButton, t }) =>
-    pressButton(new RegExp(`^${t('menuImport:stores.single', { name: '' })}`)),
+    pressButton(new RegExp(`^${t('menuImport:stores.single', { name: '.*' })}`)),
   ),
 ];
