@@ -27,22 +27,21 @@ export async function sendEmailCode(
   await consumeRateLimit(context, CODES_PER_ADDRESS, email);
   const secret = context.config.APP_SECRET;
   const code = drawSixDigitCode(context.random);
+  const user = await findUserByEmail(context.pool, email);
+  try {
+    await context.mailer.sendMail(composeCodeMail(email, user?.locale ?? locale, code));
+  } catch (error) {
+    // An SMTP outage must not use up the address's codes.
+    await refundRateLimit(context, CODES_PER_ADDRESS, email);
+    throw error;
+  }
+  // Stored only once it is mailed: a failed mail keeps the previous code valid and grants no new attempts.
   await replaceEmailCode(context.pool, {
     emailHash: hashEmail(secret, email),
     codeHash: hashCode(secret, email, code),
     locale,
     expiresAt: addMilliseconds(now, CODE_LIFETIME_MS),
   });
-
-  const user = await findUserByEmail(context.pool, email);
-  try {
-    await context.mailer.sendMail(composeCodeMail(email, user?.locale ?? locale, code));
-  } catch (error) {
-    // An SMTP outage must not use up the address's codes. The code is withdrawn so that it cannot be guessed.
-    await deleteEmailCode(context.pool, hashEmail(secret, email), hashCode(secret, email, code));
-    await refundRateLimit(context, CODES_PER_ADDRESS, email);
-    throw error;
-  }
 }
 
 /** Uses up the code and returns the locale in which it was requested. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { ApiError } from '../../src/http/api-error.js';
 import { DAY_MS, MINUTE_MS } from '../../src/time.js';
 import { createClient, readBody } from '../support/client.js';
 import { createUser } from '../support/fixtures.js';
@@ -31,6 +32,18 @@ describe('email codes', () => {
     const { body } = await submitCode(user.email, await requestCode(user.email));
 
     expect(body).toMatchObject({ isNewUser: false, user: { id: user.id } });
+  });
+
+  test('a code stays valid when the mail of a newer one fails', async () => {
+    const email = createEmail();
+    const code = await requestCode(email);
+    vi.spyOn(server.context.mailer, 'sendMail').mockRejectedValueOnce(
+      new ApiError('mail_unavailable', 'Outage.'),
+    );
+
+    await server.anonymous.post('/auth/email-codes', { email });
+
+    expect((await submitCode(email, code)).body).toMatchObject({ user: { email } });
   });
 
   test('the mail uses the language of an existing account', async () => {
