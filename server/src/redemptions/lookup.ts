@@ -31,9 +31,10 @@ async function findCounterCoupon(context: AppContext, { storeId, staffId, code }
   if (QR_PAYLOAD_PATTERN.test(code)) return findCouponByPayload(context.pool, storeId, code, now);
   if (!/^\d{6}$/.test(code)) return null;
 
-  await assertRateLimitAvailable(context, UNKNOWN_TYPED_CODES, staffId);
   const coupon = await findCouponByDigits(context.pool, storeId, code, now);
-  if (!coupon) await consumeRateLimit(context, UNKNOWN_TYPED_CODES, staffId);
+  // The limit is read after the lookup. Before it, every guess of a parallel burst would pass while none is counted.
+  if (coupon) await assertRateLimitAvailable(context, UNKNOWN_TYPED_CODES, staffId);
+  else await consumeRateLimit(context, UNKNOWN_TYPED_CODES, staffId);
   return coupon;
 }
 

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { getCounterCoupon } from '../../src/redemptions/lookup.js';
 import { MINUTE_MS } from '../../src/time.js';
 import { readBody } from '../support/client.js';
 import {
@@ -92,6 +93,22 @@ describe('lookup', () => {
     for (let index = 0; index < 10; index++) await lookUpCode(won, unknownCode);
 
     expect((await lookUpCode(won, won.coupon[codeField])).body.code).toBe(expectedCode);
+  });
+
+  test('a valid code at the end of a burst of parallel guesses is refused', async () => {
+    const won = await createWonCoupon(server);
+    const unknownCode = won.coupon.code6 === '000000' ? '000001' : '000000';
+    const guessCode = (code) =>
+      getCounterCoupon(
+        server.context,
+        { storeId: won.store.id, staffId: won.owner.id, code },
+        server.clock.getNow(),
+      );
+
+    const codes = [...Array(200).fill(unknownCode), won.coupon.code6];
+    const outcomes = await Promise.allSettled(codes.map(guessCode));
+
+    expect(outcomes.at(-1)).toMatchObject({ reason: { problem: { code: 'typed_entry_paused' } } });
   });
 });
 
