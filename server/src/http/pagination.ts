@@ -35,4 +35,4 @@ export function createPage<Row>(rows: Row[], limit: number, getSortKey: (row: Ro
 }
 
 /** The sort key of a list that is ordered by an instant and then by id. */
-export const InstantCursorSchema = z.tuple([z.iso.datetime().regex(/^2/), z.guid()]);
+export const InstantCursorSchema = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^2/), z.guid()]);

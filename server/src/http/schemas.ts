@@ -50,24 +50,30 @@ export const InstantInputSchema = z.iso
   .transform((text) => new Date(text));
 
 /** Seven decimals are a centimetre. Rounding also removes subnormal values, on which PostgreSQL's radians() underflows. */
-function limitDegrees<Schema extends z.ZodNumber | z.ZodCoercedNumber>(
-  schema: Schema,
-  maximum: number,
-): Schema {
-  return schema
+function createDegreesSchema(maximum: number) {
+  return z
+    .number()
     .min(-maximum)
     .max(maximum)
-    .overwrite((degrees) => Number(degrees.toFixed(7))) as Schema;
+    .overwrite((degrees) => Number(degrees.toFixed(7)));
 }
 
-export const LatitudeSchema = limitDegrees(z.number(), 90);
+export const LatitudeSchema = createDegreesSchema(90);
 
-export const LongitudeSchema = limitDegrees(z.number(), 180);
+export const LongitudeSchema = createDegreesSchema(180);
+
+/** Coercion alone would read a blank parameter as 0. */
+function createDegreesParameterSchema(maximum: number) {
+  return z.preprocess(
+    (text) => (String(text).trim() === '' ? NaN : Number(text)),
+    createDegreesSchema(maximum),
+  );
+}
 
 /** The `lat` and `lng` query parameters. */
 export const PositionQuerySchema = z.object({
-  lat: limitDegrees(z.coerce.number(), 90),
-  lng: limitDegrees(z.coerce.number(), 180),
+  lat: createDegreesParameterSchema(90),
+  lng: createDegreesParameterSchema(180),
 });
 
 export const PATH_PARAMETER_PATTERN = /:(\w+)/g;

@@ -19,6 +19,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 const REPLACED_LETTER_PATTERN = new RegExp(Object.keys(LETTER_REPLACEMENTS).join('|'), 'gu');
 const WORD_PATTERN = /\p{Script=Han}+|(?:(?!\p{Script=Han})[\p{L}\p{N}])+/gu;
 const HAN_PATTERN = /\p{Script=Han}/u;
+/** PostgreSQL refuses a token of over 2,046 bytes, and normalization can multiply the length of a word. */
+const MAX_TOKEN_LENGTH = 100;
 const ARABIC_ARTICLE_PATTERN = /^ال(?=..)/u;
 
 /** Removes differences of case, accents and Arabic spelling. Punctuation and spaces are kept. */
@@ -34,6 +36,12 @@ export function splitFoldedWords(text: string): string[] {
   return foldText(text).match(WORD_PATTERN) ?? [];
 }
 
+function splitSearchWords(text: string): string[] {
+  return splitFoldedWords(text).map((word) =>
+    HAN_PATTERN.test(word) ? word : [...word].slice(0, MAX_TOKEN_LENGTH).join(''),
+  );
+}
+
 /** Chinese has no word separators, so each character and its successor form a token. */
 function createBigrams(word: string): string[] {
   const characters = [...word];
@@ -42,7 +50,7 @@ function createBigrams(word: string): string[] {
 
 /** Value for a `tsvector` column that `createSearchQuery` can match. Bind it as `$1::tsvector`. */
 export function createSearchVector(text: string): string {
-  const tokens = splitFoldedWords(text).flatMap((word) =>
+  const tokens = splitSearchWords(text).flatMap((word) =>
     HAN_PATTERN.test(word) ? createBigrams(word) : [word, word.replace(ARABIC_ARTICLE_PATTERN, '')],
   );
   return [...new Set(tokens)].join(' ');
@@ -50,7 +58,7 @@ export function createSearchVector(text: string): string {
 
 /** Prefix query that requires every word of `text`, or null without a word. Bind it as `$1::tsquery`. */
 export function createSearchQuery(text: string): string | null {
-  const tokens = splitFoldedWords(text).flatMap((word) =>
+  const tokens = splitSearchWords(text).flatMap((word) =>
     HAN_PATTERN.test(word) ? createBigrams(word) : [word.replace(ARABIC_ARTICLE_PATTERN, '')],
   );
   return tokens.length > 0 ? tokens.map((token) => `${token}:*`).join(' & ') : null;

@@ -45,6 +45,7 @@ const AWKWARD_CURSORS = [
   [1, 5e-324, 0, NIL_ID],
   [1e308, NIL_ID],
   ['0000-01-01T00:00:00Z', NIL_ID],
+  [`2027-03-01T00:00:00.${'1'.repeat(250)}Z`, NIL_ID],
   ['a\0', NIL_ID],
   'a\0',
 ].map(encodeCursor);

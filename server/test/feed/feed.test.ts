@@ -152,3 +152,11 @@ test('a draft is not an offer', async () => {
 
   expect((await buyer.get(`/offers/${draft.id}`)).status).toBe(404);
 });
+
+test('a blank position is refused instead of being read as 0, 0', async () => {
+  const buyer = await createUser(server);
+
+  const { body } = await buyer.get('/feed?lat=&lng=');
+
+  expect(body.errors.map(({ field }) => field)).toEqual(['lat', 'lng']);
+});

@@ -49,3 +49,9 @@ test('any text finds itself without a syntax error', async () => {
     { seed: 1, numRuns: 200 },
   );
 });
+
+test("a word that exceeds PostgreSQL's token size after normalization is still found", async () => {
+  const word = '한'.repeat(500);
+
+  expect(await isMatch(word, word)).toBe(true);
+});
