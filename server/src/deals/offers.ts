@@ -3,7 +3,7 @@ import type { ListItemRow } from '../list/queries.js';
 import { MAX_LIST_QUANTITY } from '../list/schemas.js';
 import type { Currency } from '../money/currencies.js';
 import { createDealCoupon, isTargetedProduct, type DealCoupon } from './coupon-rules.js';
-import { groupBy } from './group-by.js';
+import { groupBy, sortByDistance } from './collections.js';
 import type { PackSize } from './pack-size.js';
 import { isSameProduct, parseProductName, type ProductName } from './product-name.js';
 import {
@@ -13,6 +13,9 @@ import {
   type CandidateRow,
   type StoreRow,
 } from './queries.js';
+
+/** The entries share this many candidates for each key, so that no list and no catalogue makes the work unbounded. */
+const MAX_COMPARISON_COUNT = 250_000;
 
 /** One way to buy one entry of the list. */
 export interface Offer {
@@ -49,7 +52,7 @@ function findMostFrequent<Value>(values: Value[]): Value | undefined {
   return groups.sort((first, second) => second.length - first.length)[0]?.[0];
 }
 
-function normalizeBarcode(barcode: string | null): string | null {
+function stripBarcodePadding(barcode: string | null): string | null {
   return barcode?.replace(/^0+/, '') ?? null;
 }
 
@@ -60,7 +63,7 @@ function getPacksPerReference(referenceSize: PackSize | null, packSize: PackSize
 }
 
 function createOffers(entry: ListItemRow, entryName: ProductName, matches: Candidate[]): Offer[] {
-  const barcode = normalizeBarcode(entry.barcode);
+  const barcode = stripBarcodePadding(entry.barcode);
   // Free text without a size means the size that most stores sell.
   const referenceSize =
     entryName.packSize ??
@@ -68,7 +71,7 @@ function createOffers(entry: ListItemRow, entryName: ProductName, matches: Candi
     null;
 
   return matches.map(({ item, store, name: { packSize }, coupons }) => {
-    const isSameBarcode = barcode !== null && barcode === normalizeBarcode(item.barcode);
+    const isSameBarcode = barcode !== null && barcode === stripBarcodePadding(item.barcode);
     const exactPackCount =
       entry.quantity * (isSameBarcode ? 1 : getPacksPerReference(referenceSize, packSize));
     // toFixed removes the floating-point excess that would round 3.0000000000000004 packs up to 4.
@@ -107,16 +110,20 @@ function matchEntries(
   entries: { entry: ListItemRow; name: ProductName }[],
   candidates: Candidate[],
 ): Offer[] {
-  const byBarcode = groupBy(candidates, ({ item }) => normalizeBarcode(item.barcode));
-  const byPrefixKey = groupBy(candidates, ({ name }) => name.blockingKeys[0]);
-  const byConsonantKey = groupBy(candidates, ({ name }) => name.blockingKeys[1]);
+  const maxCandidateCount = Math.floor(MAX_COMPARISON_COUNT / entries.length);
+  const nearestFirst = sortByDistance(candidates);
+  function indexCandidates(getKey: (candidate: Candidate) => string | null) {
+    const groups = groupBy(nearestFirst, getKey);
+    return (key: string | null) => (key === null ? [] : (groups.get(key) ?? []).slice(0, maxCandidateCount));
+  }
+  const listByBarcode = indexCandidates(({ item }) => stripBarcodePadding(item.barcode));
+  const listByPrefixKey = indexCandidates(({ name }) => name.blockingKeys[0]);
+  const listByConsonantKey = indexCandidates(({ name }) => name.blockingKeys[1]);
+
   return entries.flatMap(({ entry, name }) => {
-    const barcodeMatches = entry.barcode ? (byBarcode.get(normalizeBarcode(entry.barcode)) ?? []) : [];
+    const barcodeMatches = listByBarcode(stripBarcodePadding(entry.barcode));
     const [prefixKey, consonantKey] = name.blockingKeys;
-    const similar = new Set([
-      ...(byPrefixKey.get(prefixKey) ?? []),
-      ...(byConsonantKey.get(consonantKey) ?? []),
-    ]);
+    const similar = new Set([...listByPrefixKey(prefixKey), ...listByConsonantKey(consonantKey)]);
     const nameMatches = [...similar].filter((candidate) => isSameProduct(name, candidate.name));
     return createOffers(entry, name, [...new Set([...barcodeMatches, ...nameMatches])]);
   });
@@ -138,7 +145,7 @@ export async function findOffers(database: Database, { userId, entries, position
     selectCandidates(database, storeIds, {
       prefixKeys: namedEntries.map(({ name }) => name.blockingKeys[0]),
       consonantKeys: namedEntries.map(({ name }) => name.blockingKeys[1]),
-      barcodes: products.flatMap((product) => normalizeBarcode(product.barcode) ?? []),
+      barcodes: products.flatMap((product) => stripBarcodePadding(product.barcode) ?? []),
     }),
     selectUsableCoupons(database, userId, storeIds, now),
   ]);

@@ -1,7 +1,7 @@
 import { calculateDiscount, type DealCoupon } from './coupon-rules.js';
-import { groupBy } from './group-by.js';
+import { groupBy, sortByDistance } from './collections.js';
 import type { Offer } from './offers.js';
-import { groupOffersByStore, pricePurchase, sortByDistance, type Purchase } from './purchase.js';
+import { groupOffersByStore, pricePurchase, type Purchase } from './purchase.js';
 
 /** The offer with the lowest shelf price for each entry, the first one on a tie. */
 function selectCheapestOffers(offers: Offer[]): Offer[] {

@@ -1,5 +1,5 @@
 import { calculateDiscount, type DealCoupon } from './coupon-rules.js';
-import { groupBy } from './group-by.js';
+import { groupBy } from './collections.js';
 import type { Offer } from './offers.js';
 
 export interface Discount {
@@ -21,10 +21,6 @@ export function sumSubtotals(offers: Offer[]): number {
 
 export function sumDiscounts(discounts: Discount[]): number {
   return discounts.reduce((sum, discount) => sum + discount.amountMinor, 0);
-}
-
-export function sortByDistance(offers: Offer[]): Offer[] {
-  return [...offers].sort((first, second) => first.store.chordMeters - second.store.chordMeters);
 }
 
 export function groupOffersByStore(offers: Offer[]): Offer[][] {

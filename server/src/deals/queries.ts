@@ -9,6 +9,7 @@ const MAX_COMPARED_STORE_COUNT = 100;
 /** The nearest stores that are examined to find those: some have no catalogue or another currency. */
 const MAX_SCANNED_STORE_COUNT = 1000;
 const MAX_COMPARED_COUPON_COUNT = 50;
+const MAX_CANDIDATE_COUNT = 50_000;
 
 export interface StoreRow extends Pick<
   ProductRow,
@@ -46,8 +47,10 @@ const STORE_QUERY = `
   )
   SELECT id AS store_id, name AS store_name, currency, lat, lng, ${DISTANCE} AS chord_meters,
     (SELECT name FROM brands WHERE id = brand_id) AS brand_name
-  FROM stores WHERE id = ANY (ARRAY(SELECT id FROM store_ids)) AND ${DISTANCE} <= ${SEARCH_RADIUS_METERS}`;
+  FROM stores WHERE id = ANY (ARRAY(SELECT id FROM store_ids)) AND ${DISTANCE} <= ${SEARCH_RADIUS_METERS}
+  ORDER BY chord_meters`;
 
+/** Nearest first. */
 export function selectComparedStores(database: Database, search: StoreSearch) {
   const { userId, position, currency, listedStoreIds } = search;
   return queryRows<StoreRow>(database, STORE_QUERY, [
@@ -75,16 +78,22 @@ interface CandidateKeys {
   barcodes: string[];
 }
 
-/** The items in stock that share a blocking key or a barcode with an entry. Each branch has its own index. */
+/**
+ * The items in stock that share a blocking key or a barcode with an entry, in the order of `storeIds`. Each branch has
+ * its own index.
+ */
 export function selectCandidates(database: Database, storeIds: string[], keys: CandidateKeys) {
   const selectItems = `SELECT id AS catalogue_item_id, store_id, name, category_name, price_minor, price_updated_at,
       image_url, is_sold_out, barcode
     FROM catalogue_items WHERE store_id = ANY ($1) AND NOT is_sold_out`;
   return queryRows<CandidateRow>(
     database,
-    `${selectItems} AND split_part(match_key, ' ', 1) = ANY ($2)
-     UNION ${selectItems} AND split_part(match_key, ' ', 2) = ANY ($3)
-     UNION ${selectItems} AND barcode IS NOT NULL AND ltrim(barcode, '0') = ANY ($4)`,
+    `SELECT * FROM (
+       ${selectItems} AND split_part(match_key, ' ', 1) = ANY ($2)
+       UNION ${selectItems} AND split_part(match_key, ' ', 2) = ANY ($3)
+       UNION ${selectItems} AND barcode IS NOT NULL AND ltrim(barcode, '0') = ANY ($4)
+     ) AS candidates
+     ORDER BY array_position($1, store_id) LIMIT ${MAX_CANDIDATE_COUNT}`,
     [storeIds, keys.prefixKeys, keys.consonantKeys, keys.barcodes],
   );
 }

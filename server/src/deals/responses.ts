@@ -2,16 +2,10 @@ import { MAX_PAGE_SIZE } from '../http/pagination.js';
 import { createListProduct, type ListItemRow } from '../list/queries.js';
 import { createMoney, type Currency } from '../money/currencies.js';
 import { toSurfaceDistance } from '../regions/distance.js';
+import { sortByDistance } from './collections.js';
 import type { Offer } from './offers.js';
 import { planListPurchases } from './plans.js';
-import {
-  groupOffersByStore,
-  pricePurchase,
-  sortByDistance,
-  sumDiscounts,
-  sumSubtotals,
-  type Purchase,
-} from './purchase.js';
+import { groupOffersByStore, pricePurchase, sumDiscounts, sumSubtotals, type Purchase } from './purchase.js';
 
 const BASE_AMOUNTS = { gram: 1000, millilitre: 1000, piece: 1 };
 

@@ -1,4 +1,7 @@
 import { expect, test } from 'vitest';
+import { findOffers } from '../../src/deals/offers.js';
+import { selectListItemRows } from '../../src/list/queries.js';
+import { createAddEdit, sendEdits } from '../list/support.js';
 import { addItems, addStore, playCampaign, publishCampaign } from '../support/fixtures.js';
 import { useTestServer } from '../support/server.js';
 import { createArea } from './support.js';
@@ -67,4 +70,24 @@ test('a coupon that two stores accept is used in the nearer one', async () => {
   );
   const { perItem } = await area.getPlans('Milk', 'Bread');
   expect(perItem.baskets[1].lines[0].product.storeId).toBe(nearStore.id);
+});
+
+test('a full list against a catalogue of near-identical items examines a bounded number of offers', async () => {
+  const { buyer, addShop } = await createArea(server);
+  const prices = Array.from({ length: 1000 }, (_, index) => [`Milk ${index + 1} ml`, 1000]);
+  const { store } = await addShop('Dairy', Object.fromEntries(prices));
+  for (let batchIndex = 0; batchIndex < 5; batchIndex++) {
+    await sendEdits(buyer, ...Array.from({ length: 100 }, () => createAddEdit({ name: 'Milk 1 l' })));
+  }
+  const { pool } = server.context;
+  const entries = await selectListItemRows(pool, buyer.id);
+
+  const offers = await findOffers(pool, {
+    userId: buyer.id,
+    entries,
+    position: store,
+    now: server.clock.getNow(),
+  });
+
+  expect(offers.length).toBe(250_000);
 });

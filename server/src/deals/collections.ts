@@ -9,3 +9,7 @@ export function groupBy<Value, Key>(values: Value[], getKey: (value: Value) => K
   }
   return groups;
 }
+
+export function sortByDistance<Value extends { store: { chordMeters: number } }>(values: Value[]): Value[] {
+  return values.toSorted((first, second) => first.store.chordMeters - second.store.chordMeters);
+}
