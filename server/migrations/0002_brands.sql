@@ -61,12 +61,16 @@ CREATE TABLE stores (
   open_minutes int4multirange GENERATED ALWAYS AS (to_week_minutes(hours)) STORED,
   qr_slug text NOT NULL UNIQUE,
   search_vector tsvector NOT NULL,
+  -- Lets the store form repeat a save whose response was lost without adding a second store.
+  idempotency_key text,
   created_at timestamptz NOT NULL,
   -- A removed store keeps its row, because redemptions and invoices name it.
   closed_at timestamptz
 );
 CREATE INDEX stores_brand_index ON stores (brand_id, created_at);
 CREATE INDEX stores_earth_point_index ON stores USING gist (earth_point) WHERE closed_at IS NULL;
+CREATE UNIQUE INDEX stores_idempotency_index ON stores (brand_id, idempotency_key)
+  WHERE idempotency_key IS NOT NULL AND closed_at IS NULL;
 CREATE INDEX stores_country_index ON stores (country);
 
 -- Staff are keyed by email address, so an invitation takes effect as soon as that address signs in.

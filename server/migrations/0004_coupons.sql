@@ -85,7 +85,7 @@ CREATE INDEX charges_unpaid_index ON charges (brand_id, created_at) WHERE voided
 CREATE TABLE notices (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  kind text NOT NULL CHECK (kind IN ('gift', 'redemption', 'redemption_undone')),
+  kind text NOT NULL CHECK (kind IN ('gift', 'redemption', 'redemption_undone', 'coupon_moved')),
   coupon_id uuid NOT NULL REFERENCES coupons ON DELETE CASCADE,
   created_at timestamptz NOT NULL,
   read_at timestamptz

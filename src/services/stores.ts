@@ -7,6 +7,8 @@ import {
   useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import type { Position } from '../device/types';
 import type { CategoryName } from '../themes';
 import { getDistanceMeters } from '../utils/distance';
@@ -105,14 +107,15 @@ export async function refreshStores(queryClient: QueryClient): Promise<void> {
   );
 }
 
-/** Adds a store, or replaces the one with `storeId`. */
+/** Adds a store, or replaces the one with `storeId`. All saves of one form share a key, so a retry adds no second store. */
 export function useSaveStore(brandId: string, storeId: string | undefined) {
   const queryClient = useQueryClient();
+  const [idempotencyKey] = useState(randomUUID);
   return useMutation({
     mutationFn: (body: StoreInput) =>
       storeId
         ? api.put('/stores/{storeId}', { path: { storeId }, body })
-        : api.post('/brands/{brandId}/stores', { path: { brandId }, body }),
+        : api.post('/brands/{brandId}/stores', { path: { brandId }, body, idempotencyKey }),
     onSuccess: (store) =>
       Promise.all([
         refreshStores(queryClient),

@@ -61,9 +61,9 @@ describe('Brand setup', () => {
 });
 
 describe('Store editor', () => {
-  const renderEditor = (routes: object = {}) =>
+  const renderEditor = (routes: object = {}, params: object = { storeId: 's1' }) =>
     renderScreen(StoreEditorScreen, {
-      params: { storeId: 's1' },
+      params,
       partner: { brand: { id: 'b1', name: 'Café Jasmin', category: 'cafe', logoUrl: null }, stores: [] },
       routes: { ...LOCATION_ROUTES, 'GET /stores/{id}': STORE, 'PUT /stores/{id}': STORE, ...routes },
     });
@@ -75,6 +75,20 @@ describe('Store editor', () => {
     await pressButton('Save');
     const hours = [5, 6].map((weekday) => ({ weekday, opensAtMinute: 1080, closesAtMinute: 90 }));
     await waitFor(() => expect(api.getRequests('PUT /stores/{id}')).toMatchObject([{ body: { hours } }]));
+  });
+
+  it('repeats a failed addition with the same Idempotency-Key', async () => {
+    const route = 'POST /brands/{id}/stores';
+    const { api } = await renderEditor({ [route]: createProblem(500, 'internal_error') }, {});
+    await screen.findByText('Prices and rewards are in TND.');
+    fireEvent.changeText(screen.getByLabelText('Store name'), 'Lac 2');
+    fireEvent.changeText(screen.getByLabelText('Address'), '3 Rue du Port');
+    await pressButton('Save');
+    await screen.findByText(/went wrong/i);
+    await pressButton('Save');
+    await waitFor(() => expect(api.getRequests(route)).toHaveLength(2));
+    const keys = api.getRequests(route).map(({ headers }) => headers['Idempotency-Key']);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
   it('reports an unreadable time beside its field', async () => {

@@ -7,7 +7,7 @@ export const noticeRoutes = [
   defineRoute({
     method: 'get',
     path: '/notices',
-    summary: "List the caller's gift and redemption notices, newest first, with the unread count",
+    summary: "List the caller's notices, newest first, with the unread count",
     access: 'user',
     query: createPageQuerySchema(),
     response: NoticePageSchema,

@@ -7,7 +7,7 @@ const NoticeIdSchema = z.int().positive();
 const NoticeSchema = z
   .object({
     id: NoticeIdSchema.describe('A later notice has a larger id'),
-    kind: z.enum(['gift', 'redemption', 'redemption_undone']),
+    kind: z.enum(['gift', 'redemption', 'redemption_undone', 'coupon_moved']),
     couponId: z.string(),
     brandName: z.string(),
     reward: RewardSchema,

@@ -1,10 +1,24 @@
 import type pg from 'pg';
 import { lockBrand, refreshBrandTimeZone } from '../brands/queries.js';
+import type { Brand } from '../brands/schemas.js';
 import { runInTransaction, type Database } from '../database/query.js';
 import { ApiError } from '../http/api-error.js';
 import { CURRENCY_BY_COUNTRY } from '../regions/countries.js';
-import { countOpenStores, findOpenStore, hasPricesOrCampaigns, insertStore, updateStore } from './queries.js';
-import { closeStore, findSuccessorStore, getRemovalCounts, lockStoreCampaigns } from './removal-queries.js';
+import {
+  countOpenStores,
+  findOpenStore,
+  findStoreByKey,
+  hasPricesOrCampaigns,
+  insertStore,
+  updateStore,
+} from './queries.js';
+import {
+  closeStore,
+  clearStoreStock,
+  findSuccessorStore,
+  getRemovalCounts,
+  lockStoreCampaigns,
+} from './removal-queries.js';
 import type { Store, StoreInput, StoreRemoval } from './schemas.js';
 
 const MAX_STORE_COUNT = 1000;
@@ -26,33 +40,46 @@ async function lockStore(transaction: Database, storeId: string) {
   return { brand, store: await getOpenStore(transaction, storeId) };
 }
 
-export function addStore(pool: pg.Pool, brandId: string, input: StoreInput, now: Date): Promise<Store> {
+/** The caller holds the brand's lock. */
+async function replaceStore(transaction: Database, brand: Brand, store: Store, input: StoreInput) {
+  const hasNewCurrency = CURRENCY_BY_COUNTRY[input.country] !== store.currency;
+  if (hasNewCurrency && (await hasPricesOrCampaigns(transaction, store.id))) {
+    throw new ApiError(
+      'store_currency_locked',
+      `Store ${store.id} has prices or campaigns in ${store.currency}; country ${input.country} has another currency.`,
+    );
+  }
+  const updatedStore = await updateStore(transaction, brand, store.id, input);
+  await refreshBrandTimeZone(transaction, brand.id);
+  return updatedStore;
+}
+
+/** A repeated `idempotencyKey` replaces the store that the key created. */
+export function addStore(
+  pool: pg.Pool,
+  brandId: string,
+  input: StoreInput,
+  now: Date,
+  idempotencyKey: string | null,
+): Promise<Store> {
   return runInTransaction(pool, async (transaction) => {
     const brand = await lockBrand(transaction, brandId);
+    const addedStore = idempotencyKey && (await findStoreByKey(transaction, brandId, idempotencyKey));
+    if (addedStore) return replaceStore(transaction, brand, addedStore, input);
+
     if ((await countOpenStores(transaction, brandId)) >= MAX_STORE_COUNT) {
       throw new ApiError('store_limit_reached', `A brand has at most ${MAX_STORE_COUNT} stores.`, {
         limit: MAX_STORE_COUNT,
       });
     }
-    return insertStore(transaction, brand, input, now);
+    return insertStore(transaction, brand, input, now, idempotencyKey);
   });
 }
 
 export function editStore(pool: pg.Pool, storeId: string, input: StoreInput): Promise<Store> {
   return runInTransaction(pool, async (transaction) => {
     const { brand, store } = await lockStore(transaction, storeId);
-    if (
-      CURRENCY_BY_COUNTRY[input.country] !== store.currency &&
-      (await hasPricesOrCampaigns(transaction, storeId))
-    ) {
-      throw new ApiError(
-        'store_currency_locked',
-        `Store ${storeId} has prices or campaigns in ${store.currency}; country ${input.country} has another currency.`,
-      );
-    }
-    const updatedStore = await updateStore(transaction, brand, storeId, input);
-    await refreshBrandTimeZone(transaction, brand.id);
-    return updatedStore;
+    return replaceStore(transaction, brand, store, input);
   });
 }
 
@@ -74,6 +101,7 @@ export function removeStore(pool: pg.Pool, storeId: string, now: Date): Promise<
   return runInTransaction(pool, async (transaction) => {
     const { store } = await lockStore(transaction, storeId);
     await lockStoreCampaigns(transaction, storeId);
+    if (!(await findSuccessorStore(transaction, store))) await clearStoreStock(transaction, storeId);
     const { refusal, successorId, movedCouponCount } = await planRemoval(transaction, store, now);
     if (refusal === 'last_store')
       throw new ApiError(refusal, `Store ${storeId} is the only store of its brand.`);
@@ -83,7 +111,7 @@ export function removeStore(pool: pg.Pool, storeId: string, now: Date): Promise<
         `Store ${storeId} has ${movedCouponCount} active coupons and the brand has no other store in ${store.currency}.`,
       );
     }
-    await closeStore(transaction, storeId, successorId, now);
+    await closeStore(transaction, store, successorId, now);
     await refreshBrandTimeZone(transaction, store.brandId);
   });
 }

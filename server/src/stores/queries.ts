@@ -29,13 +29,20 @@ function listStoreValues(brand: Brand, store: StoreInput): unknown[] {
   ];
 }
 
-export function insertStore(database: Database, brand: Brand, store: StoreInput, now: Date) {
+export function insertStore(
+  database: Database,
+  brand: Brand,
+  store: StoreInput,
+  now: Date,
+  idempotencyKey: string | null = null,
+) {
   return queryRow<Store>(
     database,
     `INSERT INTO stores (
-       brand_id, name, address, lat, lng, category, country, currency, time_zone, hours, search_vector, qr_slug, created_at
-     ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11::tsvector, $12, $13) RETURNING ${STORE_COLUMNS}`,
-    [brand.id, ...listStoreValues(brand, store), randomBytes(6).toString('hex'), now],
+       brand_id, name, address, lat, lng, category, country, currency, time_zone, hours, search_vector, qr_slug,
+       created_at, idempotency_key
+     ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11::tsvector, $12, $13, $14) RETURNING ${STORE_COLUMNS}`,
+    [brand.id, ...listStoreValues(brand, store), randomBytes(6).toString('hex'), now, idempotencyKey],
   );
 }
 
@@ -44,6 +51,14 @@ export function findOpenStore(database: Database, storeId: string) {
     database,
     `SELECT ${STORE_COLUMNS} FROM stores WHERE id = $1 AND closed_at IS NULL`,
     [storeId],
+  );
+}
+
+export function findStoreByKey(database: Database, brandId: string, idempotencyKey: string) {
+  return queryOptionalRow<Store>(
+    database,
+    `SELECT ${STORE_COLUMNS} FROM stores WHERE brand_id = $1 AND idempotency_key = $2 AND closed_at IS NULL`,
+    [brandId, idempotencyKey],
   );
 }
 

@@ -22,6 +22,16 @@ export async function lockStoreCampaigns(transaction: Database, storeId: string)
   );
 }
 
+/** Waits for the wins in progress and makes later ones lose, so that the store's campaigns issue no further coupon. */
+export async function clearStoreStock(transaction: Database, storeId: string): Promise<void> {
+  await executeStatement(
+    transaction,
+    `UPDATE campaign_stock SET remaining_count = 0
+     WHERE remaining_count > 0 AND campaign_id IN (SELECT campaign_id FROM campaign_stores WHERE store_id = $1)`,
+    [storeId],
+  );
+}
+
 export function getRemovalCounts(database: Database, store: Store, now: Date) {
   return queryRow<Omit<StoreRemoval, 'refusal' | 'successorName'>>(
     database,
@@ -53,10 +63,13 @@ export function findSuccessorStore(database: Database, store: Store) {
   );
 }
 
-/** Closes the store, removes its staff, ends its exclusive campaigns and makes them valid at the successor. */
+/**
+ * Closes the store, removes its staff, ends its exclusive campaigns, makes them valid at the successor and notifies
+ * the holders of their active coupons.
+ */
 export async function closeStore(
   transaction: Database,
-  storeId: string,
+  store: Store,
   successorId: string | null,
   now: Date,
 ): Promise<void> {
@@ -71,8 +84,13 @@ export async function closeStore(
        INSERT INTO campaign_stores (campaign_id, store_id)
        SELECT id, $2 FROM store_campaigns WHERE is_exclusive AND $2::uuid IS NOT NULL
      ),
+     holder_notices AS (
+       INSERT INTO notices (user_id, kind, coupon_id, created_at)
+       SELECT holder_id, 'coupon_moved', coupons.id, $3 FROM coupons JOIN store_campaigns ON store_campaigns.id = campaign_id
+       WHERE is_exclusive AND brand_id = $4 AND is_code_reserved AND status = 'active' AND expires_at > $3
+     ),
      removed_staff AS (DELETE FROM staff_members WHERE store_id = $1)
      UPDATE stores SET closed_at = $3 WHERE id = $1`,
-    [storeId, successorId, now],
+    [store.id, successorId, now, store.brandId],
   );
 }

@@ -81,10 +81,12 @@ export const storeRoutes = [
     path: '/brands/:brandId/stores',
     summary: 'Add a store to a brand',
     access: 'brandOwner',
+    acceptsIdempotencyKey: true,
     body: StoreInputSchema,
     response: StoreSchema,
     status: 201,
-    handle: ({ context, params, body, now }) => addStore(context.pool, params.brandId, body, now),
+    handle: ({ context, params, body, now, idempotencyKey }) =>
+      addStore(context.pool, params.brandId, body, now, idempotencyKey),
   }),
   defineRoute({
     method: 'put',

@@ -1,4 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { runInTransaction } from '../../src/database/query.js';
+import { DAY_MS } from '../../src/time.js';
 import { readBody } from '../support/client.js';
 import {
   addItems,
@@ -7,15 +9,24 @@ import {
   createStaff,
   createUser,
   createWonCoupon,
+  finishPlay,
   playCampaign,
   publishCampaign,
   redeemCoupon,
+  startPlay,
   TUNIS_STORE,
 } from '../support/fixtures.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
 const PARIS_STORE = { name: 'Marais', address: '1 rue de Turenne', lat: 48.857, lng: 2.362, country: 'FR' };
+
+async function hasBlockedStatement() {
+  const rows = await server.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rows.length > 0;
+}
 
 describe('adding and editing', () => {
   it('pages through the stores of a brand', async () => {
@@ -28,6 +39,22 @@ describe('adding and editing', () => {
       'La Marsa',
       'Marais',
     ]);
+  });
+
+  it('adds one store for concurrent requests with one Idempotency-Key', async () => {
+    const { owner, brand } = await createPartner(server);
+    const sendStore = () =>
+      readBody(owner.post(`/brands/${brand.id}/stores`, PARIS_STORE).set('Idempotency-Key', 'k'));
+    await Promise.all([sendStore(), sendStore(), sendStore()]);
+    expect((await readBody(owner.get(`/brands/${brand.id}/stores`))).items).toHaveLength(2);
+  });
+
+  it('applies the edits of a retry to the store that its Idempotency-Key created', async () => {
+    const { owner, brand } = await createPartner(server);
+    const sendStore = (store) =>
+      readBody(owner.post(`/brands/${brand.id}/stores`, store).set('Idempotency-Key', 'k'));
+    const { id } = await sendStore(PARIS_STORE);
+    expect(await sendStore({ ...PARIS_STORE, name: 'Bastille' })).toMatchObject({ id, name: 'Bastille' });
   });
 
   it('admits one of several concurrent stores at the limit of 1,000', async () => {
@@ -120,6 +147,37 @@ describe('removal', () => {
     expect(await readBody(partner.buyer.get(`/coupons/${partner.coupon.id}`))).toMatchObject({
       status: 'redeemed',
     });
+  });
+
+  it('notifies the holder only of an active coupon that moved', async () => {
+    const partner = await createWonCoupon(server);
+    const { buyer, store } = partner;
+    const storeIds = [store.id, (await addStore(server, partner)).id];
+    await playCampaign(buyer, await publishCampaign(server, partner, { storeIds }));
+    await playCampaign(buyer, await publishCampaign(server, partner, { couponValidDays: 1 }));
+    server.clock.advanceBy(DAY_MS);
+    await readBody(partner.owner.delete(`/stores/${store.id}`));
+    expect((await readBody(buyer.get('/notices'))).items).toMatchObject([
+      { kind: 'coupon_moved', couponId: partner.coupon.id },
+    ]);
+  });
+
+  it('lets no win in progress issue a coupon that no store accepts', async () => {
+    const partner = await createPartner(server);
+    await addStore(server, partner, PARIS_STORE);
+    const buyer = await createUser(server);
+    const play = await startPlay(buyer, await publishCampaign(server, partner));
+
+    // The lock on the play holds the finish request between its checks and its win statement.
+    const { outcome } = await runInTransaction(server.context.pool, async (transaction) => {
+      await transaction.query('SELECT FROM plays WHERE id = $1 FOR UPDATE', [play.id]);
+      const outcome = finishPlay(buyer, play);
+      await vi.waitUntil(hasBlockedStatement, { timeout: 30_000 });
+      await readBody(partner.owner.delete(`/stores/${partner.store.id}`));
+      return { outcome };
+    });
+
+    expect(await outcome).toMatchObject({ result: 'lost', nextPlayAt: null });
   });
 
   it('is refused until the coupons expire when no other store has their currency', async () => {

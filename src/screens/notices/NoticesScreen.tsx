@@ -22,6 +22,7 @@ const KIND_STYLES = {
   gift: { icon: 'gift', color: 'primary' },
   redemption: { icon: 'check-decagram', color: 'success' },
   redemption_undone: { icon: 'undo-variant', color: 'warning' },
+  coupon_moved: { icon: 'store-marker', color: 'warning' },
 } as const;
 
 function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => void }) {
