@@ -6,8 +6,9 @@ const MAX_LISTED_STORE_COUNT = 10;
 
 const t = i18n.getFixedT(null, 'counter');
 
+/** Starts each name on a new line, so that none is split. */
 function formatStoreNames(storeNames: string[]): string {
-  const stores = storeNames.slice(0, MAX_LISTED_STORE_COUNT).join(' · ');
+  const stores = ['', ...storeNames.slice(0, MAX_LISTED_STORE_COUNT)].join('\n');
   return storeNames.length > MAX_LISTED_STORE_COUNT ? `${stores} …` : stores;
 }
 

@@ -103,7 +103,7 @@ describe('a scan', () => {
     ],
     ['expired', { expiresAt: '2020-01-05T18:40:00' }, 'Expired', /5 Jan 2020, 18:40/],
     ['transferred', {}, 'Transferred', /has a new code/],
-    ['wrong_store', { validStoreNames: ['Lac 2', 'Sousse'] }, 'Not valid here', /Lac 2 · Sousse/],
+    ['wrong_store', { validStoreNames: ['Lac 2', 'Sousse'] }, 'Not valid here', /Lac 2\sSousse/],
     ['coupon_not_found', {}, 'Unknown code', /No coupon of this brand/],
     ['typed_entry_paused', { retryAfterSec: 480 }, 'Typing paused', /in 8 minutes/],
   ])('that is refused with %s shows the precise reason', async (code, extras, title, detail) => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import { useCounter } from '../../hooks/useCounter';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { usePermission } from '../../hooks/usePermission';
 import type { Redemption } from '../../services/redemptions';
 import { spacing } from '../../themes';
@@ -26,6 +27,7 @@ export function Counter(props: StoreChoice & { exit: CounterExit }) {
   );
   const permission = usePermission(useDevice().camera);
   const { status: permissionStatus, request: requestPermission } = permission;
+  const isCompact = useIsCompactHeight();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   // Null unless the cashier types. It is kept until the outcome closes: a running camera would find the same coupon.
@@ -82,7 +84,11 @@ export function Counter(props: StoreChoice & { exit: CounterExit }) {
           )}
           {state.step === 'idle' && (isCameraDenied ? !typedCode : !isTyping) && (
             <CounterSheet>
-              <IdlePanel storeId={props.store.id} onUndo={setUndoTarget} />
+              <IdlePanel
+                storeId={props.store.id}
+                isTitleHidden={isCompact && isCameraDenied}
+                onUndo={setUndoTarget}
+              />
             </CounterSheet>
           )}
           {state.step === 'checking' && (

@@ -8,14 +8,14 @@ import { spacing } from '../../themes';
 import { AppText, Banner, Button, IconButton } from '../ui';
 import { RedemptionRow } from './RedemptionRow';
 
-/** Between two customers: the latest redemption of the store, and the way to the others. */
-export function IdlePanel({
-  storeId,
-  onUndo,
-}: {
+interface IdlePanelProps {
   storeId: string;
+  isTitleHidden: boolean;
   onUndo: (redemption: Redemption) => void;
-}) {
+}
+
+/** Between two customers: the latest redemption of the store, and the way to the others. */
+export function IdlePanel({ storeId, isTitleHidden, onUndo }: IdlePanelProps) {
   const { t } = useTranslation(['counter', 'common']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -23,9 +23,11 @@ export function IdlePanel({
   const latestRedemption = useTodayRedemptions(storeId).data?.[0];
   return (
     <>
-      <AppText role="heading" variant="title" size={24}>
-        {t('ready')}
-      </AppText>
+      {!isTitleHidden && (
+        <AppText role="heading" variant="title" size={24}>
+          {t('ready')}
+        </AppText>
+      )}
       {!isOnline && <Banner icon="wifi-off" message={t('common:errors.offline')} />}
       {isOnline && latestRedemption && (
         <View style={styles.latest}>

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { getErrorMessage, isApiError } from '../../services/api';
 import type { CounterCoupon } from '../../services/redemptions';
 import { spacing } from '../../themes';
 import { formatCouponCode } from '../../utils/coupons';
 import { getRewardSummary } from '../../utils/rewards';
-import { AppText, Badge, Banner, Button, useAnnouncement } from '../ui';
+import { AppText, Badge, Banner, Button, IconButton, useAnnouncement } from '../ui';
 import { RewardInstruction } from './RewardInstruction';
 
 interface ValidCouponProps {
@@ -27,6 +28,9 @@ export function ValidCoupon({
 }: ValidCouponProps) {
   const { t } = useTranslation(['counter', 'common']);
   const isUnconfirmed = confirmError !== undefined && !isConfirming;
+  // Two long labels would take two rows and push the terms out of view.
+  const isCompact = useIsCompactHeight();
+  const cancel = { label: t('common:cancel'), disabled: isConfirming, onPress: onCancel };
   useAnnouncement(`${t('validHere')}. ${getRewardSummary(coupon.reward)}`);
   return (
     <>
@@ -48,13 +52,11 @@ export function ValidCoupon({
         />
       )}
       <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          label={t('common:cancel')}
-          disabled={isConfirming}
-          onPress={onCancel}
-          style={styles.cancel}
-        />
+        {isCompact ? (
+          <IconButton icon="close" {...cancel} />
+        ) : (
+          <Button variant="secondary" {...cancel} style={styles.cancel} />
+        )}
         <Button
           icon={isUnconfirmed ? 'refresh' : 'check-bold'}
           label={isUnconfirmed ? t('common:retry') : t('confirm')}
@@ -70,8 +72,8 @@ export function ValidCoupon({
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   badge: { flex: 1 },
-  reward: { paddingBottom: spacing.xl },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  reward: { paddingBottom: spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   cancel: { flexGrow: 1 },
   confirm: { flexGrow: 3 },
 });

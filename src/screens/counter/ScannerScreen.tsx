@@ -4,6 +4,7 @@ import { Counter } from '../../components/counter/Counter';
 import type { CounterExit } from '../../components/counter/CounterHeader';
 import {
   EmptyState,
+  InfoLine,
   ListRow,
   PagedList,
   QueryBoundary,
@@ -39,6 +40,9 @@ export function ScannerScreen() {
         {() => (
           <PagedList
             items={stores}
+            header={
+              stores.length > 0 ? <InfoLine icon="qrcode-scan" text={t('chooseStoreHint')} /> : undefined
+            }
             getKey={({ id }) => id}
             renderItem={({ id, name, brandName }) => (
               <ListRow
