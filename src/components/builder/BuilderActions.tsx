@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DraftGeneration } from '../../hooks/builder/useDraftGeneration';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import { spacing } from '../../themes';
 import { BUILDER_STEPS, type BuilderStep } from '../../utils/campaigns/fieldProblems';
 import { Button } from '../ui';
@@ -23,6 +24,7 @@ export function BuilderActions({
   onPublish,
 }: BuilderActionsProps) {
   const { t } = useTranslation(['builder', 'common']);
+  const isNarrow = useIsNarrowWidth();
   const stepIndex = BUILDER_STEPS.indexOf(step);
   const previousStep = BUILDER_STEPS[stepIndex - 1];
   const nextStep = BUILDER_STEPS[stepIndex + 1];
@@ -39,7 +41,7 @@ export function BuilderActions({
       ) : (
         <Button
           variant="secondary"
-          icon="auto-fix"
+          icon={isNarrow ? undefined : 'auto-fix'}
           label={t('generation.button')}
           isLoading={generation.isPending}
           onPress={generation.requestDraft}

@@ -2,6 +2,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBuilderForm } from '../../hooks/builder/useBuilderForm';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import { MIN_TOUCH_SIZE } from '../../themes';
 import { BUILDER_STEPS, getFieldStep, type BuilderStep } from '../../utils/campaigns/fieldProblems';
 import { AppText, Icon, ProgressBar, Touchable, useAnnouncement } from '../ui';
@@ -16,6 +17,7 @@ interface StepBarProps {
 export function StepBar({ step: currentStep, disabled, onSelect }: StepBarProps) {
   const { t } = useTranslation('builder');
   const { errors } = useFormState({ control: useBuilderForm().control });
+  const isNarrow = useIsNarrowWidth();
   const invalidSteps = Object.keys(errors).map(getFieldStep);
   const getLabel = (step: BuilderStep) =>
     t('stepLabel', { number: BUILDER_STEPS.indexOf(step) + 1, name: t(`steps.${step}`) });
@@ -38,8 +40,13 @@ export function StepBar({ step: currentStep, disabled, onSelect }: StepBarProps)
           >
             <ProgressBar value={isFilled ? 1 : 0} color={isInvalid ? 'error' : 'primary'} />
             <View style={styles.caption}>
-              {isInvalid && <Icon name="alert-circle" size={15} color="error" />}
-              <AppText variant="label" color={isInvalid ? 'error' : validColor} numberOfLines={1}>
+              {isInvalid && <Icon name="alert-circle" size={isNarrow ? 12 : 15} color="error" />}
+              <AppText
+                variant="label"
+                color={isInvalid ? 'error' : validColor}
+                size={isNarrow ? 12 : 13}
+                numberOfLines={1}
+              >
                 {t(`steps.${step}`)}
               </AppText>
             </View>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { Campaign } from '../../services/campaigns';
 import { formatStyles, spacing } from '../../themes';
 import { AppText, Badge, Numeral, Panel, ProgressBar } from '../ui';
@@ -7,7 +8,7 @@ import { getStatusCaption, getWonCount, STATUS_COLORS } from './campaignStatus';
 
 export function CampaignRow({ campaign, onPress }: { campaign: Campaign; onPress?: () => void }) {
   const { t } = useTranslation('campaigns');
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrowWidth();
   const color = STATUS_COLORS[campaign.status];
   const title = campaign.title || t('untitled');
   const statusText = t(`statuses.${campaign.status}`);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { PurchasePlan } from '../../services/deals';
 import { spacing, type IconName } from '../../themes';
 import { AppText, Icon, Panel, ProgressBar, Touchable } from '../ui';
@@ -15,7 +16,7 @@ interface PlanCardProps {
 
 export function PlanCard({ title, icon, plan, isSelected, onSelect }: PlanCardProps) {
   const { t } = useTranslation('deals');
-  const priceSize = useWindowDimensions().width < 360 ? 30 : 40;
+  const priceSize = useIsNarrowWidth() ? 30 : 40;
   const foundCount = plan.baskets.flatMap((basket) => basket.lines).length;
   const entryCount = foundCount + plan.missingItems.length;
   const coverageColor = foundCount === entryCount ? 'success' : 'warning';

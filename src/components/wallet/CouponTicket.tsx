@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { Coupon, CouponStatus, PastCouponStatus } from '../../services/wallet';
 import { formatStyles, spacing } from '../../themes';
 import { formatCouponCode, formatHandle } from '../../utils/coupons';
@@ -87,7 +88,7 @@ function StatusStamp({ coupon, status }: { coupon: Coupon; status: PastCouponSta
 /** Shows the codes only while `status` is active, so that a cashier is never handed a dead code. */
 export function CouponTicket({ coupon, status }: { coupon: Coupon; status: CouponStatus }) {
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrowWidth();
   const isActive = status === 'active';
   const backgroundColor = isActive ? formatStyles[coupon.format].color : colors.surfaceRaised;
   const textColor = isActive ? 'textOnAccent' : 'text';

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NoticeBell } from '../../components/notices/NoticeBell';
 import { AppText, ChipGroup, Numeral, Screen, ScreenHeader } from '../../components/ui';
 import { ActiveGroup, PastGroup } from '../../components/wallet/WalletGroups';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import { useNow } from '../../hooks/useNow';
 import { useActiveCoupons, type CouponStatus } from '../../services/wallet';
 import { getCouponStatus } from '../../utils/coupons';
@@ -13,7 +14,7 @@ const EXPIRY_CHECK_INTERVAL_MS = 15_000;
 
 function ActiveCount({ now }: { now: number }) {
   const { t } = useTranslation('wallet');
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrowWidth();
   const coupons = useActiveCoupons().data?.filter((coupon) => getCouponStatus(coupon, now) === 'active');
   if (!coupons) return null;
   return (

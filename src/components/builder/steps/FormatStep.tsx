@@ -1,8 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBuilderForm } from '../../../hooks/builder/useBuilderForm';
 import type { DraftGeneration } from '../../../hooks/builder/useDraftGeneration';
+import { useIsNarrowWidth } from '../../../hooks/useIsNarrowWidth';
 import { formatStyles, spacing, type FormatName } from '../../../themes';
 import { FORMAT_DEFAULTS, FORMATS } from '../../../utils/campaigns/formats';
 import { AppText, Icon, ListRow, SectionLabel, Shape, Spinner, Touchable } from '../../ui';
@@ -18,7 +19,7 @@ function FormatTile({ format, isSelected, ...touchableProps }: FormatTileProps) 
   const { t } = useTranslation('ui');
   const { color, icon } = formatStyles[format];
   const label = t(`formats.${format}`);
-  const labelSize = useWindowDimensions().width < 360 ? 16 : 20;
+  const labelSize = useIsNarrowWidth() ? 16 : 20;
   return (
     <Touchable
       role="radio"
