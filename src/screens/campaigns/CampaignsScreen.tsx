@@ -16,6 +16,7 @@ import {
   SkeletonRows,
 } from '../../components/ui';
 import { useAppMode } from '../../context/AppModeContext';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { RootNavigation } from '../../navigation/types';
 import { useCampaigns, type CampaignStatus } from '../../services/campaigns';
 
@@ -27,6 +28,12 @@ export function CampaignsScreen() {
   const { setMode } = useAppMode();
   const [filter, setFilter] = useState<CampaignStatus | 'all'>('all');
   const query = useCampaigns(filter === 'all' ? undefined : filter);
+
+  // On a short phone the button scrolls with the list, since a fixed one would leave room for a single row.
+  const isCompact = useIsCompactHeight();
+  const createButton = (
+    <Button icon="plus" label={t('create')} onPress={() => navigation.navigate('CampaignBuilder')} />
+  );
 
   const emptyState =
     filter === 'all' ? (
@@ -60,9 +67,7 @@ export function CampaignsScreen() {
           }
         />
       }
-      footer={
-        <Button icon="plus" label={t('create')} onPress={() => navigation.navigate('CampaignBuilder')} />
-      }
+      footer={!isCompact && createButton}
     >
       <TodayMetrics />
       <StandingBanner />
@@ -88,6 +93,7 @@ export function CampaignsScreen() {
                 onPress={() => navigation.navigate('Campaign', { campaignId: campaign.id })}
               />
             )}
+            header={isCompact ? createButton : undefined}
             empty={emptyState}
           />
         )}
