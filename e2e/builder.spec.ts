@@ -15,11 +15,11 @@ import {
   openBuilder,
   openBuilderStep,
   publishDraft,
+  VIDEO_PATH,
 } from './support/builder';
 import { MOMENT_SOLVERS, winMoment } from './support/moments';
 
 const IMAGE_PATH = path.resolve(__dirname, '../assets/icon.png');
-const VIDEO_PATH = path.resolve(__dirname, '../server/dev/seed/demo-video.mp4');
 
 async function createPartner() {
   const owner = await createUser();

@@ -1,7 +1,14 @@
 import type { SceneContext, Scene } from '../support/scenes';
 import { createRequestScenes, failRequests, stallRequests, stubResponse } from '../support/scenes';
 import { createBrand } from '../support/api';
-import { addCatalogueItems, openBuilder, openBuilderStep, publishDraft } from '../support/builder';
+import {
+  addCatalogueItems,
+  getBuilderField,
+  openBuilder,
+  openBuilderStep,
+  publishDraft,
+  VIDEO_PATH,
+} from '../support/builder';
 
 const CAMPAIGN_LIST_PATH = /^\/brands\/[^/]+\/campaigns$/;
 const EDITED_FORMATS = [
@@ -92,6 +99,26 @@ const builderScenes: Scene[] = [
       await openBuilderStep(app, 'content');
     },
   })),
+  {
+    name: 'builder-schedule',
+    run: async (app) => {
+      await openBuilder(app);
+      await openBuilderStep(app, 'reward');
+      await app.page.getByRole('radio', { name: /50/ }).evaluate((oddsChip) => oddsChip.scrollIntoView());
+    },
+  },
+  {
+    name: 'builder-late-checkpoint',
+    run: async (app) => {
+      await openBuilder(app, 'watch');
+      await openBuilderStep(app, 'content');
+      await app.pickFiles(() => app.pressButton(app.t('builder:media.add.video')), [VIDEO_PATH]);
+      const pauseField = getBuilderField(app, 'watch.pauseAt');
+      await pauseField.fill('50');
+      await app.page.getByRole('alert').waitFor();
+      await pauseField.evaluate((field) => field.scrollIntoView());
+    },
+  },
   {
     name: 'builder-offline',
     run: async (app) => {

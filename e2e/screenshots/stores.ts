@@ -70,8 +70,9 @@ export const scenes: Scene[] = [
     async run(context) {
       await openEditor(context);
       await context.page
-        .getByRole('button', { name: context.t('stores:removal.action') })
-        .scrollIntoViewIfNeeded();
+        .getByRole('checkbox')
+        .first()
+        .evaluate((weekday) => weekday.scrollIntoView());
     },
   },
   {

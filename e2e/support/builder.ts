@@ -1,8 +1,11 @@
+import path from 'node:path';
 import type { FormatName } from '../../src/themes/formats';
 import type { TestUser } from './api';
 import type { App } from './app';
 
 type Phone = Pick<App, 'page' | 't' | 'pressButton'>;
+
+export const VIDEO_PATH = path.resolve(__dirname, '../../server/dev/seed/demo-video.mp4');
 
 const STEPS = ['format', 'reward', 'content', 'review'] as const;
 

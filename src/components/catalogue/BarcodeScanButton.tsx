@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
+import { useTheme } from '../../context/ThemeContext';
 import { usePermission } from '../../hooks/usePermission';
-import { AppText, Button, Dialog, IconButton } from '../ui';
+import { AppText, Button, Dialog, Icon, IconButton } from '../ui';
 
 export function BarcodeScanButton({ onScan }: { onScan: (barcode: string) => void }) {
   const { t } = useTranslation(['catalogue', 'common']);
   const { camera } = useDevice();
+  const { colors } = useTheme();
   const permission = usePermission(camera);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -27,7 +29,12 @@ export function BarcodeScanButton({ onScan }: { onScan: (barcode: string) => voi
       <Dialog visible={isOpen} title={t('editor.scanBarcode')} onClose={() => setIsOpen(false)}>
         {permission.status === 'granted' ? (
           <>
-            <camera.ScannerView codeKind="barcode" onScan={acceptBarcode} style={styles.camera} />
+            <View style={[styles.frame, { borderColor: colors.primary }]}>
+              <camera.ScannerView codeKind="barcode" onScan={acceptBarcode} style={StyleSheet.absoluteFill} />
+              <View style={styles.guide}>
+                <Icon name="barcode" size={140} />
+              </View>
+            </View>
             <AppText color="textMuted">{t('editor.scanBarcodeHint')}</AppText>
           </>
         ) : (
@@ -45,4 +52,13 @@ export function BarcodeScanButton({ onScan }: { onScan: (barcode: string) => voi
   );
 }
 
-const styles = StyleSheet.create({ camera: { aspectRatio: 3 / 2, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: 3 / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 3,
+    overflow: 'hidden',
+  },
+  guide: { opacity: 0.14 },
+});

@@ -31,7 +31,7 @@ export function StaffRemovalDialog() {
     if (hasNoRole) setMode('buyer');
   }
 
-  const stores = removedStores.map(({ brandName, name }) => `${brandName} (${name})`).join(' · ');
+  const stores = removedStores.map(({ brandName, name }) => `${brandName} · ${name}`).join(', ');
   return (
     <Dialog
       visible

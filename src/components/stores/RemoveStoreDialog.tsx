@@ -88,6 +88,6 @@ export function RemoveStoreDialog({ store, onClose, onRemoved }: RemoveStoreDial
 
 const styles = StyleSheet.create({
   effect: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  count: { minWidth: 40 },
+  count: { minWidth: 48 },
   effectText: { flex: 1 },
 });
