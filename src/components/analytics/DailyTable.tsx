@@ -22,6 +22,7 @@ export function DailyTable({ days }: { days: DailyCounts[] }) {
             color="textMuted"
             align="end"
             shrinksToFit
+            preservesCase
             style={styles.cell}
           >
             {t(`series.${name}`)}
