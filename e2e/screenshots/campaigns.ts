@@ -24,7 +24,10 @@ const EDITED_FORMATS = [
 ] as const;
 
 function waitForRows({ page, t }: SceneContext) {
-  return page.getByText(t('campaigns:won'), { exact: true }).first().waitFor();
+  return page
+    .getByRole('button', { name: `, ${t('campaigns:statuses.live')},` })
+    .first()
+    .waitFor();
 }
 
 async function pressCampaignRow({ page, t }: SceneContext, status: string) {
