@@ -22,6 +22,14 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+const ARABIC_LETTER_PATTERN = /[\u0621-\u064a]/;
+const LEADING_FOREIGN_LETTER_PATTERN = /^[^\p{L}\u2066-\u2068]*(?![\u0621-\u064a])\p{L}/u;
+
+/** True for Arabic text that starts with a Latin name: its first letter would make the paragraph left-to-right. */
+export function needsRightToLeftMark(text: string): boolean {
+  return ARABIC_LETTER_PATTERN.test(text) && LEADING_FOREIGN_LETTER_PATTERN.test(text);
+}
+
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]{2,}$/;
 
 export function isEmailAddress(text: string): boolean {

@@ -6,7 +6,8 @@ import { findTranslatedNames, type NamesByLocale } from './translated-names.js';
 /** The alphabets exclude the additional letters of Persian, Urdu, Ukrainian and Serbian. */
 const ARABIC_NAME_PATTERN = /^[\u0621-\u0652 ]+$/u;
 const RUSSIAN_NAME_PATTERN = /^[А-ЯЁ][А-ЯЁа-яё -]+$/u;
-const CHINESE_NAME_PATTERN = /^\p{Script=Han}+$/u;
+/** GeoNames lists the label "日本語" ("Japanese") as a name of Mariupol. */
+const CHINESE_NAME_PATTERN = /^(?!日本語$)\p{Script=Han}+$/u;
 /** Excludes machine transliterations, which are in lower case, and airport codes. */
 const LATIN_NAME_PATTERN = /^(?![A-Z]+$)(?=\p{Lu})[\p{Script=Latin} .'’-]+$/u;
 const LEADING_ARTICLE_PATTERN = /^(?:(?:al|el|la|le|les|the) |ال)/u;

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import { formatStyles, spacing, type FormatName, type IconName, type ThemeColor } from '../../themes';
 import { getRewardSubject, getRewardSummary, type Reward } from '../../utils/rewards';
 import { RewardValue } from '../rewards/RewardValue';
@@ -33,12 +34,13 @@ export function CouponRow({
   testID,
 }: CouponRowProps) {
   const { colors } = useTheme();
+  const valueWidth = useIsNarrowWidth() ? 72 : 90;
   const color = isInactive ? 'outline' : formatStyles[format].color;
   const label = [brandName, getRewardSummary(reward), badge?.label ?? caption].filter(Boolean).join(', ');
   return (
     <Panel accent={color} onPress={onPress} label={label} testID={testID} style={styles.row}>
       <View style={styles.details}>
-        <AppText variant="label" color="textMuted" numberOfLines={1}>
+        <AppText variant="label" color="textMuted" numberOfLines={2}>
           {brandName}
         </AppText>
         <AppText variant="heading" size={23} color={isInactive ? 'textMuted' : 'text'} numberOfLines={2}>
@@ -56,8 +58,8 @@ export function CouponRow({
           <View key={dash} style={[styles.dash, { backgroundColor: colors.background }]} />
         ))}
       </View>
-      <View style={styles.value}>
-        <RewardValue reward={reward} color={color} size={42} maxWidth={90} />
+      <View style={[styles.value, { width: valueWidth + 6 }]}>
+        <RewardValue reward={reward} color={color} size={42} maxWidth={valueWidth} />
       </View>
     </Panel>
   );
@@ -69,5 +71,5 @@ const styles = StyleSheet.create({
   status: { marginTop: spacing.xs },
   perforation: { gap: spacing.xs },
   dash: { width: 2, height: 6 },
-  value: { width: 96, alignItems: 'center' },
+  value: { alignItems: 'center' },
 });

@@ -117,9 +117,8 @@ const styles = StyleSheet.create({
   copy: { gap: spacing.xs },
   metrics: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.sm,
     marginVertical: spacing.xs,
   },
 });

@@ -1,15 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import { spacing } from '../../themes';
 import type { ListEntry } from '../../utils/listEdits';
 import { sumRemainingByCurrency } from '../../utils/listRows';
 import { Price } from '../deals/Price';
-import { AppText, Button, Panel, ProgressBar } from '../ui';
+import { AppText, Button, IconButton, Panel, ProgressBar } from '../ui';
 
 export function ListSummary({ entries, onCompare }: { entries: ListEntry[]; onCompare: () => void }) {
   const { t } = useTranslation('list');
   const totals = sumRemainingByCurrency(entries);
   const checkedCount = entries.filter((entry) => entry.isChecked).length;
+  const showsIconOnly = useIsNarrowWidth() && totals.length > 0;
+  const compareProps = {
+    icon: 'scale-balance',
+    label: t('compare'),
+    disabled: checkedCount === entries.length,
+    onPress: onCompare,
+  } as const;
   return (
     <Panel accent="primary" style={styles.panel}>
       <View style={styles.row}>
@@ -23,14 +31,11 @@ export function ListSummary({ entries, onCompare }: { entries: ListEntry[]; onCo
             ))}
           </View>
         )}
-        <Button
-          size="small"
-          icon="scale-balance"
-          label={t('compare')}
-          disabled={checkedCount === entries.length}
-          onPress={onCompare}
-          style={styles.button}
-        />
+        {showsIconOnly ? (
+          <IconButton {...compareProps} variant="primary" />
+        ) : (
+          <Button {...compareProps} size="small" style={styles.button} />
+        )}
       </View>
       <ProgressBar
         value={checkedCount / entries.length}
@@ -48,6 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.xl,
     rowGap: spacing.sm,
   },

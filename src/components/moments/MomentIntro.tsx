@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { getErrorMessage } from '../../services/api';
 import type { Offer } from '../../services/offers';
 import { formatStyles, spacing } from '../../themes';
@@ -18,6 +19,7 @@ import {
   Screen,
   ScreenHeader,
   Shape,
+  useTiltStyle,
 } from '../ui';
 import { useMomentVideo, VideoFrame } from './parts/MomentVideo';
 import { OddsLine } from './parts/OddsLine';
@@ -37,7 +39,8 @@ export function MomentIntro({ offer, isPreview, isResuming, isStarting, error, o
   const { t } = useTranslation(['moments', 'ui']);
   const navigation = useNavigation();
   const video = useMomentVideo();
-  const emblemSize = useWindowDimensions().height < 700 ? 72 : 170;
+  const tiltStyle = useTiltStyle(-6);
+  const emblemSize = useIsCompactHeight() ? 72 : 170;
   const { color, shade, icon } = formatStyles[offer.format];
   const isBuffering = video !== null && video.status !== 'readyToPlay';
   const buttonProps = {
@@ -73,7 +76,7 @@ export function MomentIntro({ offer, isPreview, isResuming, isStarting, error, o
             shadow={shade}
             shadowOffset={emblemSize / 16}
             edgeSize={emblemSize / 6}
-            style={[styles.emblem, { width: emblemSize * 1.2, height: emblemSize }]}
+            style={[styles.emblem, tiltStyle, { width: emblemSize * 1.2, height: emblemSize }]}
           >
             <Icon name={icon} size={emblemSize * 0.66} color="textOnAccent" />
           </Shape>
@@ -99,6 +102,6 @@ export function MomentIntro({ offer, isPreview, isResuming, isStarting, error, o
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
-  emblem: { alignItems: 'center', justifyContent: 'center', transform: [{ rotate: '-6deg' }] },
+  emblem: { alignItems: 'center', justifyContent: 'center' },
   howTo: { gap: spacing.sm },
 });

@@ -1,7 +1,8 @@
 import { impactAsync, selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useTimeout } from '../../hooks/useTimeout';
 import { formatStyles, spacing } from '../../themes';
 import { ProgressCaption } from './parts/ProgressCaption';
@@ -21,7 +22,7 @@ function applySwaps(tiles: number[], swaps: number[][]): number[] {
 
 export function PuzzlePlayer({ offer, challenge, round, controls }: PlayerProps<'puzzle'>) {
   const { t } = useTranslation('moments');
-  const thumbnailSize = useWindowDimensions().height < 700 ? 48 : 84;
+  const thumbnailSize = useIsCompactHeight() ? 48 : 84;
   const [swaps, setSwaps] = useState(round.savedAnswers.swaps ?? []);
   const [selectedSlot, setSelectedSlot] = useState<number | null>(null);
   const board = applySwaps(challenge.tiles, swaps);

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { getErrorMessage, getFieldErrorMessage, isApiError } from '../../services/api';
 import { MAX_CODE_ATTEMPT_COUNT } from '../../services/plays';
 import { formatStyles, spacing } from '../../themes';
@@ -14,7 +15,8 @@ const MAX_CODE_LENGTH = 200;
 
 export function SocialPlayer({ challenge: { hint, linkUrl }, round, controls }: PlayerProps<'social'>) {
   const { t } = useTranslation('moments');
-  const { color } = formatStyles.social;
+  const { color, shade } = formatStyles.social;
+  const keySize = useIsCompactHeight() ? 40 : 88;
   const { control, handleSubmit, setError } = useForm({ defaultValues: { code: '' } });
   const [attemptCount, setAttemptCount] = useState(round.remainingAttemptCount);
   const refusal = isApiError(controls.error, 'wrong_code') ? controls.error : null;
@@ -60,12 +62,13 @@ export function SocialPlayer({ challenge: { hint, linkUrl }, round, controls }: 
               <Shape
                 key={index}
                 fill={index < attemptCount ? color : 'surface'}
-                edgeSize={12}
-                style={styles.key}
+                edgeSize={keySize / 5}
+                shadow={index < attemptCount ? shade : undefined}
+                style={[styles.key, { width: keySize * 1.2, height: keySize }]}
               >
                 <Icon
                   name={index < attemptCount ? 'key-variant' : 'close'}
-                  size={34}
+                  size={keySize * 0.55}
                   color={index < attemptCount ? 'textOnAccent' : 'outline'}
                 />
               </Shape>
@@ -104,6 +107,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
   hint: { gap: spacing.sm },
   attempts: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  keys: { flexDirection: 'row' },
-  key: { width: 80, height: 64, alignItems: 'center', justifyContent: 'center' },
+  keys: { flexDirection: 'row', marginBottom: spacing.xs },
+  key: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SearchArea } from '../../context/SearchAreaContext';
 import type { Position } from '../../device/types';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/api';
 import { EMPTY_NEARBY_FILTER, useMapStores, useNearbyStores } from '../../services/stores';
@@ -53,9 +54,11 @@ export function NearbyStores({ area, title }: { area: SearchArea; title: ReactNo
   const selectedStore = selectedId === null ? undefined : pinnedStores.get(selectedId);
   const closePreview = useCallback(() => setSelectedId(null), []);
 
-  const header = (
+  // On a short screen the preview would otherwise cover the whole enlarged map.
+  const hidesFilters = useIsCompactHeight() && isMapExpanded && selectedStore !== undefined;
+
+  const filters = (
     <>
-      {title}
       <View style={styles.searchRow}>
         <SearchField
           label={t('search')}
@@ -90,7 +93,15 @@ export function NearbyStores({ area, title }: { area: SearchArea; title: ReactNo
 
   return (
     <View style={styles.fill}>
-      <Screen layout="list" header={header}>
+      <Screen
+        layout="list"
+        header={
+          <>
+            {title}
+            {!hidesFilters && filters}
+          </>
+        }
+      >
         {mapQuery.error && !nearby.error && isOnline && (
           <Banner
             message={getErrorMessage(mapQuery.error)}

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { useDevice } from '../../context/DeviceContext';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { StoreSummary } from '../../services/stores';
 import { spacing } from '../../themes';
 import { Button } from '../ui';
+
+const DESTINATION_ICONS = { Store: 'storefront', Catalogue: 'book-open-variant' } as const;
 
 /** Directions, beside the button that opens the screen `destination`. */
 export function StoreActions({
@@ -18,6 +21,7 @@ export function StoreActions({
   const { t } = useTranslation('nearby');
   const { maps } = useDevice();
   const navigation = useNavigation();
+  const showsIcons = !useIsNarrowWidth();
   const openDirections = () =>
     void maps
       .openDirections({ lat: store.lat, lng: store.lng })
@@ -27,14 +31,14 @@ export function StoreActions({
       <Button
         variant="secondary"
         size="small"
-        icon="directions"
+        icon={showsIcons ? 'directions' : undefined}
         label={t('store.directions')}
         onPress={openDirections}
         style={styles.action}
       />
       <Button
         size="small"
-        icon={destination === 'Store' ? 'storefront' : 'book-open-variant'}
+        icon={showsIcons ? DESTINATION_ICONS[destination] : undefined}
         label={t(destination === 'Store' ? 'store.open' : 'store.catalogue')}
         onPress={() => navigation.navigate(destination, { storeId: store.id })}
         style={styles.action}

@@ -35,9 +35,11 @@ export function WeeklyHours({ store }: { store: StoreDetail }) {
           </View>
         );
       })}
-      <AppText size={12} color="textMuted">
-        {t('hours.timeZone', { timeZone: isolateLeftToRight(store.timeZone.replaceAll('_', ' ')) })}
-      </AppText>
+      {store.timeZone !== Intl.DateTimeFormat().resolvedOptions().timeZone && (
+        <AppText size={12} color="textMuted">
+          {t('hours.timeZone', { timeZone: isolateLeftToRight(store.timeZone.replaceAll('_', ' ')) })}
+        </AppText>
+      )}
     </Panel>
   );
 }

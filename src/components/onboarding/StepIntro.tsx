@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { spacing, type IconName } from '../../themes';
-import { AppText, EnterView, Icon, Shape } from '../ui';
+import { AppText, EnterView, Icon, Shape, useTiltStyle } from '../ui';
 
 interface StepIntroProps {
   icon: IconName;
@@ -12,10 +12,17 @@ interface StepIntroProps {
 /** The heading of an onboarding step. A short screen omits the emblem, so that the field stays above the keyboard. */
 export function StepIntro({ icon, title, message }: StepIntroProps) {
   const isCompact = useIsCompactHeight();
+  const tiltStyle = useTiltStyle(-5);
   return (
     <EnterView style={styles.intro}>
       {!isCompact && (
-        <Shape fill="primary" shadow="secondary" shadowOffset={6} edgeSize={14} style={styles.emblem}>
+        <Shape
+          fill="primary"
+          shadow="secondary"
+          shadowOffset={6}
+          edgeSize={14}
+          style={[styles.emblem, tiltStyle]}
+        >
           <Icon name={icon} size={42} color="textOnAccent" />
         </Shape>
       )}
@@ -36,6 +43,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: spacing.sm,
     marginBottom: spacing.lg,
-    transform: [{ rotate: '-5deg' }],
   },
 });

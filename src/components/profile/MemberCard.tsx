@@ -4,7 +4,7 @@ import type { User } from '../../services/sessionStore';
 import { spacing } from '../../themes';
 import { formatMonth } from '../../utils/dates';
 import { isolateLeftToRight } from '../../utils/text';
-import { AppText, BrandLogo, Icon, Panel } from '../ui';
+import { AppText, BrandLogo, Icon, Panel, useTiltStyle } from '../ui';
 
 export function MemberCard({ user, onPress }: { user: User; onPress: () => void }) {
   const { t } = useTranslation('profile');
@@ -17,7 +17,7 @@ export function MemberCard({ user, onPress }: { user: User; onPress: () => void 
       style={styles.card}
     >
       <View style={styles.identity}>
-        <View style={styles.avatar}>
+        <View style={useTiltStyle(-4)}>
           <BrandLogo name={user.displayName} size={60} />
         </View>
         <View style={styles.names}>
@@ -45,6 +45,5 @@ export function MemberCard({ user, onPress }: { user: User; onPress: () => void 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingVertical: spacing.lg },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  avatar: { transform: [{ rotate: '-4deg' }] },
   names: { flex: 1 },
 });

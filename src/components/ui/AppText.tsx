@@ -3,6 +3,7 @@ import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { useThemeColor } from '../../context/ThemeContext';
 import { useDirection } from '../../hooks/useDirection';
 import { getFontStyle, getLineOverflow, type FontRole, type ThemeColor } from '../../themes';
+import { needsRightToLeftMark } from '../../utils/text';
 
 type Alignment = 'start' | 'center' | 'end';
 
@@ -17,6 +18,8 @@ export interface AppTextProps extends TextProps {
   /** Turns off the variant's upper case, for handles and email addresses. */
   preservesCase?: boolean;
 }
+
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 // Display type is already large, so it follows the system's text size less far than body text.
 const MAX_FONT_SCALE: Record<FontRole, number> = {
@@ -67,7 +70,8 @@ export function AppText({
 }: AppTextProps) {
   const isRightToLeft = useDirection() === 'rtl';
   const resolvedColor = useThemeColor(color);
-  const fontStyle = getFontStyle(variant, extractText(children), size);
+  const text = extractText(children);
+  const fontStyle = getFontStyle(variant, text, size);
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE[variant]}
@@ -82,6 +86,7 @@ export function AppText({
         style,
       ]}
     >
+      {isRightToLeft && needsRightToLeftMark(text) && RIGHT_TO_LEFT_MARK}
       {children}
     </Text>
   );

@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
+    paddingVertical: 1,
   },
   label: { flexShrink: 1 },
 });

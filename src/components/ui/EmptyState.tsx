@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { spacing, type IconName, type ThemeColor } from '../../themes';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { EnterView } from './EnterView';
 import { Icon } from './Icon';
 import { Shape } from './Shape';
+import { useTiltStyle } from './useTiltStyle';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -18,7 +20,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, color = 'primary', action, children }: EmptyStateProps) {
-  const isCompact = useWindowDimensions().height < 700;
+  const isCompact = useIsCompactHeight();
   const emblemSize = isCompact ? 84 : 144;
   return (
     <EnterView style={[styles.state, !isCompact && styles.spacious]}>
@@ -27,7 +29,7 @@ export function EmptyState({ icon, title, message, color = 'primary', action, ch
         shadow="secondary"
         shadowOffset={emblemSize / 18}
         edgeSize={emblemSize / 6}
-        style={[styles.emblem, { width: emblemSize * 1.15, height: emblemSize }]}
+        style={[styles.emblem, useTiltStyle(-5), { width: emblemSize * 1.15, height: emblemSize }]}
       >
         <Icon name={icon} size={emblemSize * 0.58} color={color} />
       </Shape>
@@ -58,7 +60,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.lg,
-    transform: [{ rotate: '-5deg' }],
   },
   text: { maxWidth: 300 },
   action: { minWidth: 220, maxWidth: '100%', marginTop: spacing.md },

@@ -1,24 +1,21 @@
 import { StyleSheet } from 'react-native';
-import { useDirection } from '../../hooks/useDirection';
 import { estimateTextWidth } from '../../themes';
 import { AppText } from './AppText';
 import { Shape } from './Shape';
+import { useTiltStyle } from './useTiltStyle';
 
 const TITLE_SIZE = 28;
 const MIN_TITLE_SIZE = 15;
 const START_PADDING = 20;
 const END_PADDING = 32;
-
-function useTiltStyle() {
-  return { transform: [{ rotate: useDirection() === 'rtl' ? '2.5deg' : '-2.5deg' }] };
-}
+const TILT_DEGREES = -2.5;
 
 /** A title that would not fit `maxWidth` is set smaller, and takes two lines at the smallest size. */
 export function TitleBanner({ title, maxWidth = Infinity }: { title: string; maxWidth?: number }) {
   const fittingSize = (maxWidth - START_PADDING - END_PADDING) / estimateTextWidth(title);
   const size = Math.max(MIN_TITLE_SIZE, Math.min(TITLE_SIZE, Math.floor(fittingSize)));
   return (
-    <Shape kind="arrow" fill="primary" shadow="secondary" style={[styles.banner, useTiltStyle()]}>
+    <Shape kind="arrow" fill="primary" shadow="secondary" style={[styles.banner, useTiltStyle(TILT_DEGREES)]}>
       <AppText
         role="heading"
         variant="title"
@@ -41,7 +38,7 @@ export function SectionLabel({ title }: { title: string }) {
       shadow="secondary"
       shadowOffset={3}
       edgeSize={7}
-      style={[styles.label, useTiltStyle()]}
+      style={[styles.label, useTiltStyle(TILT_DEGREES)]}
     >
       <AppText role="heading" variant="heading" size={18} color="textOnAccent">
         {title}

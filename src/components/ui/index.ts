@@ -44,3 +44,4 @@ export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useBottomClearance } from './useBottomClearance';
 export { useMirrorStyle } from './useMirrorStyle';
+export { useTiltStyle } from './useTiltStyle';

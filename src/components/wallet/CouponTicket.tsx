@@ -9,7 +9,7 @@ import { formatCouponCode, formatHandle } from '../../utils/coupons';
 import { formatDateTime, formatRecentTime } from '../../utils/dates';
 import { getRewardSubject } from '../../utils/rewards';
 import { RewardValue } from '../rewards/RewardValue';
-import { AppText, EnterView, Icon, Shape, useAnnouncement } from '../ui';
+import { AppText, EnterView, Icon, Shape, useAnnouncement, useTiltStyle } from '../ui';
 import { CouponQrCode } from './CouponQrCode';
 
 const STAMP_STYLES = {
@@ -73,7 +73,7 @@ function StatusStamp({ coupon, status }: { coupon: Coupon; status: PastCouponSta
   return (
     <EnterView style={styles.stamp}>
       <Icon name={icon} size={88} color={color} />
-      <Shape fill={color} shadow="background" edgeSize={14} style={styles.stampBanner}>
+      <Shape fill={color} shadow="background" edgeSize={14} style={[styles.stampBanner, useTiltStyle(-4)]}>
         <AppText role="heading" variant="title" size={32} color="textOnAccent" align="center" shrinksToFit>
           {title}
         </AppText>
@@ -132,6 +132,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xs,
-    transform: [{ rotate: '-4deg' }],
   },
 });

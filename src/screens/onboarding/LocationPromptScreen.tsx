@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StepIntro } from '../../components/onboarding/StepIntro';
 import {
   Button,
   EmptyState,
@@ -11,6 +12,7 @@ import {
 } from '../../components/ui';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { useUser } from '../../context/SessionContext';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { isolateLeftToRight } from '../../utils/text';
 
 interface LocationPromptScreenProps {
@@ -23,6 +25,7 @@ export function LocationPromptScreen({ isNewUser, onDone }: LocationPromptScreen
   const { t } = useTranslation(['onboarding', 'common']);
   const { handle } = useUser();
   const { permission, selectDevicePosition } = useSearchArea();
+  const Intro = useIsCompactHeight() ? StepIntro : EmptyState;
 
   const footer =
     permission === 'undetermined' ? (
@@ -53,7 +56,7 @@ export function LocationPromptScreen({ isNewUser, onDone }: LocationPromptScreen
           </Panel>
         </EnterView>
       )}
-      <EmptyState icon="map-marker-radius" title={t('location.title')} message={t('location.message')} />
+      <Intro icon="map-marker-radius" title={t('location.title')} message={t('location.message')} />
       <InfoLine icon="shield-lock" color="success" text={t('location.privacy')} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
+import { useDirection } from '../../../hooks/useDirection';
 import { resolveMediaUrl } from '../../../services/api';
 import { Banner, Spinner } from '../../ui';
 
@@ -37,8 +38,9 @@ export function MomentVideoProvider({ url, children }: { url: string; children: 
 export function VideoFrame({ video, children }: { video: MomentVideo; children?: ReactNode }) {
   const { t } = useTranslation(['moments', 'common']);
   const { colors } = useTheme();
+  const boxShadow = `${useDirection() === 'rtl' ? -5 : 5}px 5px 0 ${colors.secondary}`;
   return (
-    <View style={[styles.frame, { backgroundColor: colors.ink, boxShadow: `5px 5px 0 ${colors.secondary}` }]}>
+    <View style={[styles.frame, { backgroundColor: colors.ink, boxShadow }]}>
       <VideoView
         aria-label={t('watch.video')}
         player={video.player}

@@ -1,12 +1,13 @@
-import { Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import type { Offer } from '../../../services/offers';
-import { formatStyles } from '../../../themes';
+import { formatStyles, spacing } from '../../../themes';
 import { getRewardSubject, getRewardValueText } from '../../../utils/rewards';
 import { AppText } from '../../ui';
 
 /** The brand, and what the buyer is playing for. */
 export function PrizeHeading({ offer }: { offer: Offer }) {
-  const isCompact = useWindowDimensions().height < 700;
+  const size = useIsCompactHeight() ? 21 : 34;
   const subject = getRewardSubject(offer.reward);
   const [highlight, rest] =
     offer.reward.type === 'perk' ? [subject, ''] : [getRewardValueText(offer.reward), subject];
@@ -15,9 +16,28 @@ export function PrizeHeading({ offer }: { offer: Offer }) {
       <AppText variant="label" color="textMuted" numberOfLines={1}>
         {offer.brand.name}
       </AppText>
-      <AppText role="heading" variant="title" size={isCompact ? 21 : 32} numberOfLines={2}>
-        <Text style={{ color: formatStyles[offer.format].color }}>{highlight}</Text> {rest}
-      </AppText>
+      {/* Separate texts, so that each gets the font of its own script. */}
+      <View accessible role="heading" style={styles.prize}>
+        <AppText
+          variant="title"
+          size={size}
+          color={formatStyles[offer.format].color}
+          numberOfLines={2}
+          style={styles.text}
+        >
+          {highlight}
+        </AppText>
+        {rest !== '' && (
+          <AppText variant="title" size={size} numberOfLines={1} style={styles.text}>
+            {rest}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  prize: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  text: { maxWidth: '100%' },
+});

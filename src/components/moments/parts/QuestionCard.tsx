@@ -1,8 +1,11 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { formatStyles, spacing, type FormatName } from '../../../themes';
 import { AppText, EnterView, Icon, Panel, useAnnouncement } from '../../ui';
 import { AnswerOptions } from './AnswerOptions';
 import { RatingInput } from './RatingInput';
+
+const MAX_SHORT_QUESTION_LENGTH = 50;
 
 export interface Question {
   text: string;
@@ -27,7 +30,8 @@ export function QuestionCard({
   fillsSpace = false,
 }: QuestionCardProps) {
   const { color, shade, icon } = formatStyles[format];
-  const isLarge = useWindowDimensions().height >= 700 && fillsSpace;
+  const isLarge = !useIsCompactHeight() && fillsSpace;
+  const largeSize = question.text.length <= MAX_SHORT_QUESTION_LENGTH ? 34 : 25;
   const answerProps = { label: question.text, color, selectedIndex: choiceIndex, onSelect: onChoose };
   useAnnouncement(question.text);
   return (
@@ -36,10 +40,10 @@ export function QuestionCard({
         <Panel fill={color} style={styles.panel}>
           {fillsSpace && (
             <View style={styles.watermark}>
-              <Icon name={icon} size={isLarge ? 190 : 110} color={shade} />
+              <Icon name={icon} size={isLarge ? 240 : 110} color={shade} />
             </View>
           )}
-          <AppText role="heading" variant="bodyBold" size={isLarge ? 25 : 17} color="textOnAccent">
+          <AppText role="heading" variant="bodyBold" size={isLarge ? largeSize : 17} color="textOnAccent">
             {question.text}
           </AppText>
         </Panel>
