@@ -138,8 +138,14 @@ export function getLineOverflow({
 }
 
 const DISPLAY_GLYPH_WIDTHS: Record<Script, number> = { latin: 0.5, cyrillic: 0.55, arabic: 0.5, han: 0.84 };
+/** These letters are half as wide again as the others. */
+const WIDE_GLYPH_PATTERN = /[mwжмшщыю]/gi;
 
 /** A high estimate of the width of `text` in the title or numeral role, per unit of nominal size. */
 export function estimateTextWidth(text: string): number {
-  return text.replace(/[\p{Cf}\p{M}]/gu, '').length * DISPLAY_GLYPH_WIDTHS[detectScript(text)];
+  const wideGlyphCount = text.match(WIDE_GLYPH_PATTERN)?.length ?? 0;
+  return (
+    (text.replace(/[\p{Cf}\p{M}]/gu, '').length + wideGlyphCount / 2) *
+    DISPLAY_GLYPH_WIDTHS[detectScript(text)]
+  );
 }

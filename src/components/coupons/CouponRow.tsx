@@ -34,7 +34,8 @@ export function CouponRow({
   testID,
 }: CouponRowProps) {
   const { colors } = useTheme();
-  const valueWidth = useIsNarrowWidth() ? 72 : 90;
+  const isNarrow = useIsNarrowWidth();
+  const valueWidth = isNarrow ? 72 : 90;
   const color = isInactive ? 'outline' : formatStyles[format].color;
   const label = [brandName, getRewardSummary(reward), badge?.label ?? caption].filter(Boolean).join(', ');
   return (
@@ -46,7 +47,9 @@ export function CouponRow({
         <AppText variant="heading" size={23} color={isInactive ? 'textMuted' : 'text'} numberOfLines={2}>
           {getRewardSubject(reward)}
         </AppText>
-        {badge && <Badge color="warning" {...badge} style={styles.status} />}
+        {badge && (
+          <Badge color="warning" {...badge} icon={isNarrow ? undefined : badge.icon} style={styles.status} />
+        )}
         {!badge && caption !== undefined && (
           <AppText variant="label" color="textMuted" style={styles.status}>
             {caption}

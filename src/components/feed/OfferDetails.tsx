@@ -67,12 +67,18 @@ export function OfferDetails({ offer }: { offer: Offer }) {
           value={formatPercent(offer.winProbability * 100)}
           label={t(isDrawOnlyFormat(format) ? 'offer.odds' : 'offer.oddsAfterTask')}
           color={formatStyles[format].color}
+          style={styles.outerMetric}
         />
         <Metric
           value={formatNumber(offer.stockLeft)}
           label={t('offer.stock', { total: formatNumber(offer.stockTotal) })}
         />
-        <Metric value={offer.durationSec} label={t('offer.seconds')} color="secondary" />
+        <Metric
+          value={offer.durationSec}
+          label={t('offer.seconds')}
+          color="secondary"
+          style={styles.outerMetric}
+        />
       </View>
 
       <SectionLabel title={t('offer.terms')} />
@@ -114,6 +120,8 @@ export function OfferDetails({ offer }: { offer: Offer }) {
 }
 
 const styles = StyleSheet.create({
+  // Only the stock's label has spaces to wrap at in every language.
+  outerMetric: { flexShrink: 0, maxWidth: '40%' },
   copy: { gap: spacing.xs },
   metrics: {
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useCitySearch, type City } from '../../services/cities';
 import { spacing } from '../../themes';
-import { AppText, ListRow, QueryBoundary, SearchField, SkeletonRows } from '../ui';
+import { AppText, Banner, ListRow, QueryBoundary, SearchField, SkeletonRows } from '../ui';
 
 function CityResults({ query, onSelect }: { query: string; onSelect: (city: City) => void }) {
   const { t } = useTranslation('nearby');
@@ -12,9 +12,7 @@ function CityResults({ query, onSelect }: { query: string; onSelect: (city: City
     <QueryBoundary query={useCitySearch(query)} skeleton={<SkeletonRows count={3} height={60} />}>
       {(cities) =>
         cities.length === 0 ? (
-          <AppText role="alert" color="textMuted">
-            {t('city.noMatches')}
-          </AppText>
+          <Banner icon="map-search" color="info" message={t('city.noMatches')} />
         ) : (
           cities.map((city) => (
             <ListRow
