@@ -76,6 +76,8 @@ export function formatRelativeTime(
     addSuffix: true,
     locale: DATE_FORMATS[language].locale,
   });
-  // date-fns ends a Chinese future time with "within" (内); a point in time needs "after" (后).
-  return text.replace(/内$/, '后');
+  // date-fns says "within" (خلال, 内) for a future time in Arabic and Chinese; a point in time needs "after".
+  const pointInTime = text.replace(/^خلال/, 'بعد').replace(/内$/, '后');
+  // It also leaves the Arabic dual in the nominative, where the preposition requires the genitive.
+  return pointInTime.replace(/^(\D+)ان$/, '$1ين');
 }

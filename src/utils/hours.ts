@@ -1,3 +1,4 @@
+import { getLanguage } from '../i18n';
 import { formatDatePattern } from './dates';
 import { normalizeInput } from './text';
 
@@ -21,7 +22,9 @@ export interface HoursRule {
 
 export function formatWeekday(weekday: number, width: 'short' | 'long' = 'short'): string {
   // 1 January 2024 was a Monday.
-  return formatDatePattern(new Date(2024, 0, weekday), width === 'short' ? 'ccc' : 'cccc');
+  // Russian readers expect two letters ("пн"); the three-letter pattern gives "пнд".
+  const shortPattern = getLanguage() === 'ru' ? 'cccccc' : 'ccc';
+  return formatDatePattern(new Date(2024, 0, weekday), width === 'short' ? shortPattern : 'cccc');
 }
 
 export function formatMinuteOfDay(minute: number): string {
