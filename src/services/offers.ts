@@ -13,12 +13,20 @@ export function isDrawOnlyFormat(format: Offer['format']): boolean {
   return format === 'fortune' || format === 'reveal';
 }
 
-export function useFeed(filter: Partial<Position> & { category?: CategoryName }, isEnabled: boolean) {
+export function useFeed(
+  position: Position | undefined,
+  category: CategoryName | undefined,
+  isEnabled: boolean,
+) {
   return useInfiniteQuery({
     ...cursorPagination,
-    queryKey: [...feedKey, filter],
-    queryFn: ({ pageParam, signal }) => api.get('/feed', { query: { ...filter, cursor: pageParam }, signal }),
+    queryKey: [...feedKey, category ?? 'all', { ...position }],
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/feed', { query: { ...position, category, cursor: pageParam }, signal }),
     select: flattenPages,
+    // The cards stay on screen while the feed of a new position loads.
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.queryKey[1] === (category ?? 'all') ? previousData : undefined,
     enabled: isEnabled,
     meta: { persist: true },
   });

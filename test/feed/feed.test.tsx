@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FeedScreen } from '../../src/screens/feed/FeedScreen';
 import { OfferScreen } from '../../src/screens/feed/OfferScreen';
 import { createProblem, renderScreen, setOnline } from '../support';
@@ -46,6 +46,15 @@ describe('feed', () => {
     api.routes['GET /feed'] = createFeed();
     fireEvent.press(retryButton);
     expect(await screen.findByText('Café Jasmin')).toBeOnTheScreen();
+  });
+
+  it('keeps the cards while the feed of a new position loads', async () => {
+    const { api, queryClient } = await renderFeed(createFeed());
+    await screen.findByText('Café Jasmin');
+    api.routes['GET /feed'] = () => new Promise(() => {});
+    await act(async () => queryClient.setQueryData(['devicePosition'], { lat: 36.9, lng: 10.3 }));
+    await waitFor(() => expect(api.getRequests('GET /feed').at(-1)?.query).toMatchObject({ lat: 36.9 }));
+    expect(screen.getByText('Café Jasmin')).toBeOnTheScreen();
   });
 
   it('marks the cards as stale when the connection drops', async () => {

@@ -21,7 +21,7 @@ export function FeedScreen() {
   const { position, isLocating } = useSearchArea();
   const [category, setCategory] = useState<CategoryName>();
   const [reportViews] = useState(createViewReporter);
-  const feed = useFeed({ ...position, category }, !isLocating);
+  const feed = useFeed(position, category, !isLocating);
   useInterruptedPlay();
 
   const header = (
