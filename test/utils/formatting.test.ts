@@ -58,5 +58,5 @@ test('describes a percent reward', () => {
 test('lists the minimum spend in the current language', async () => {
   await i18n.changeLanguage('de');
   const minimumSpend = { amountMinor: 2000, currency: 'EUR', exponent: 2 };
-  expect(getRewardTerms({ ...reward, minimumSpend })).toEqual(['Ab 20\u00a0€ Einkaufswert']);
+  expect(getRewardTerms({ ...reward, minimumSpend })).toEqual(['Mindestumsatz 20\u00a0€']);
 });
