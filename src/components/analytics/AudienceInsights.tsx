@@ -20,7 +20,7 @@ function Segments({ segments }: { segments: Schemas['Segments'] }) {
             <Metric
               key={ageBand}
               value={share ?? MISSING_VALUE}
-              label={share ? formatAgeBand(ageBand) : `${formatAgeBand(ageBand)} · ${t('insights.hidden')}`}
+              label={share ? formatAgeBand(ageBand) : `${formatAgeBand(ageBand)}\n${t('insights.hidden')}`}
               color={share ? 'primary' : 'surfaceRaised'}
               style={styles.ageBand}
             />

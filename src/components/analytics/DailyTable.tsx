@@ -54,7 +54,7 @@ export function DailyTable({ days }: { days: DailyCounts[] }) {
 }
 
 const styles = StyleSheet.create({
-  table: { paddingHorizontal: spacing.md },
+  table: { paddingHorizontal: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingVertical: 2 },
   cell: { flex: 1 },
 });

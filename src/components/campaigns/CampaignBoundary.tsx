@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useCampaign, type Campaign } from '../../services/campaigns';
-import { QueryBoundary, Screen, ScreenHeader, SkeletonRows } from '../ui';
+import { QueryBoundary, Screen, ScreenHeader, SkeletonFields } from '../ui';
 
 interface CampaignBoundaryProps {
   campaignId: string;
@@ -17,7 +17,7 @@ export function CampaignBoundary({ campaignId, title, children }: CampaignBounda
   if (query.data) return children(query.data);
   return (
     <Screen header={<ScreenHeader title={title} onClose={navigation.goBack} />}>
-      <QueryBoundary query={query} skeleton={<SkeletonRows count={5} height={76} />}>
+      <QueryBoundary query={query} skeleton={<SkeletonFields />}>
         {() => null}
       </QueryBoundary>
     </Screen>

@@ -45,8 +45,23 @@ export function SkeletonRows({ count = 4, height = 92 }: { count?: number; heigh
   );
 }
 
+/** Placeholders in the shape of a form's labelled fields. */
+export function SkeletonFields() {
+  return (
+    <View style={styles.rows}>
+      {Array.from({ length: 5 }, (_, index) => (
+        <View key={index} style={styles.field}>
+          <Skeleton width="30%" height={12} />
+          <Skeleton kind="cut" height={50} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   rows: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
+  field: { gap: spacing.sm },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -31,7 +31,7 @@ export { SearchField } from './SearchField';
 export { SectionBoundary } from './SectionBoundary';
 export { Select, SelectDialog } from './Select';
 export { Shape } from './Shape';
-export { Skeleton, SkeletonRows } from './Skeleton';
+export { Skeleton, SkeletonFields, SkeletonRows } from './Skeleton';
 export { Slider } from './Slider';
 export { Spinner } from './Spinner';
 export { Stepper } from './Stepper';

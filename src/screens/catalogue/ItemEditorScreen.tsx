@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ItemForm } from '../../components/catalogue/ItemForm';
-import { QueryBoundary, Screen, ScreenHeader, SkeletonRows } from '../../components/ui';
+import { QueryBoundary, Screen, ScreenHeader, SkeletonFields } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useCatalogue, useEditedItem } from '../../services/catalogue';
 
@@ -18,7 +18,7 @@ export function ItemEditorScreen({ route, navigation }: ScreenProps<'ItemEditor'
     <Screen header={<ScreenHeader title={title} onClose={navigation.goBack} />}>
       <QueryBoundary<unknown>
         query={catalogueQuery.data ? itemQuery : catalogueQuery}
-        skeleton={<SkeletonRows count={5} height={72} />}
+        skeleton={<SkeletonFields />}
       >
         {() => null}
       </QueryBoundary>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StoreForm } from '../../components/stores/StoreForm';
-import { QueryBoundary, Screen, ScreenHeader, SkeletonRows } from '../../components/ui';
+import { QueryBoundary, Screen, ScreenHeader, SkeletonFields } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useStore } from '../../services/stores';
 
@@ -12,7 +12,7 @@ function SavedStoreForm({ storeId, header }: { storeId: string; header: ReactNod
   if (store.data && isReady) return <StoreForm store={store.data} header={header} />;
   return (
     <Screen header={header}>
-      <QueryBoundary query={{ ...store, data: undefined }} skeleton={<SkeletonRows count={5} height={76} />}>
+      <QueryBoundary query={{ ...store, data: undefined }} skeleton={<SkeletonFields />}>
         {() => null}
       </QueryBoundary>
     </Screen>
