@@ -5,7 +5,7 @@ import { failRequests, stallRequests, UNKNOWN_ID, type Scene, type SceneContext 
 const openFirstOffer = (context: SceneContext) => openOffer(context, 'Café Jasmin');
 
 export const scenes: Scene[] = [
-  { name: 'cards' },
+  { name: 'cards', run: ({ page }) => page.getByText('Café Jasmin').first().waitFor() },
   { name: 'loading', prepare: ({ page }) => stallRequests(page, '/feed') },
   { name: 'error', prepare: ({ page }) => failRequests(page, '/feed') },
   { name: 'empty', account: 'new', position: createIsolatedPosition() },

@@ -4,7 +4,7 @@ import { Toaster } from 'sonner-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useDirection } from '../../hooks/useDirection';
 import { useTranslation } from 'react-i18next';
-import { getFontStyle } from '../../themes';
+import { getFontStyle, spacing } from '../../themes';
 import { getAlignmentStyle } from './AppText';
 import { Icon } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
@@ -46,8 +46,10 @@ export function ToastHost() {
           borderStartWidth: 6,
           borderStartColor: colors.primary,
         },
-        titleStyle: { ...getFontStyle('bodyBold', sampleText), ...alignment, color: colors.text },
-        descriptionStyle: { ...getFontStyle('body', sampleText, 13), ...alignment, color: colors.textMuted },
+        // The action sits beside the title, so that the toast covers the header and not the field below it.
+        textContainerStyle: { flexDirection: 'row', alignItems: 'center' },
+        buttonsStyle: { marginTop: -spacing.sm, marginBottom: -spacing.sm, marginStart: spacing.sm },
+        titleStyle: { ...getFontStyle('bodyBold', sampleText), ...alignment, flex: 1, color: colors.text },
         actionButtonStyle: {
           backgroundColor: colors.primary,
           borderRadius: 0,
