@@ -10,6 +10,8 @@ export default defineConfig(
   {
     rules: {
       eqeqeq: 'error',
+      // French, German and Russian text needs no-break spaces.
+      'no-irregular-whitespace': ['error', { skipTemplates: true }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
