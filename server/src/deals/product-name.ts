@@ -4,21 +4,41 @@ import { extractPackSize, type PackSize } from './pack-size.js';
 export interface ProductName {
   /** In their original order, without connecting words and with spelling variants unified. */
   words: string[];
+  /** The words spelled as one, which is the same for "Eis-Kaffee" and "Eiskaffee". */
+  compound: string;
+  /** True when a preposition makes the order of the words significant, as in "Arroz con leche". */
+  hasPreposition: boolean;
   packSize: PackSize | null;
   /** Indexed in the database. Two names are compared only if they share at least one of these. */
   blockingKeys: [prefixKey: string, consonantKey: string];
 }
 
 // "the" is absent because it is also the folded form of the French "thé".
-const CONNECTING_WORDS = new Set(
-  'a al and au aux avec con d de del des du el et l la le les mit n of und with y и с со مع و'.split(' '),
+const PREPOSITIONS = new Set(
+  'a al au aux avec con d de del des du en in mit of vom von with из с со مع'.split(' '),
 );
+const CONNECTING_WORDS = new Set([
+  ...PREPOSITIONS,
+  ...'and el et l la las le les los n und y и و'.split(' '),
+]);
 
 /** Applied in order to each folded word. */
 const SPELLING_REPLACEMENTS: [RegExp, string][] = [
   [/^[بو]?ال(?=..)/u, ''],
   [/ه$/u, 'ا'],
+  [/[غگ]/gu, 'ج'],
+  [/پ/gu, 'ب'],
+  [/ڤ/gu, 'ف'],
+  [/(?<=[a-z]{3})ies?$/, 'y'],
+  [/(?<=[aeo]u)x$/, ''],
+  [/(?<=[a-z]{3}e[lr]?)n$/, ''],
+  [/ough(?!t)/g, 'o'],
   [/(?<=[aou])e(?=.)/g, ''],
+  [/gh(?=[aeiou])/g, 'g'],
+  [/^c(?=e[^a]|i)/, 's'],
+  [/(?<=.)v/g, 'b'],
+  [/(?<=[a-z]{4})p$/, 'b'],
+  [/tz/g, 'z'],
   [/ph/g, 'f'],
   [/[cq]/g, 'k'],
   [/[xz](?=.)/g, 's'],
@@ -51,11 +71,19 @@ export function parseProductName(name: string): ProductName {
   const { packSize, remainder } = extractPackSize(name);
   const foldedWords = splitFoldedWords(remainder.replace(/['’]s\b/g, 's'));
   // A final one-letter word is a designation, as in "Menu A" or "Size L".
-  const words = foldedWords
-    .filter((word, index) => !CONNECTING_WORDS.has(word) || index === foldedWords.length - 1)
-    .map(normalizeSpelling);
+  const isConnecting = (word: string, index: number) =>
+    CONNECTING_WORDS.has(word) && index < foldedWords.length - 1;
+  const contentWords = foldedWords.filter((word, index) => !isConnecting(word, index));
+  const words = contentWords.map(normalizeSpelling);
+  const compound = normalizeSpelling(contentWords.join(''));
   const prefixes = words.map((word) => [...word].slice(0, 2).join(''));
-  return { words, packSize, blockingKeys: [prefixes.sort().join(''), getDistinctConsonants(words.join(''))] };
+  return {
+    words,
+    compound,
+    hasPreposition: foldedWords.slice(1, -1).some((word) => PREPOSITIONS.has(word)),
+    packSize,
+    blockingKeys: [prefixes.sort().join(''), getDistinctConsonants(compound)],
+  };
 }
 
 /** The value of `catalogue_items.match_key` for an item named `name`. */
@@ -79,27 +107,39 @@ function isWithinOneEdit(first: string, second: string): boolean {
   );
 }
 
+/** The gender ending tells Spanish and Italian nouns apart: pimienta is not pimiento. */
+function hasOtherGender(first: string, second: string): boolean {
+  const endings = first.slice(-1) + second.slice(-1);
+  return (endings === 'ao' || endings === 'oa') && first.slice(0, -1) === second.slice(0, -1);
+}
+
 function isSameWord(first: string, second: string): boolean {
   if (first === second) return true;
-  if (EXACT_WORD_PATTERN.test(first + second)) return false;
+  if (EXACT_WORD_PATTERN.test(first + second) || hasOtherGender(first, second)) return false;
   const hasSameConsonants = getDistinctConsonants(first) === getDistinctConsonants(second);
   const minLength = hasSameConsonants ? MIN_VOWEL_TYPO_LENGTH : MIN_CONSONANT_TYPO_LENGTH;
   return Math.max(first.length, second.length) >= minLength && isWithinOneEdit(first, second);
 }
 
-/** Word order is ignored, except that chocolate milk is not milk chocolate. */
-function getComparisonOrder({ words }: ProductName): string[] {
-  const isOrderSignificant =
-    words.some((word) => MILK_WORDS.has(word)) && words.some((word) => CHOCOLATE_PATTERN.test(word));
-  return isOrderSignificant ? words : [...words].sort();
+/** Chocolate milk is not milk chocolate, and "Arroz con leche" is not "Leche de arroz". */
+function isOrderSignificant(first: ProductName, second: ProductName): boolean {
+  const { words } = first;
+  return (
+    (first.hasPreposition && second.hasPreposition) ||
+    (words.some((word) => MILK_WORDS.has(word)) && words.some((word) => CHOCOLATE_PATTERN.test(word)))
+  );
+}
+
+function hasSameWords(firstWords: string[], secondWords: string[]): boolean {
+  return firstWords.every((word, index) => isSameWord(word, secondWords[index] ?? ''));
 }
 
 /** True if the names denote one product, in any pack size. Every word needs a counterpart in the other name. */
 export function isSameProduct(first: ProductName, second: ProductName): boolean {
   if (first.words.length === 0) return false;
   if (!first.blockingKeys.some((key, index) => key === second.blockingKeys[index])) return false;
-  if (first.words.join('') === second.words.join('')) return true;
+  if (first.compound === second.compound) return true;
   if (first.words.length !== second.words.length) return false;
-  const secondWords = getComparisonOrder(second);
-  return getComparisonOrder(first).every((word, index) => isSameWord(word, secondWords[index] ?? ''));
+  if (hasSameWords(first.words, second.words)) return true;
+  return !isOrderSignificant(first, second) && hasSameWords(first.words.toSorted(), second.words.toSorted());
 }

@@ -32,8 +32,8 @@ describe('product names', () => {
 
   test('keep the documented figures on the held-out pairs', () => {
     const { precision, recall } = evaluatePairs('held-out-name-pairs.tsv');
-    expect(precision).toBeGreaterThanOrEqual(39 / 41);
-    expect(recall).toBeGreaterThanOrEqual(39 / 46);
+    expect(precision).toBeGreaterThanOrEqual(60 / 62);
+    expect(recall).toBeGreaterThanOrEqual(60 / 66);
   });
 
   test('match "cappucino" to "Cappuccino"', () => {
