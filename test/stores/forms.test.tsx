@@ -80,6 +80,7 @@ describe('Store editor', () => {
   it('repeats a failed addition with the same Idempotency-Key', async () => {
     const route = 'POST /brands/{id}/stores';
     const { api } = await renderEditor({ [route]: createProblem(500, 'internal_error') }, {});
+    await pressButton('I’m here now');
     await screen.findByText('Prices and rewards are in TND.');
     fireEvent.changeText(screen.getByLabelText('Store name'), 'Lac 2');
     fireEvent.changeText(screen.getByLabelText('Address'), '3 Rue du Port');
