@@ -1,8 +1,8 @@
 import { accountCommands } from './accounts/commands.js';
-import { accountJobs } from './accounts/jobs.js';
 import { accountRoutes } from './accounts/routes.js';
 import { analyticsJobs } from './analytics/jobs.js';
 import { analyticsRoutes } from './analytics/routes.js';
+import { revokeAppleGrantJob } from './apple/jobs.js';
 import { appleRoutes } from './apple/routes.js';
 import { authJobs } from './auth/jobs.js';
 import { authRoutes } from './auth/routes.js';
@@ -75,7 +75,7 @@ export const JOBS: readonly Job[] = [
   ...menuImportJobs,
   ...analyticsJobs,
   ...billingJobs,
-  ...accountJobs,
+  revokeAppleGrantJob,
 ];
 
 export const OPERATOR_COMMANDS: readonly OperatorCommand[] = [

@@ -21,7 +21,7 @@ export const NewBrandSchema = BrandInputSchema.extend({ store: StoreInputSchema 
 
 export const CreatedBrandSchema = z.object({ ...BrandSchema.shape, stores: z.array(StoreSchema) });
 
-export const PartnerStoreSchema = z
+const PartnerStoreSchema = z
   .object({
     id: z.string(),
     name: z.string(),

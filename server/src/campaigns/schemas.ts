@@ -8,6 +8,7 @@ import {
   InstantInputSchema,
 } from '../http/schemas.js';
 import { ImageUrlSchema } from '../media/schemas.js';
+import { MAX_STORE_COUNT } from '../stores/schemas.js';
 import { RewardInputSchema } from './reward.js';
 
 export const MAX_STOCK_COUNT = 100_000;
@@ -34,7 +35,7 @@ const DraftFieldsSchema = z
       .default(null)
       .describe('Null starts the campaign when it is published'),
     endAt: InstantInputSchema.nullable().default(null),
-    storeIds: z.array(IdSchema).max(1000).default([]),
+    storeIds: z.array(IdSchema).max(MAX_STORE_COUNT).default([]),
     reward: allowNull(RewardInputSchema).default(null),
     couponValidDays: z.int32().nullable().default(null),
     stockTotal: z.int32().nullable().default(null),

@@ -1,12 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { executeStatement, queryOptionalRow, queryRows, type Database } from '../database/query.js';
 import { createMatchKey } from '../deals/product-name.js';
 import { createSearchVector } from '../text/search.js';
 import { createNameKey } from './names.js';
-import { createPositionAllocator, type CategoryRow, type ItemPosition } from './positions.js';
+import type { CategoryRow, ItemPosition } from './positions.js';
 import type { CatalogueStore, ItemFields } from './schemas.js';
-
-export type NewCatalogueItem = Omit<ItemFields, 'isSoldOut'>;
 
 export interface ItemRecord extends ItemFields, ItemPosition {
   id: string;
@@ -121,25 +118,6 @@ export function writeItems(database: Database, storeId: string, items: ItemRecor
        price_updated_at = CASE WHEN stored.price_minor = excluded.price_minor THEN stored.price_updated_at ELSE $3 END`,
     [storeId, JSON.stringify(records), now],
   );
-}
-
-/** Appends `items`, in order, to the catalogue of each store, without checking for duplicates or the limit. */
-export async function insertCatalogueItems(
-  database: Database,
-  storeIds: string[],
-  items: NewCatalogueItem[],
-  now: Date,
-) {
-  for (const storeId of storeIds) {
-    const allocatePosition = createPositionAllocator(await listCategories(database, storeId));
-    const records = items.map((item) => ({
-      isSoldOut: false,
-      ...item,
-      ...allocatePosition(item.categoryName),
-      id: randomUUID(),
-    }));
-    await writeItems(database, storeId, records, now);
-  }
 }
 
 export function deleteItem(database: Database, storeId: string, itemId: string) {

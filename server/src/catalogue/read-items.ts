@@ -11,13 +11,13 @@ export function assertStoreOpen(store: StoreRow | null): asserts store is StoreR
   if (store.isClosed) throw new ApiError('store_closed', `Store ${store.id} was removed.`);
 }
 
-export async function getOpenStore(database: Database, storeId: string): Promise<StoreRow> {
+export async function getOpenCatalogueStore(database: Database, storeId: string): Promise<StoreRow> {
   const store = await findCatalogueStore(database, storeId);
   assertStoreOpen(store);
   return store;
 }
 
-export function createItemView(row: ItemRow, currency: Currency): Item {
+function createItemView(row: ItemRow, currency: Currency): Item {
   return { ...row, price: createMoney(row.priceMinor, currency) };
 }
 
@@ -29,7 +29,7 @@ export async function getItemRow(database: Database, storeId: string, itemId: st
 
 export async function getItem(database: Database, storeId: string, itemId: string): Promise<Item> {
   const [store, row] = await Promise.all([
-    getOpenStore(database, storeId),
+    getOpenCatalogueStore(database, storeId),
     getItemRow(database, storeId, itemId),
   ]);
   return createItemView(row, store.currency);

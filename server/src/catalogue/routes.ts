@@ -4,7 +4,7 @@ import { CURRENCY_EXPONENTS } from '../money/currencies.js';
 import { normalizeCode } from '../text/normalize.js';
 import { publicCatalogueRoutes } from './public-routes.js';
 import { deleteItem, findStoreBySlug, listCategories, updateItemIndex, upsertVisit } from './queries.js';
-import { assertStoreOpen, getItem, getItemPage, getItemRow, getOpenStore } from './read-items.js';
+import { assertStoreOpen, getItem, getItemPage, getItemRow, getOpenCatalogueStore } from './read-items.js';
 import {
   addItem,
   changeItem,
@@ -39,7 +39,7 @@ export const catalogueRoutes = [
     response: CatalogueSchema,
     async handle({ context: { pool, config }, params: { storeId } }) {
       const [store, categories] = await Promise.all([
-        getOpenStore(pool, storeId),
+        getOpenCatalogueStore(pool, storeId),
         listCategories(pool, storeId),
       ]);
       return {
@@ -59,7 +59,7 @@ export const catalogueRoutes = [
     query: ItemQuerySchema,
     response: ItemPageSchema,
     handle: async ({ context: { pool }, params, query }) =>
-      getItemPage(pool, await getOpenStore(pool, params.storeId), query),
+      getItemPage(pool, await getOpenCatalogueStore(pool, params.storeId), query),
   }),
   defineRoute({
     method: 'get',

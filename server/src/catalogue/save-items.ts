@@ -16,7 +16,7 @@ import {
   type ItemRecord,
   type ItemRow,
 } from './queries.js';
-import { getItemRow, getOpenStore } from './read-items.js';
+import { getItemRow, getOpenCatalogueStore } from './read-items.js';
 import { MAX_ITEM_COUNT, type ItemFields } from './schemas.js';
 
 type UpsertedItem = Pick<ItemFields, 'name' | 'description' | 'categoryName' | 'priceMinor'> &
@@ -178,8 +178,8 @@ export async function copyCatalogue(
   { sourceStoreId, updatesExistingItems }: { sourceStoreId: string; updatesExistingItems: boolean },
   now: Date,
 ) {
-  const target = await getOpenStore(transaction, storeId);
-  const source = await getOpenStore(transaction, sourceStoreId);
+  const target = await getOpenCatalogueStore(transaction, storeId);
+  const source = await getOpenCatalogueStore(transaction, sourceStoreId);
   if (source.brandId !== target.brandId) {
     throw new ApiError('forbidden', `sourceStoreId ${sourceStoreId} belongs to another brand.`);
   }

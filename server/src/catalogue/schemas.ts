@@ -13,7 +13,7 @@ import { isValidBarcode, normalizeBarcode } from './barcode.js';
 
 export const MAX_ITEM_COUNT = 5000;
 
-export const ItemFieldsSchema = z.object({
+const ItemFieldsSchema = z.object({
   name: createTextSchema(120).min(1),
   description: createTextSchema(500),
   categoryName: createTextSchema(60).describe('Empty for an item without a category'),

@@ -15,7 +15,7 @@ const LEADING_ARTICLE_PATTERN = /^(?:(?:al|el|la|le|les|the) |ال)/u;
 /** Latin alternate names come from every language: a shorter query would find London by "La", from "Lakana". */
 const MIN_LATIN_ALTERNATE_QUERY_LENGTH = 4;
 
-export interface CitySearchKey {
+interface CitySearchKey {
   searchKey: string;
   minQueryLength: number;
   alternateName: string | null;

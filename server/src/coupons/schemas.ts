@@ -5,7 +5,7 @@ import { FormatSchema } from '../formats/formats.js';
 import { createPageQuerySchema } from '../http/pagination.js';
 import { createTextSchema } from '../http/schemas.js';
 
-export const CouponStatusSchema = z
+const CouponStatusSchema = z
   .enum(['active', 'redeemed', 'expired', 'transferred-out'])
   .meta({ id: 'CouponStatus' });
 

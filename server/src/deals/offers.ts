@@ -32,7 +32,7 @@ export interface Offer {
   coupons: DealCoupon[];
 }
 
-export interface OfferSearch {
+interface OfferSearch {
   userId: string;
   entries: ListItemRow[];
   /** Without it, the search is centred on the store of the newest entry that has one. */
@@ -123,8 +123,8 @@ function matchEntries(
   return entries.flatMap(({ entry, name }) => {
     const barcodeMatches = listByBarcode(stripBarcodePadding(entry.barcode));
     const [prefixKey, consonantKey] = name.blockingKeys;
-    const similar = new Set([...listByPrefixKey(prefixKey), ...listByConsonantKey(consonantKey)]);
-    const nameMatches = [...similar].filter((candidate) => isSameProduct(name, candidate.name));
+    const similarCandidates = new Set([...listByPrefixKey(prefixKey), ...listByConsonantKey(consonantKey)]);
+    const nameMatches = [...similarCandidates].filter((candidate) => isSameProduct(name, candidate.name));
     return createOffers(entry, name, [...new Set([...barcodeMatches, ...nameMatches])]);
   });
 }
@@ -134,11 +134,11 @@ export async function findOffers(database: Database, { userId, entries, position
   const products = entries.filter((entry) => entry.catalogueItemId !== null);
   const currency: Currency | null = findMostFrequent(products.map((product) => product.currency)) ?? null;
   const comparedProducts = products.filter((product) => product.currency === currency);
-  const centre = position ?? comparedProducts[0];
-  if (!centre || entries.length === 0) return [];
+  const center = position ?? comparedProducts[0];
+  if (!center || entries.length === 0) return [];
 
   const listedStoreIds = comparedProducts.map((product) => product.storeId);
-  const stores = await selectComparedStores(database, { userId, position: centre, currency, listedStoreIds });
+  const stores = await selectComparedStores(database, { userId, position: center, currency, listedStoreIds });
   const storeIds = stores.map((store) => store.storeId);
   const namedEntries = entries.map((entry) => ({ entry, name: parseProductName(entry.name) }));
   const [items, couponRows] = await Promise.all([

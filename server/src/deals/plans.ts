@@ -40,7 +40,7 @@ function findMoveForCoupon(coupon: DealCoupon, storeOffers: Offer[], currentPric
   ).sort((first, second) => getRelativeSurcharge(first) - getRelativeSurcharge(second));
   const offers = target ? [target, ...otherOffers] : otherOffers;
 
-  let best = { offerCount: 0, gainMinor: 0 };
+  let bestMove = { offerCount: 0, gainMinor: 0 };
   let spendMinor = 0;
   let surchargeMinor = 0;
   offers.forEach((offer, index) => {
@@ -48,9 +48,9 @@ function findMoveForCoupon(coupon: DealCoupon, storeOffers: Offer[], currentPric
     surchargeMinor += getSurcharge(offer);
     const gainMinor =
       calculateDiscount(coupon.reward, target?.item.priceMinor ?? spendMinor, spendMinor) - surchargeMinor;
-    if (gainMinor > best.gainMinor) best = { offerCount: index + 1, gainMinor };
+    if (gainMinor > bestMove.gainMinor) bestMove = { offerCount: index + 1, gainMinor };
   });
-  return { offers: offers.slice(0, best.offerCount), gainMinor: best.gainMinor };
+  return { offers: offers.slice(0, bestMove.offerCount), gainMinor: bestMove.gainMinor };
 }
 
 /** Starts from the lowest shelf prices, then tries each coupon in turn and keeps the moves that lower the total. */

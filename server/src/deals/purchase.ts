@@ -2,7 +2,7 @@ import { calculateDiscount, type DealCoupon } from './coupon-rules.js';
 import { groupBy } from './collections.js';
 import type { Offer } from './offers.js';
 
-export interface Discount {
+interface Discount {
   coupon: DealCoupon;
   /** No other coupon applies to these. All are in one store. */
   offers: Offer[];

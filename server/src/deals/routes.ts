@@ -1,13 +1,10 @@
 import { ApiError } from '../http/api-error.js';
 import { defineRoute } from '../http/route.js';
+import { readOptionalPosition } from '../http/schemas.js';
 import { selectListItemRows } from '../list/queries.js';
 import { findOffers } from './offers.js';
 import { createItemDeals, createListComparison } from './responses.js';
 import { DealQuerySchema, ItemDealsSchema, ListComparisonSchema } from './schemas.js';
-
-function getPosition({ lat, lng }: { lat?: number; lng?: number }) {
-  return lat === undefined || lng === undefined ? null : { lat, lng };
-}
 
 export const dealRoutes = [
   defineRoute({
@@ -22,7 +19,7 @@ export const dealRoutes = [
       if (entries.length === 0) {
         throw new ApiError('list_item_not_found', `The caller's list has no entry with id ${params.itemId}.`);
       }
-      const position = getPosition(query);
+      const position = readOptionalPosition(query);
       const offers = await findOffers(context.pool, { userId: user.id, entries, position, now });
       return createItemDeals(offers, position !== null);
     },
@@ -36,7 +33,7 @@ export const dealRoutes = [
     response: ListComparisonSchema,
     async handle({ context, user, query, now }) {
       const entries = (await selectListItemRows(context.pool, user.id)).filter((entry) => !entry.isChecked);
-      const position = getPosition(query);
+      const position = readOptionalPosition(query);
       const offers = await findOffers(context.pool, { userId: user.id, entries, position, now });
       return createListComparison(entries, offers, position !== null);
     },

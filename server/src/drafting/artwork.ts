@@ -19,7 +19,7 @@ const OUTER_TILE_CENTERS = [
   [835, 480],
 ] as const;
 
-export interface ArtworkSource {
+interface ArtworkSource {
   category: Category;
   /** Null uses the hue of the category. */
   hue: number | null;
@@ -38,7 +38,7 @@ export function drawIcon(iconPath: string, size: number, fill: string): string {
   return `<path d="${iconPath}" fill="${fill}" transform="scale(${size / 24}) translate(-12 -12)"/>`;
 }
 
-function placeElement(element: string, x: number, y: number, degrees: number): string {
+function transformElement(element: string, x: number, y: number, degrees: number): string {
   return `<g transform="translate(${x} ${y}) rotate(${degrees})">${element}</g>`;
 }
 
@@ -69,7 +69,7 @@ async function drawPhoto(photoPath: string, size: number, shadowFill: string): P
 
 function drawBackground(hue: number, hueShift: number, rayOffsetDegrees: number): string {
   const rays = Array.from({ length: RAY_COUNT }, (_, index) =>
-    placeElement(
+    transformElement(
       '<polygon points="0,0 900,-100 900,100" fill="white" opacity="0.13"/>',
       CENTER,
       CENTER,
@@ -100,7 +100,7 @@ export async function composeArtwork(source: ArtworkSource, random: RandomSource
 
   const subject = subjectPhotoPath
     ? await drawPhoto(subjectPhotoPath, 380, shadowFill)
-    : placeElement(drawIcon(subjectIconPath, 400, shadowFill), 16, 16, 0) +
+    : transformElement(drawIcon(subjectIconPath, 400, shadowFill), 16, 16, 0) +
       drawIcon(subjectIconPath, 400, 'white');
   const outerElements = await Promise.all(
     OUTER_TILE_CENTERS.map(async ([x, y], index) => {
@@ -111,13 +111,13 @@ export async function composeArtwork(source: ArtworkSource, random: RandomSource
       const element = photoPath
         ? await drawPhoto(photoPath, panelSize, shadowFill)
         : drawPanel(panelSize, accentFill, shadowFill) + drawIcon(iconPath, panelSize * 0.7, shadowFill);
-      return placeElement(element, x, y, random.nextInteger(25) - 12);
+      return transformElement(element, x, y, random.nextInteger(25) - 12);
     }),
   );
 
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${SIDE_PIXELS}" height="${SIDE_PIXELS}">
     ${drawBackground(hue, random.nextInteger(2) === 0 ? 18 : -18, random.nextInteger(360))}
-    ${outerElements.join('')}${placeElement(subject, CENTER, CENTER, random.nextInteger(15) - 7)}
+    ${outerElements.join('')}${transformElement(subject, CENTER, CENTER, random.nextInteger(15) - 7)}
   </svg>`;
   return sharp(Buffer.from(svg)).png({ compressionLevel: 1 }).toBuffer();
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_STOCK_COUNT, UnsavedCampaignSchema } from '../campaigns/schemas.js';
 import { FormatSchema } from '../formats/formats.js';
 import { IdSchema, InstantInputSchema, LocaleSchema, MoneySchema } from '../http/schemas.js';
+import { MAX_STORE_COUNT } from '../stores/schemas.js';
 
 export const DraftRequestSchema = z.object({
   brandId: IdSchema,
@@ -9,7 +10,7 @@ export const DraftRequestSchema = z.object({
   locale: LocaleSchema,
   storeIds: z
     .array(IdSchema)
-    .max(1000)
+    .max(MAX_STORE_COUNT)
     .default([])
     .describe('Empty selects every store in the currency of the first'),
   stockTotal: z.int().min(1).max(MAX_STOCK_COUNT).nullish(),

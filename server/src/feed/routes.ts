@@ -1,5 +1,6 @@
 import { createPage, createPageSchema, decodeCursor, MAX_PAGE_SIZE } from '../http/pagination.js';
 import { defineRoute } from '../http/route.js';
+import { readOptionalPosition } from '../http/schemas.js';
 import { createOfferCard, getOffer } from './offers.js';
 import { listFeedRows, listStoreCardRows } from './queries.js';
 import { FeedCursorSchema, FeedQuerySchema, OfferCardSchema, OfferSchema } from './schemas.js';
@@ -13,8 +14,8 @@ export const feedRoutes = [
     query: FeedQuerySchema,
     response: createPageSchema(OfferCardSchema),
     async handle({ context, user, query, now }) {
-      const { lat, lng, limit, category = null } = query;
-      const position = lat === undefined || lng === undefined ? null : { lat, lng };
+      const { limit, category = null } = query;
+      const position = readOptionalPosition(query);
       const cursor = decodeCursor(FeedCursorSchema, query.cursor);
       const rows = await listFeedRows(
         context.pool,

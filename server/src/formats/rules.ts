@@ -44,7 +44,7 @@ export const AnswersSchema = z
 export type Answers = z.output<typeof AnswersSchema>;
 
 /** The parts of a campaign, other than its format's `config`, that a format can depend on. */
-export interface CampaignFacts {
+interface CampaignFacts {
   database: Database;
   campaignId: string;
   durationSec: number;

@@ -20,7 +20,7 @@ function throwDamagedFileError(error: Error): never {
   throw new ApiError('file_damaged', `The image cannot be decoded: ${error.message.split('\n')[0]}`);
 }
 
-export async function assertImageWithinPixelLimit(source: string | Buffer): Promise<void> {
+async function assertImageWithinPixelLimit(source: string | Buffer): Promise<void> {
   const { width, height } = await sharp(source, { limitInputPixels: false })
     .metadata()
     .catch(throwDamagedFileError);

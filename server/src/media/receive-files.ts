@@ -9,7 +9,7 @@ import { rethrowStorageError } from './storage.js';
 
 export const MEGABYTE_BYTES = 1024 * 1024;
 
-export interface UploadLimits {
+interface UploadLimits {
   fieldName: string;
   maxFileCount: number;
   maxFileMegabytes: number;

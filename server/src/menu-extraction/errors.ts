@@ -8,7 +8,7 @@ export const EXTRACTION_ERROR_CODES = [
   'ocr_language_unavailable',
 ] as const;
 
-export type ExtractionErrorCode = (typeof EXTRACTION_ERROR_CODES)[number];
+type ExtractionErrorCode = (typeof EXTRACTION_ERROR_CODES)[number];
 
 /** A failure whose cause the user or the operator can correct. */
 export class ExtractionError extends Error {

@@ -33,7 +33,7 @@ export async function detectFileKind(path: string): Promise<'pdf' | 'photo' | nu
 }
 
 /** Checks the uploads by their content and moves them to the import's directory. */
-export async function keepUploads(
+export async function storeUploads(
   context: AppContext,
   importId: string,
   files: Express.Multer.File[],

@@ -93,15 +93,6 @@ export async function deleteImportsBefore(database: Database, cutoff: Date) {
   await executeStatement(database, 'DELETE FROM menu_imports WHERE updated_at < $1', [cutoff]);
 }
 
-export async function isStoreOwner(database: Database, storeId: string, userId: string): Promise<boolean> {
-  const row = await queryOptionalRow(
-    database,
-    'SELECT FROM stores JOIN brands ON brands.id = brand_id WHERE stores.id = $1 AND closed_at IS NULL AND owner_id = $2',
-    [storeId, userId],
-  );
-  return row !== null;
-}
-
 /** Locks the stores in a fixed order, so that two saves neither deadlock nor add the same item twice. */
 export function lockStores(database: Database, brandId: string, storeIds: string[]) {
   return queryRows<{ id: string; currency: Currency }>(

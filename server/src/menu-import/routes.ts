@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { SaveCountsSchema } from '../catalogue/schemas.js';
 import type { AppContext } from '../context.js';
 import { runInTransaction } from '../database/query.js';
+import { assertRole } from '../http/access.js';
 import { ApiError } from '../http/api-error.js';
 import { consumeRateLimit, type RateLimit } from '../http/rate-limit.js';
 import { defineRoute, type Route } from '../http/route.js';
@@ -9,9 +10,9 @@ import { parseInput } from '../http/validation.js';
 import { enqueueJob } from '../jobs/job.js';
 import { MEGABYTE_BYTES, receiveFiles } from '../media/receive-files.js';
 import { describeImport } from './describe-import.js';
-import { keepUploads, UPLOAD_LIMITS } from './files.js';
+import { storeUploads, UPLOAD_LIMITS } from './files.js';
 import { extractMenuJob } from './jobs.js';
-import { deleteImport, findImport, isStoreOwner, type NewImport, replaceImport } from './queries.js';
+import { deleteImport, findImport, type NewImport, replaceImport } from './queries.js';
 import { saveImport } from './save-import.js';
 import {
   ExtractionQuerySchema,
@@ -42,14 +43,12 @@ export const menuImportRoutes: Route[] = [
     status: 202,
     async handle(input) {
       const { context, user, query, request } = input;
-      if (!(await isStoreOwner(context.pool, query.storeId, user.id))) {
-        throw new ApiError('forbidden', `The caller does not own storeId ${query.storeId}.`);
-      }
+      await assertRole(context.pool, 'storeOwner', query.storeId, user.id);
       await consumeRateLimit(context, STARTED_IMPORTS, user.id);
       const id = randomUUID();
       const source = await receiveFiles(input, UPLOAD_LIMITS, async (files) =>
         files.length > 0
-          ? keepUploads(context, id, files)
+          ? storeUploads(context, id, files)
           : { kind: 'url' as const, url: parseInput(PageUrlSchema, request.body?.url, 'url') },
       );
       await queueImport(context, { id, userId: user.id, ...query, source });

@@ -5,12 +5,12 @@ import {
   createTextSchema,
   CurrencySchema,
   IdSchema,
+  limitArrayLength,
   LocaleSchema,
   MoneySchema,
 } from '../http/schemas.js';
+import { MAX_STORE_COUNT } from '../stores/schemas.js';
 import { FAILURE_CODES } from './errors.js';
-
-const MAX_STORE_COUNT = 1000;
 
 /** People paste addresses without a scheme, as in "example.com/menu". */
 export const PageUrlSchema = createTextSchema(2000)
@@ -53,13 +53,17 @@ export const MenuImportSchema = z
 
 export type MenuImport = z.output<typeof MenuImportSchema>;
 
+const ReviewedItemSchema = NewItemSchema.pick({
+  name: true,
+  description: true,
+  categoryName: true,
+  priceMinor: true,
+});
+
 export const ReviewedImportSchema = z.object({
-  storeIds: z.array(IdSchema).min(1).max(MAX_STORE_COUNT),
+  storeIds: limitArrayLength(z.array(IdSchema).min(1), MAX_STORE_COUNT),
   currency: CurrencySchema,
-  items: z
-    .array(NewItemSchema.pick({ name: true, description: true, categoryName: true, priceMinor: true }))
-    .min(1)
-    .max(MAX_ITEM_COUNT),
+  items: limitArrayLength(z.array(ReviewedItemSchema).min(1), MAX_ITEM_COUNT),
 });
 
 export type ReviewedImport = z.output<typeof ReviewedImportSchema>;

@@ -1,5 +1,6 @@
+import type { Brand } from '../brands/schemas.js';
 import { executeStatement, queryRows, type Database } from '../database/query.js';
-import type { HiddenBrand, Report } from './schemas.js';
+import type { Report } from './schemas.js';
 
 export interface ReportedCampaign {
   id: string;
@@ -86,7 +87,7 @@ export function listHiddenBrands(
   afterBrandId: string | null,
   limit: number,
 ) {
-  return queryRows<HiddenBrand>(
+  return queryRows<Brand>(
     database,
     `SELECT id, name, category, logo_url FROM hidden_brands JOIN brands ON brands.id = brand_id
      WHERE user_id = $1 AND ($2::uuid IS NULL OR (name, id) > (SELECT name, id FROM brands WHERE id = $2))

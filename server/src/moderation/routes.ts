@@ -1,10 +1,11 @@
+import { BrandSchema } from '../brands/schemas.js';
 import { ApiError } from '../http/api-error.js';
 import { createPage, createPageQuerySchema, createPageSchema, decodeCursor } from '../http/pagination.js';
 import { consumeRateLimit, type RateLimit } from '../http/rate-limit.js';
 import { defineRoute } from '../http/route.js';
 import { IdSchema } from '../http/schemas.js';
 import { deleteHiddenBrand, insertHiddenBrand, listHiddenBrands, upsertReport } from './queries.js';
-import { HiddenBrandSchema, ReportSchema } from './schemas.js';
+import { ReportSchema } from './schemas.js';
 
 const REPORTS_PER_USER: RateLimit = { name: 'reports_per_user', maxCount: 20, windowSec: 3600 };
 
@@ -28,7 +29,7 @@ export const moderationRoutes = [
     summary: 'List the brands that the caller has hidden',
     access: 'user',
     query: createPageQuerySchema(),
-    response: createPageSchema(HiddenBrandSchema),
+    response: createPageSchema(BrandSchema),
     async handle({ context, user, query: { cursor, limit } }) {
       const brands = await listHiddenBrands(context.pool, user.id, decodeCursor(IdSchema, cursor), limit + 1);
       return createPage(brands, limit, (brand) => brand.id);

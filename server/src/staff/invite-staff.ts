@@ -8,8 +8,8 @@ import { composeInvitationMail } from './invitation-mail.js';
 import { lockStoreNames, upsertStaffMember } from './queries.js';
 
 const MAX_STAFF_COUNT = 50;
-const OWNER_LIMIT: RateLimit = { name: 'staff-invitations', maxCount: 60, windowSec: 3600 };
-const RECIPIENT_LIMIT: RateLimit = { name: 'staff-invitations-to-address', maxCount: 10, windowSec: 3600 };
+const OWNER_LIMIT: RateLimit = { name: 'invitations_per_owner', maxCount: 60, windowSec: 3600 };
+const RECIPIENT_LIMIT: RateLimit = { name: 'invitations_per_address', maxCount: 10, windowSec: 3600 };
 
 interface Invitation {
   ownerId: string;

@@ -19,9 +19,7 @@ import {
   getRemovalCounts,
   lockStoreCampaigns,
 } from './removal-queries.js';
-import type { Store, StoreInput, StoreRemoval } from './schemas.js';
-
-const MAX_STORE_COUNT = 1000;
+import { MAX_STORE_COUNT, type Store, type StoreInput, type StoreRemoval } from './schemas.js';
 
 export function createStoreNotFoundError(storeId: string): ApiError {
   return new ApiError('not_found', `Store ${storeId} does not exist or was removed.`);

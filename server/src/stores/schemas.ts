@@ -10,9 +10,11 @@ import {
 } from '../http/schemas.js';
 import { STORE_COUNTRIES } from '../regions/countries.js';
 
+export const MAX_STORE_COUNT = 1000;
+
 const MinuteOfDaySchema = z.int().min(0).max(1439);
 
-export const OpeningRangeSchema = z
+const OpeningRangeSchema = z
   .object({
     weekday: z.int().min(1).max(7).describe('1 is Monday and 7 is Sunday'),
     opensAtMinute: MinuteOfDaySchema,
@@ -55,7 +57,7 @@ export const StoreSchema = z
 
 export type Store = z.output<typeof StoreSchema>;
 
-export const StoreSummarySchema = z
+const StoreSummarySchema = z
   .object({
     ...StoreSchema.pick({
       id: true,

@@ -180,3 +180,9 @@ describe('saving', () => {
     await saveItems(await createPartner(server), items).expect(200);
   });
 });
+
+test('a save with too many items names the limit without validating them', async () => {
+  const { body } = await saveItems(await createPartner(server), Array(100_000).fill({}));
+
+  expect(body.errors).toEqual([{ field: 'items', code: 'too_large', limit: 5000 }]);
+});

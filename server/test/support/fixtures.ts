@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { insertCatalogueItems } from '../../dev/insert-catalogue-items.js';
 import { signInVerifiedUser } from '../../src/auth/sign-in.js';
-import { insertCatalogueItems } from '../../src/catalogue/queries.js';
 import { insertStore } from '../../src/stores/queries.js';
 import { addMilliseconds, DAY_MS } from '../../src/time.js';
 import { createClient, readBody } from './client.js';

@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { getErrorMessage, type Schemas } from '../../services/api';
 import { useHiddenBrands, useSetBrandHidden } from '../../services/moderation';
 
-function HiddenBrandRow({ brand }: { brand: Schemas['HiddenBrand'] }) {
+function HiddenBrandRow({ brand }: { brand: Schemas['Brand'] }) {
   const { t } = useTranslation(['profile', 'common']);
   const setBrandHidden = useSetBrandHidden();
 

@@ -8,7 +8,7 @@ const ODD_FONT_SIZE_RATIO = 1.3;
 /** In a currency with three decimals, menus that list integers from this size count in millimes or fils. */
 const MIN_MINOR_UNIT_AMOUNT = 250;
 
-export interface Amount {
+interface Amount {
   priceMinor: number;
   isDoubtful: boolean;
 }

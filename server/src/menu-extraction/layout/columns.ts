@@ -5,7 +5,7 @@ import { createRowIndex, isSameRow } from './lines.js';
 
 const MAX_NEIGHBOUR_DISTANCE = 8;
 
-export interface Neighbour {
+interface Neighbour {
   line: TextSpan;
   /** Vertical space between the two lines, in ems of the smaller one. */
   gap: number;

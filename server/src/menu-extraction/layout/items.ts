@@ -12,7 +12,7 @@ const LONG_NAME_LENGTH = 50;
 const ALLERGEN_PATTERN = /\s*\((?:\d{1,2}|[a-z]{1,2})(?:\s?[,.]\s?(?:\d{1,2}|[a-z]{1,2}))*\)/giu;
 const ITEM_NUMBER_PATTERN = /^(?:[#№]\s?)?\d{1,3}[a-z]?(?:[.)、]\s*|\s-\s)(?=\p{L})/u;
 
-export interface NamedPrice {
+interface NamedPrice {
   name: string;
   description: string | null;
   price: RowPrice['cell'];

@@ -23,7 +23,7 @@ export interface Reading {
   confidence: number;
 }
 
-export interface LineFormat {
+interface LineFormat {
   language: Locale;
   /** Height in pixels to which the line and its margin are scaled. */
   height: number;
