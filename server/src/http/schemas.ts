@@ -16,16 +16,6 @@ export function createTextSchema(maxLength: number) {
     .refine((text) => !UNSTORABLE_CHARACTER_PATTERN.test(text));
 }
 
-/** Checks the length first. zod's own `.max` validates every element, and a 2 MB body holds 700,000 invalid ones. */
-export function limitArrayLength<Element extends z.ZodType>(schema: z.ZodArray<Element>, maxLength: number) {
-  return z.preprocess((input, context) => {
-    if (Array.isArray(input) && input.length > maxLength) {
-      context.issues.push({ code: 'too_big', origin: 'array', maximum: maxLength, input });
-    }
-    return input;
-  }, schema.max(maxLength));
-}
-
 /** Use instead of `.nullable()` on a named schema, which zod-to-openapi would turn into a wrong component. */
 export function allowNull<Schema extends z.ZodType>(schema: Schema) {
   return z.union([z.null(), schema]);

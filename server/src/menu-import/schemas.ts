@@ -5,7 +5,6 @@ import {
   createTextSchema,
   CurrencySchema,
   IdSchema,
-  limitArrayLength,
   LocaleSchema,
   MoneySchema,
 } from '../http/schemas.js';
@@ -61,9 +60,9 @@ const ReviewedItemSchema = NewItemSchema.pick({
 });
 
 export const ReviewedImportSchema = z.object({
-  storeIds: limitArrayLength(z.array(IdSchema).min(1), MAX_STORE_COUNT),
+  storeIds: z.array(IdSchema).min(1).max(MAX_STORE_COUNT),
   currency: CurrencySchema,
-  items: limitArrayLength(z.array(ReviewedItemSchema).min(1), MAX_ITEM_COUNT),
+  items: z.array(ReviewedItemSchema).min(1).max(MAX_ITEM_COUNT),
 });
 
 export type ReviewedImport = z.output<typeof ReviewedImportSchema>;
