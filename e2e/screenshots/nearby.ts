@@ -23,7 +23,7 @@ async function openStore(context: SceneContext) {
 }
 
 async function searchCity({ page, t }: SceneContext, query = 'Sfax') {
-  await page.getByRole('button', { name: t('feed:area.change', { area: '' }) }).click();
+  await page.getByRole('button', { name: new RegExp(t('feed:area.change', { area: '.+' })) }).click();
   await page.getByRole('textbox', { name: t('nearby:city.search') }).fill(query);
 }
 

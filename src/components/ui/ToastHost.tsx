@@ -42,6 +42,7 @@ export function ToastHost() {
         style: {
           direction,
           backgroundColor: colors.surfaceRaised,
+          boxShadow: `${direction === 'rtl' ? -4 : 4}px 4px 0 ${colors.secondary}`,
           borderRadius: 0,
           borderStartWidth: 6,
           borderStartColor: colors.primary,

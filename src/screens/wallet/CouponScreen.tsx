@@ -5,11 +5,11 @@ import {
   Badge,
   Button,
   EmptyState,
+  Panel,
   QueryBoundary,
   Screen,
   ScreenHeader,
   Skeleton,
-  SkeletonRows,
 } from '../../components/ui';
 import { CouponTerms } from '../../components/wallet/CouponTerms';
 import { CouponTicket } from '../../components/wallet/CouponTicket';
@@ -19,14 +19,20 @@ import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/types';
 import { isApiError } from '../../services/api';
 import { useCoupon } from '../../services/wallet';
+import { spacing } from '../../themes';
 import { getCouponStatus } from '../../utils/coupons';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5000;
 
 const skeleton = (
   <>
-    <Skeleton height={440} />
-    <SkeletonRows count={3} height={22} />
+    <Panel style={{ alignItems: 'center', gap: spacing.lg }}>
+      <Skeleton height={56} />
+      <Skeleton kind="cut" width={200} height={200} />
+      <Skeleton width={200} height={56} />
+    </Panel>
+    <Skeleton width="60%" height={20} />
+    <Skeleton width="45%" height={20} />
   </>
 );
 
