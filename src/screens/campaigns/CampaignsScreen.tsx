@@ -29,8 +29,14 @@ export function CampaignsScreen() {
   const [filter, setFilter] = useState<CampaignStatus | 'all'>('all');
   const query = useCampaigns(filter === 'all' ? undefined : filter);
 
-  // On a short phone the button scrolls with the list, since a fixed one would leave room for a single row.
+  // On a short phone the summary and the button scroll with the list; fixed, they would leave room for one row.
   const isCompact = useIsCompactHeight();
+  const summary = (
+    <>
+      <TodayMetrics />
+      <StandingBanner />
+    </>
+  );
   const createButton = (
     <Button icon="plus" label={t('create')} onPress={() => navigation.navigate('CampaignBuilder')} />
   );
@@ -69,8 +75,7 @@ export function CampaignsScreen() {
       }
       footer={!isCompact && createButton}
     >
-      <TodayMetrics />
-      <StandingBanner />
+      {!isCompact && summary}
       <ChipGroup
         label={t('statusFilter')}
         options={[
@@ -93,7 +98,14 @@ export function CampaignsScreen() {
                 onPress={() => navigation.navigate('Campaign', { campaignId: campaign.id })}
               />
             )}
-            header={isCompact ? createButton : undefined}
+            header={
+              isCompact ? (
+                <>
+                  {summary}
+                  {createButton}
+                </>
+              ) : undefined
+            }
             empty={emptyState}
           />
         )}
