@@ -17,6 +17,11 @@ export function normalizeInput(text: string): string {
   return normalizeDigits(visibleText).trim();
 }
 
+/** Lays `text` out in the direction of its first letter, whatever the direction around it. */
+export function isolateDirection(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
 /** Keeps `text` left-to-right inside a right-to-left sentence: codes, signed numbers, email addresses. */
 export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;

@@ -30,7 +30,7 @@ export function CampaignRow({ campaign, onPress }: { campaign: Campaign; onPress
           </AppText>
         </View>
         <View style={styles.stock}>
-          <View style={styles.fraction}>
+          <View style={[styles.fraction, { direction: 'ltr' }]}>
             <Numeral value={wonCount} size={isNarrow || stockTotal >= 1000 ? 30 : 42} />
             <AppText variant="numeral" size={20}>{`/ ${stockTotal}`}</AppText>
           </View>
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1, alignItems: 'flex-start', gap: 2 },
   stock: { alignItems: 'flex-end', justifyContent: 'center' },
-  fraction: { direction: 'ltr', flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  fraction: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   caption: { marginTop: -spacing.xs },
   progress: { marginEnd: spacing.sm },
 });

@@ -89,7 +89,7 @@ export function QrSheetScreen({ route, navigation }: ScreenProps<'QrSheet'>) {
           <>
             <QrSheetPreview sheet={createSheet(catalogue)} />
             <AppText variant="label" color="textMuted" align="center">
-              {`${t(`sheet.${layout}Hint`)} · ${catalogue.store.name}`}
+              {`${t(`sheet.${layout}Hint`)}\n${catalogue.store.name}`}
             </AppText>
             <Select
               label={t('sheet.language')}

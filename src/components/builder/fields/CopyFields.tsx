@@ -1,6 +1,7 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_TITLE_LENGTH, type CopyValues } from '../../../utils/campaigns/formValues';
+import { isolateDirection } from '../../../utils/text';
 import { MediaField } from '../../media/MediaField';
 import { FormTextField } from '../../ui';
 
@@ -34,7 +35,7 @@ export function CopyFields({ defaultTitle, hasPictureField = true }: CopyFieldsP
         control={control}
         name="title"
         label={t('copy.title')}
-        placeholder={defaultTitle}
+        placeholder={defaultTitle && isolateDirection(defaultTitle)}
         hint={defaultTitle && t('copy.titleHint')}
         maxLength={MAX_TITLE_LENGTH}
       />
