@@ -46,6 +46,19 @@ test('a buyer sees the item that a partner adds, and puts it on the List', async
   expect(await findAccessibilityViolations(app.page)).toEqual([]);
 });
 
+test('a partner renames a category', async ({ openApp }) => {
+  const { owner, listItems } = await createCafe(['Espresso']);
+  const app = await openApp({ user: owner, mode: 'partner' });
+  await app.openTab('PartnerCatalogue');
+  await app.pressButton(app.t('catalogue:tools.CatalogueOrder'));
+  await app.pressButton(app.t('catalogue:order.rename'));
+  await getField(app.page, 'Name').fill('Hot drinks');
+  await app.pressButton('Save');
+
+  await expect(app.page.getByRole('heading', { name: 'Hot drinks' })).toBeVisible();
+  expect(await listItems()).toMatchObject([{ categoryName: 'Hot drinks' }]);
+});
+
 test('a partner reorders items and marks one sold out', async ({ openApp }) => {
   const { owner, listItems } = await createCafe(['Espresso', 'Latte', 'Mocha']);
   const app = await openApp({ user: owner, mode: 'partner' });
