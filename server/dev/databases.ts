@@ -50,9 +50,13 @@ export async function createTemporaryDatabase(databaseUrl: string, templateUrl?:
   return temporaryUrl;
 }
 
+/** `WITH (FORCE)` would fail on an autovacuum worker unless the user is a superuser. A plain drop cancels one. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
   await runOnServer(
     databaseUrl,
-    `DROP DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
   );
+  await runOnServer(databaseUrl, `DROP DATABASE ${pg.escapeIdentifier(name)}`);
 }
