@@ -4,7 +4,7 @@ import { allowNull, MoneySchema } from '../http/schemas.js';
 export const CardRequestSchema = z.strictObject({
   token: z
     .string()
-    .regex(/^(?!.*(\d[ -]?){13})[\w.:-]{1,255}$/)
+    .regex(/^(?![\d.-]+$)[\w.:-]{1,255}$/)
     .describe("The processor's token; never a card number"),
 });
 
