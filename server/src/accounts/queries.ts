@@ -24,8 +24,15 @@ export function sumUnpaidCharges(database: Database, brandId: string) {
   );
 }
 
-/** Blocks every insert that references the user until the transaction ends. Null if the user is already gone. */
-export function lockUser(transaction: Database, userId: string) {
+/**
+ * Blocks every insert that references the user until the transaction ends. Null if the user is already gone.
+ * A win, transfer or redemption locks its play or coupon and then the user; the same order here avoids a deadlock.
+ */
+export async function lockUser(transaction: Database, userId: string) {
+  await executeStatement(transaction, 'SELECT FROM plays WHERE user_id = $1 AND result IS NULL FOR UPDATE', [
+    userId,
+  ]);
+  await executeStatement(transaction, 'SELECT FROM coupons WHERE holder_id = $1 FOR UPDATE', [userId]);
   return queryOptionalRow<{ email: string; emailHash: Buffer }>(
     transaction,
     'SELECT email, email_hash FROM users WHERE id = $1 FOR UPDATE',

@@ -4,6 +4,8 @@ import { isDeadlock, rethrowDatabaseError } from './errors.js';
 /** The pool, or the client of a transaction. */
 export type Database = pg.Pool | pg.PoolClient;
 
+const MAX_DEADLOCK_ATTEMPT_COUNT = 5;
+
 const statementNames = new Map<string, string>();
 const propertyNames = new Map<string, string>();
 
@@ -24,11 +26,14 @@ function getPropertyName({ name: columnName }: pg.FieldDef): string {
 }
 
 /**
- * Deleting an account locks the user before the rows that reference it, and a write of that user locks them the other
- * way round. PostgreSQL then rolls one of the two back, after which it can simply run again.
+ * PostgreSQL resolves a deadlock by rolling one side back, which can then simply run again. A retry can take the
+ * contested row before the other side wakes and so deadlock once more.
  */
-function retryAfterDeadlock<Result>(run: () => Promise<Result>): Promise<Result> {
-  return run().catch((error: unknown) => (isDeadlock(error) ? run() : Promise.reject(error)));
+function retryAfterDeadlock<Result>(run: () => Promise<Result>, attemptCount = 1): Promise<Result> {
+  return run().catch((error: unknown) => {
+    if (!isDeadlock(error) || attemptCount === MAX_DEADLOCK_ATTEMPT_COUNT) throw error;
+    return retryAfterDeadlock(run, attemptCount + 1);
+  });
 }
 
 function runStatement(database: Database, text: string, values: unknown[]) {
