@@ -33,6 +33,19 @@ test('filters the list by status', async ({ openApp }) => {
   await expect(getRow(app, 'Morning spin')).toBeHidden();
 });
 
+test('shows a new win on returning to the Campaigns tab', async ({ openApp }) => {
+  const { owner, brand } = await createPartner();
+  const campaign = await createLiveCampaign(owner, brand);
+  const app = await openApp({ user: owner, mode: 'partner' });
+  await expect(getRow(app, campaign.title)).toHaveAccessibleName(/0 of 10 won/);
+  await app.openTab('Billing');
+  await winCoupon(await createUser(), campaign);
+
+  await app.openTab('Campaigns');
+
+  await expect(getRow(app, campaign.title)).toHaveAccessibleName(/1 of 10 won/);
+});
+
 test('pauses and resumes a campaign', async ({ openApp }) => {
   const { owner, brand } = await createPartner();
   const campaign = await createLiveCampaign(owner, brand);

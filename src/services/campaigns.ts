@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useMutation,
@@ -26,6 +27,9 @@ export type GeneratedDraft = ResponseBody<'post', '/ai/draft'>;
 /** An operator's language model can take longer than the default request timeout. */
 const DRAFT_GENERATION_TIMEOUT_MS = 60_000;
 
+/** Buyers' wins and the schedule change a campaign without any action by its owner. */
+const LIST_POLL_INTERVAL_MS = 15_000;
+
 const campaignListKey = ['campaigns', 'list'] as const;
 const getCampaignKey = (campaignId: string) => ['campaigns', 'detail', campaignId] as const;
 
@@ -34,7 +38,7 @@ function storeCampaign(queryClient: QueryClient, campaign: Campaign): void {
   void queryClient.invalidateQueries({ queryKey: campaignListKey });
 }
 
-/** The brand's campaigns, newest first. */
+/** The brand's campaigns, newest first. Refetches when the calling screen gains focus, and polls while it has it. */
 export function useCampaigns(status: CampaignStatus | undefined) {
   const { id: brandId } = useBrand();
   return useInfiniteQuery({
@@ -47,6 +51,9 @@ export function useCampaigns(status: CampaignStatus | undefined) {
         signal,
       }),
     select: flattenPages,
+    enabled: useIsFocused(),
+    staleTime: 0,
+    refetchInterval: ({ state }) => (state.data ? LIST_POLL_INTERVAL_MS : false),
   });
 }
 

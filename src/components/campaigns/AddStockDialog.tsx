@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { getErrorMessage, getFieldErrorMessage } from '../../services/api';
 import { useSetStockTotal, type Campaign } from '../../services/campaigns';
-import { parseIntegerInput } from '../../utils/numbers';
+import { formatNumber, parseIntegerInput } from '../../utils/numbers';
 import { ConfirmDialog, FormTextField } from '../ui';
 
 const MAX_STOCK_TOTAL = 100_000;
@@ -47,6 +47,7 @@ export function AddStockDialog({ campaign, onClose }: { campaign: Campaign; onCl
         name="addedCount"
         rules={{ validate: validateCount }}
         label={t('stock.label')}
+        hint={t('stock.left', { stockLeft: formatNumber(campaign.stockLeft ?? 0) })}
         inputMode="numeric"
         selectTextOnFocus
         onSubmitEditing={submitForm}

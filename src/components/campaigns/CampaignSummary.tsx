@@ -10,8 +10,14 @@ import { getRewardSummary, getRewardTerms } from '../../utils/rewards';
 import { AppText, InfoLine, Panel } from '../ui';
 import { useStoresText } from './useStoresText';
 
+interface CampaignSummaryProps {
+  campaign: CampaignDraft;
+  /** False for a campaign that its owner or the operator ended, whose `endAt` no longer applies. */
+  hasEndDate?: boolean;
+}
+
 /** The copy and terms of a campaign. A line whose value a draft lacks is left out. */
-export function CampaignSummary({ campaign }: { campaign: CampaignDraft }) {
+export function CampaignSummary({ campaign, hasEndDate = true }: CampaignSummaryProps) {
   const { t } = useTranslation('campaigns');
   const {
     title,
@@ -50,7 +56,7 @@ export function CampaignSummary({ campaign }: { campaign: CampaignDraft }) {
           startAt ? t('summary.start', { date: formatDateTime(startAt) }) : t('summary.startOnPublishing')
         }
       />
-      {endAt ? (
+      {endAt && hasEndDate ? (
         <InfoLine icon="calendar-end" text={t('summary.end', { date: formatDateTime(endAt) })} />
       ) : null}
       <InfoLine icon="store" text={storesText} />

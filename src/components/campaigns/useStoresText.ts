@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useOwnedStores } from '../../services/partner';
+import { isolateDirection } from '../../utils/text';
 
-/** The store's name for one store, otherwise the number of stores. */
+const MAX_NAMED_STORE_COUNT = 3;
+
+/** The names of a few stores, otherwise their number. */
 export function useStoresText(storeIds: string[]): string {
   const { t } = useTranslation('campaigns');
   const stores = useOwnedStores();
-  const onlyStore = storeIds.length === 1 ? stores.find(({ id }) => id === storeIds[0]) : undefined;
-  return onlyStore?.name ?? t('storeCount', { count: storeIds.length });
+  const countText = t('storeCount', { count: storeIds.length });
+  if (storeIds.length > MAX_NAMED_STORE_COUNT) return countText;
+  const names = stores.filter(({ id }) => storeIds.includes(id)).map(({ name }) => name);
+  return (names.length > 1 ? names.map(isolateDirection) : names).join(' · ') || countText;
 }

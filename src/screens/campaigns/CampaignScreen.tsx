@@ -12,10 +12,23 @@ import {
   Screen,
   ScreenHeader,
   SectionLabel,
+  Skeleton,
   SkeletonRows,
 } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useCampaign } from '../../services/campaigns';
+
+function CampaignSkeleton() {
+  return (
+    <>
+      <SkeletonRows count={1} height={120} />
+      <Skeleton height={68} />
+      <Skeleton height={68} />
+      <Skeleton width={150} height={29} />
+      <Skeleton kind="cut" height={204} />
+    </>
+  );
+}
 
 export function CampaignScreen({ route, navigation }: ScreenProps<'Campaign'>) {
   const { t } = useTranslation(['campaigns', 'builder']);
@@ -36,7 +49,7 @@ export function CampaignScreen({ route, navigation }: ScreenProps<'Campaign'>) {
         )
       }
     >
-      <QueryBoundary query={query} skeleton={<SkeletonRows count={4} height={120} />}>
+      <QueryBoundary query={query} skeleton={<CampaignSkeleton />}>
         {(campaign) => (
           <>
             <CampaignRow campaign={campaign} />
@@ -45,9 +58,11 @@ export function CampaignScreen({ route, navigation }: ScreenProps<'Campaign'>) {
               <Banner color="info" icon="information" message={t('reopenHint')} />
             )}
             <CampaignActions campaign={campaign} />
-            <SectionLabel title={t('builder:review.buyerView')} />
+            <SectionLabel
+              title={t(campaign.status === 'ended' ? 'pastBuyerView' : 'builder:review.buyerView')}
+            />
             <CampaignCard campaign={campaign} />
-            <CampaignSummary campaign={campaign} />
+            <CampaignSummary campaign={campaign} hasEndDate={isDraft || campaign.isReopenable} />
             {campaign.status !== 'ended' && <CostPanel campaign={campaign} />}
             {isDraft && <DeleteDraftButton campaignId={campaignId} onDeleted={navigation.goBack} />}
             {!isDraft && campaign.status !== 'ended' && <EndCampaignButton campaignId={campaignId} />}

@@ -22,10 +22,35 @@ import { useCampaigns, type CampaignStatus } from '../../services/campaigns';
 
 const STATUSES: CampaignStatus[] = ['live', 'scheduled', 'draft', 'paused', 'ended'];
 
-export function CampaignsScreen() {
+function CampaignsHeader() {
   const { t } = useTranslation(['campaigns', 'common']);
   const navigation = useNavigation<RootNavigation>();
   const { setMode } = useAppMode();
+  return (
+    <ScreenHeader
+      title={t('common:tabs.Campaigns')}
+      trailing={
+        <>
+          <IconButton
+            icon="account-switch"
+            label={t('common:switchToBuyer')}
+            onPress={() => setMode('buyer')}
+          />
+          <IconButton
+            variant="primary"
+            icon="qrcode-scan"
+            label={t('scan')}
+            onPress={() => navigation.navigate('Scanner')}
+          />
+        </>
+      }
+    />
+  );
+}
+
+export function CampaignsScreen() {
+  const { t } = useTranslation(['campaigns', 'common']);
+  const navigation = useNavigation<RootNavigation>();
   const [filter, setFilter] = useState<CampaignStatus | 'all'>('all');
   const query = useCampaigns(filter === 'all' ? undefined : filter);
 
@@ -37,43 +62,30 @@ export function CampaignsScreen() {
       <StandingBanner />
     </>
   );
-  const createButton = (
-    <Button icon="plus" label={t('create')} onPress={() => navigation.navigate('CampaignBuilder')} />
-  );
+  const createAction = {
+    icon: 'plus',
+    label: t('create'),
+    onPress: () => navigation.navigate('CampaignBuilder'),
+  } as const;
 
-  const emptyState =
-    filter === 'all' ? (
-      <EmptyState icon="bullhorn" title={t('empty.title')} message={t('empty.message')} />
-    ) : (
-      <EmptyState icon="bullhorn-outline" title={t(`empty.${filter}`)}>
-        <Button variant="ghost" label={t('empty.showAll')} onPress={() => setFilter('all')} />
-      </EmptyState>
+  if (filter === 'all' && query.data?.length === 0) {
+    return (
+      <Screen header={<CampaignsHeader />} onRefresh={query.refetch}>
+        <EmptyState
+          icon="bullhorn"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={createAction}
+        />
+      </Screen>
     );
+  }
 
   return (
     <Screen
       layout="list"
-      header={
-        <ScreenHeader
-          title={t('common:tabs.Campaigns')}
-          trailing={
-            <>
-              <IconButton
-                icon="account-switch"
-                label={t('common:switchToBuyer')}
-                onPress={() => setMode('buyer')}
-              />
-              <IconButton
-                variant="primary"
-                icon="qrcode-scan"
-                label={t('scan')}
-                onPress={() => navigation.navigate('Scanner')}
-              />
-            </>
-          }
-        />
-      }
-      footer={!isCompact && createButton}
+      header={<CampaignsHeader />}
+      footer={!isCompact && !query.isLoadingError && <Button {...createAction} />}
     >
       {!isCompact && summary}
       <ChipGroup
@@ -101,12 +113,18 @@ export function CampaignsScreen() {
             header={
               isCompact ? (
                 <>
-                  {summary}
-                  {createButton}
+                  {filter === 'all' && summary}
+                  <Button {...createAction} />
                 </>
               ) : undefined
             }
-            empty={emptyState}
+            empty={
+              filter === 'all' ? undefined : (
+                <EmptyState icon="bullhorn-outline" title={t(`empty.${filter}`)}>
+                  <Button variant="ghost" label={t('empty.showAll')} onPress={() => setFilter('all')} />
+                </EmptyState>
+              )
+            }
           />
         )}
       </QueryBoundary>
