@@ -14,7 +14,7 @@ function SavedCard({ card, onReplace }: { card: NonNullable<Billing['card']>; on
   return (
     <ListRow
       icon="credit-card"
-      accent={isExpired ? 'error' : 'success'}
+      accent={isExpired ? 'error' : 'secondary'}
       title={isolateLeftToRight(`${card.network} •••• ${card.lastDigits}`)}
       subtitle={onReplace ? `${expiryText} · ${t('card.replace')}` : expiryText}
       onPress={onReplace}

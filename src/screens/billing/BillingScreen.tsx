@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BalancePanel } from '../../components/billing/BalancePanel';
+import { BillingSkeleton } from '../../components/billing/BillingSkeleton';
 import { ComingSoonTiles } from '../../components/billing/ComingSoonTiles';
 import { InvoiceNowButton } from '../../components/billing/InvoiceNowButton';
 import { InvoiceRow } from '../../components/billing/InvoiceRow';
@@ -17,7 +18,6 @@ import {
   ScreenHeader,
   SectionBoundary,
   SectionLabel,
-  Skeleton,
   SkeletonRows,
 } from '../../components/ui';
 import type { RootNavigation } from '../../navigation/types';
@@ -31,12 +31,6 @@ export function BillingScreen() {
   const invoices = invoicesQuery.data ?? [];
   const declinedInvoice = invoices.find(({ status }) => status === 'declined');
   const openInvoice = (invoiceId: string) => navigation.navigate('Invoice', { invoiceId });
-  const skeleton = (
-    <>
-      <Skeleton kind="cut" height={230} />
-      <SkeletonRows count={3} height={68} />
-    </>
-  );
 
   return (
     <Screen
@@ -50,7 +44,7 @@ export function BillingScreen() {
         />
       }
     >
-      <QueryBoundary query={query} skeleton={skeleton}>
+      <QueryBoundary query={query} skeleton={<BillingSkeleton />}>
         {(billing) => (
           <PagedList
             query={{

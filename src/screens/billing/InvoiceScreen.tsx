@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { BillingSkeleton } from '../../components/billing/BillingSkeleton';
 import { InvoiceActions } from '../../components/billing/InvoiceActions';
 import { InvoiceLine } from '../../components/billing/InvoiceLine';
 import { InvoiceSummary } from '../../components/billing/InvoiceSummary';
@@ -10,7 +11,6 @@ import {
   ScreenHeader,
   SectionBoundary,
   SectionLabel,
-  Skeleton,
   SkeletonRows,
 } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
@@ -20,12 +20,6 @@ export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>) {
   const { t } = useTranslation('billing');
   const query = useInvoice(route.params.invoiceId);
   const billingQuery = useBilling();
-  const skeleton = (
-    <>
-      <Skeleton kind="cut" height={190} />
-      <SkeletonRows count={3} height={76} />
-    </>
-  );
   return (
     <Screen
       layout="list"
@@ -34,7 +28,7 @@ export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>) {
         query.data && billingQuery.data && <InvoiceActions invoice={query.data} billing={billingQuery.data} />
       }
     >
-      <QueryBoundary query={query} skeleton={skeleton}>
+      <QueryBoundary query={query} skeleton={<BillingSkeleton />}>
         {(invoice) => (
           <PagedList
             query={query}
