@@ -80,7 +80,7 @@ describe('insights', () => {
     await renderInsights({ ...snapshot, segments });
     expect(await screen.findByText(/55\+.* Hidden/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Other areas: Hidden')).toBeOnTheScreen();
-    expect(screen.getByText(/Groups under 10 people stay hidden/)).toBeOnTheScreen();
+    expect(screen.getByText(/we hide groups under 10 people/)).toBeOnTheScreen();
   });
 
   test('count hidden people in the total of a share', async () => {

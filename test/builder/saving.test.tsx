@@ -107,7 +107,7 @@ describe('publishing', () => {
       [PUBLISH_ROUTE]: createProblem(402, 'payment_overdue'),
     });
     await pressPublish();
-    await screen.findByText(/fees are unpaid/);
+    await screen.findByText(/overdue fees/);
 
     await pressControl('button', 'Billing');
 

@@ -79,6 +79,7 @@ export function MediaField({
               variant="secondary"
               size="small"
               label={value ? t('media.replace') : t(`media.add.${kind}`)}
+              isLoading={picker.isPending}
               onPress={() => picker.mutate('library')}
               style={styles.pickButton}
             />
@@ -86,6 +87,7 @@ export function MediaField({
               <IconButton
                 icon="camera"
                 label={t('media.takePhoto')}
+                disabled={picker.isPending}
                 onPress={() => picker.mutate('camera')}
               />
             )}

@@ -27,11 +27,11 @@ export function AnalyticsScreen() {
   const query = useAnalytics(dayCount);
   const campaignsQuery = useCampaigns(undefined);
   const campaigns = campaignsQuery.data?.filter(({ status }) => status !== 'draft') ?? [];
-  const header = <ScreenHeader title={t('common:tabs.Analytics')} trailing={<LiveBadge query={query} />} />;
+  const title = t('common:tabs.Analytics');
 
   if (campaignsQuery.isSuccess && !campaignsQuery.hasNextPage && campaigns.length === 0) {
     return (
-      <Screen header={header} onRefresh={campaignsQuery.refetch}>
+      <Screen header={<ScreenHeader title={title} />} onRefresh={campaignsQuery.refetch}>
         <EmptyState
           icon="chart-bar"
           title={t('empty.title')}
@@ -47,7 +47,7 @@ export function AnalyticsScreen() {
   }
 
   return (
-    <Screen layout="list" header={header}>
+    <Screen layout="list" header={<ScreenHeader title={title} trailing={<LiveBadge query={query} />} />}>
       <PeriodChips value={dayCount} onChange={setDayCount} />
       <QueryBoundary query={query} skeleton={<ActivitySkeleton />}>
         {(analytics) => (

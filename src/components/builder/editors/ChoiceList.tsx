@@ -29,52 +29,54 @@ export function ChoiceList({
   }
 
   return (
-    <Field
-      label={t(hasCorrectChoice ? 'choices.labelWithCorrect' : 'choices.label')}
-      error={fieldState.error?.message}
-    >
-      {fields.map(({ id }, index) => {
-        const number = index + 1;
-        const isCorrect = index === correctIndex;
-        return (
-          <View key={id} style={styles.choice}>
-            {hasCorrectChoice && (
-              <Touchable
-                role="radio"
-                aria-checked={isCorrect}
-                aria-label={t('choices.markCorrect', { number })}
-                onPress={() => correctChoice.onChange(index)}
-                style={styles.radio}
-              >
-                <Icon
-                  name={isCorrect ? 'check-circle' : 'checkbox-blank-circle-outline'}
-                  size={28}
-                  color={isCorrect ? 'success' : 'textMuted'}
-                />
-              </Touchable>
-            )}
-            <FormTextField
-              control={control}
-              name={`${path}.choices.${index}.text`}
-              label={t('choices.choice', { number })}
-              placeholder={t('choices.choice', { number })}
-              isLabelHidden
-              maxLength={80}
-              style={styles.input}
-              trailing={
-                fields.length > MIN_CHOICE_COUNT && (
-                  <IconButton
-                    variant="ghost"
-                    icon="close"
-                    label={t('choices.remove', { number })}
-                    onPress={() => removeChoice(index)}
+    <>
+      <Field
+        label={t(hasCorrectChoice ? 'choices.labelWithCorrect' : 'choices.label')}
+        error={fieldState.error?.message}
+      >
+        {fields.map(({ id }, index) => {
+          const number = index + 1;
+          const isCorrect = index === correctIndex;
+          return (
+            <View key={id} style={styles.choice}>
+              {hasCorrectChoice && (
+                <Touchable
+                  role="radio"
+                  aria-checked={isCorrect}
+                  aria-label={t('choices.markCorrect', { number })}
+                  onPress={() => correctChoice.onChange(index)}
+                  style={styles.radio}
+                >
+                  <Icon
+                    name={isCorrect ? 'check-circle' : 'checkbox-blank-circle-outline'}
+                    size={28}
+                    color={isCorrect ? 'success' : 'textMuted'}
                   />
-                )
-              }
-            />
-          </View>
-        );
-      })}
+                </Touchable>
+              )}
+              <FormTextField
+                control={control}
+                name={`${path}.choices.${index}.text`}
+                label={t('choices.choice', { number })}
+                placeholder={t('choices.choice', { number })}
+                isLabelHidden
+                maxLength={80}
+                style={styles.input}
+                trailing={
+                  fields.length > MIN_CHOICE_COUNT && (
+                    <IconButton
+                      variant="ghost"
+                      icon="close"
+                      label={t('choices.remove', { number })}
+                      onPress={() => removeChoice(index)}
+                    />
+                  )
+                }
+              />
+            </View>
+          );
+        })}
+      </Field>
       {fields.length < MAX_CHOICE_COUNT && (
         <Button
           variant="ghost"
@@ -84,7 +86,7 @@ export function ChoiceList({
           onPress={() => append({ text: '' })}
         />
       )}
-    </Field>
+    </>
   );
 }
 

@@ -17,6 +17,7 @@ function StoreChecklist({ storeIds, onChange }: { storeIds: string[]; onChange: 
   const [query, setQuery] = useState('');
   const normalizedQuery = normalizeSearchText(query);
   const matches = stores.filter(({ name }) => normalizeSearchText(name).includes(normalizedQuery));
+  const hasMixedCurrencies = stores.some(({ currency }) => currency !== stores[0]?.currency);
   const selectedIds = new Set(storeIds);
 
   /** Keeps the brand's store order, because the first store decides the currency. */
@@ -47,7 +48,7 @@ function StoreChecklist({ storeIds, onChange }: { storeIds: string[]; onChange: 
         renderItem={({ item: store }) => (
           <Checkbox
             label={store.name}
-            description={store.currency}
+            description={hasMixedCurrencies ? store.currency : undefined}
             value={selectedIds.has(store.id)}
             onChange={(isSelected) => setSelected([store], isSelected)}
           />
