@@ -1,4 +1,5 @@
 import { createBrand } from '../support/api';
+import { createChargedBrand } from '../support/billing';
 import { failRequests, stallRequests, type Scene, type SceneContext } from '../support/scenes';
 
 const ANALYTICS_PATH = /\/analytics$/;
@@ -42,9 +43,16 @@ const ownerScenes: Scene[] = [
   },
   {
     name: 'table',
-    run: (app) => openAnalytics(app).then(() => app.pressButton(app.t('analytics:chart.showTable'))),
+    run: async (app) => {
+      await openAnalytics(app);
+      await app.pressButton(app.t('analytics:chart.showTable'));
+      await app.page
+        .getByRole('button', { name: app.t('analytics:chart.hideTable') })
+        .evaluate((button) => button.scrollIntoView());
+    },
   },
   { name: 'insights', run: (app) => openAnalytics(app).then(() => scrollToHeading(app, 'stores.title')) },
+  { name: 'campaigns', run: (app) => openAnalytics(app).then(() => scrollToHeading(app, 'byCampaign')) },
   { name: 'campaign', run: openSurvey },
   { name: 'survey', run: (app) => openSurvey(app).then(() => scrollToHeading(app, 'survey.title')) },
   {
@@ -63,10 +71,18 @@ const ownerScenes: Scene[] = [
 export const scenes: Scene[] = [
   ...ownerScenes.map((scene): Scene => ({ ...scene, account: 'owner' })),
   {
+    name: 'first-day',
+    account: 'new',
+    mode: 'partner',
+    prepare: async ({ user }) => user && createChargedBrand(user, 0),
+    run: openAnalytics,
+  },
+  {
     name: 'empty',
     account: 'new',
     mode: 'partner',
     prepare: async ({ user }) => user && createBrand(user),
-    run: (app) => app.openTab('Analytics'),
+    run: (app) =>
+      app.openTab('Analytics').then(() => app.page.getByText(app.t('analytics:empty.title')).waitFor()),
   },
 ];

@@ -1,16 +1,27 @@
 import { createBrand } from '../support/api';
 import { CARD_NUMBERS, createChargedBrand, openCardForm, submitCard } from '../support/billing';
-import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+import {
+  createRequestScenes,
+  failRequests,
+  stallRequests,
+  stubResponse,
+  type Scene,
+  type SceneContext,
+} from '../support/scenes';
 
 async function openBilling(app: SceneContext) {
   await app.openTab('Billing');
   await app.page.getByText(app.t('billing:balance.accrued'), { exact: true }).waitFor();
 }
 
-async function openInvoice(app: SceneContext) {
+async function pressInvoiceRow(app: SceneContext) {
   const { items } = await app.user?.get('/billing/invoices');
   await openBilling(app);
   await app.pressButton(new RegExp(app.t('billing:invoice.title', { number: items[0].number })));
+}
+
+async function openInvoice(app: SceneContext) {
+  await pressInvoiceRow(app);
   await app.page.getByRole('button', { name: app.t('billing:invoice.share') }).waitFor();
 }
 
@@ -21,6 +32,7 @@ function createCardScene(name: string, number: string, expiry?: string): Scene {
       await openBilling(app);
       await openCardForm(app);
       await submitCard(app, number, expiry);
+      await app.page.getByRole('alert').last().waitFor();
     },
   };
 }
@@ -47,10 +59,14 @@ const ownerScenes: Scene[] = [
     name: 'coming-soon',
     run: async (app) => {
       await openBilling(app);
-      await app.page.getByText(app.t('billing:comingSoon.booking')).evaluate((tile) => tile.scrollIntoView());
+      // The tiles end the list, so a shorter window needs a longer scroll.
+      await app.page
+        .getByText(app.t('billing:comingSoon.booking'))
+        .evaluate((tile) => void setInterval(() => tile.scrollIntoView(), 100));
     },
   },
   { name: 'invoice', run: openInvoice },
+  ...createRequestScenes({ name: 'invoice', run: pressInvoiceRow }, /^\/billing\/invoices\/[^/]+$/),
   {
     name: 'no-processor',
     prepare: async ({ page, user }) =>
@@ -84,7 +100,12 @@ export const scenes: Scene[] = [
     prepare: async ({ user }) => user && createBrand(user),
     run: openBilling,
   },
-  createChargedScene({ name: 'warning-on-campaigns' }, 25),
+  createChargedScene(
+    { name: 'warning-on-campaigns', run: ({ page }) => page.getByRole('alert').waitFor() },
+    25,
+  ),
+  createChargedScene({ name: 'warning', run: openBilling }, 25),
+  createChargedScene({ name: 'declined', run: openBilling }, 1, 'fake_visa_0341_12_2045'),
   createChargedScene({ name: 'blocked', run: openBilling }, 31),
   createChargedScene(createCardScene('card-invalid', '4242424212345678', '0120'), 1),
   createChargedScene(createCardScene('card-declined', CARD_NUMBERS.declined), 1),

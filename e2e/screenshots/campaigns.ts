@@ -1,3 +1,5 @@
+import type { FormatName } from '../../src/themes/formats';
+import { FORMATS } from '../../src/utils/campaigns/formats';
 import type { SceneContext, Scene } from '../support/scenes';
 import { createRequestScenes, failRequests, stallRequests, stubResponse } from '../support/scenes';
 import { createBrand } from '../support/api';
@@ -11,17 +13,6 @@ import {
 } from '../support/builder';
 
 const CAMPAIGN_LIST_PATH = /^\/brands\/[^/]+\/campaigns$/;
-const EDITED_FORMATS = [
-  'fortune',
-  'reveal',
-  'tap',
-  'watch',
-  'quiz',
-  'survey',
-  'social',
-  'market',
-  'puzzle',
-] as const;
 
 function waitForRows({ page, t }: SceneContext) {
   return page
@@ -44,11 +35,11 @@ async function openCampaign(context: SceneContext, status: string) {
   await context.page.getByRole('button', { name: context.t('campaigns:actions.duplicate') }).waitFor();
 }
 
-function createActionScene(name: string, labelKey: string): Scene {
+function createActionScene(name: string, labelKey: string, status = 'live'): Scene {
   return {
     name,
     run: async (app) => {
-      await openCampaign(app, 'live');
+      await openCampaign(app, status);
       await app.pressButton(app.t(labelKey));
     },
   };
@@ -56,14 +47,46 @@ function createActionScene(name: string, labelKey: string): Scene {
 
 /** The builder saves drafts, so its scenes use a new brand and leave the demo owner's list unchanged. */
 async function createSceneBrand({ user }: SceneContext) {
-  if (user) await addCatalogueItems(user, (await createBrand(user)).storeId);
+  if (!user) return;
+  const brand = await createBrand(user);
+  await addCatalogueItems(user, brand.storeId);
+  await user.post(`/brands/${brand.id}/stores`, {
+    name: 'Lac 2',
+    address: '1 Rue du Lac',
+    country: 'TN',
+    ...brand.position,
+  });
+}
+
+async function generateDraft(app: SceneContext, format: FormatName) {
+  await openBuilder(app, format);
+  await app.pressButton(app.t('builder:generation.button'));
+  await app.page.getByRole('button', { name: app.t('builder:generation.again') }).waitFor();
+}
+
+async function openVideoUpload(app: SceneContext) {
+  await openBuilder(app, 'watch');
+  await openBuilderStep(app, 'content');
+  await app.pickFiles(() => app.pressButton(app.t('builder:media.add.video')), [VIDEO_PATH]);
 }
 
 const ownerScenes: Scene[] = [
   { name: 'list', run: waitForRows },
   { name: 'list-loading', prepare: ({ page }) => stallRequests(page, CAMPAIGN_LIST_PATH) },
-  { name: 'list-empty', prepare: ({ page }) => stubResponse(page, CAMPAIGN_LIST_PATH) },
-  { name: 'list-error', prepare: ({ page }) => failRequests(page, CAMPAIGN_LIST_PATH) },
+  {
+    name: 'list-error',
+    prepare: ({ page }) => failRequests(page, CAMPAIGN_LIST_PATH),
+    run: ({ page, t }) => page.getByRole('button', { name: t('common:retry') }).waitFor(),
+  },
+  {
+    name: 'list-no-matches',
+    run: async (app) => {
+      await waitForRows(app);
+      await stubResponse(app.page, CAMPAIGN_LIST_PATH);
+      await app.page.getByRole('radio', { name: app.t('campaigns:statuses.scheduled') }).click();
+      await app.page.getByText(app.t('campaigns:empty.scheduled')).waitFor();
+    },
+  },
   { name: 'list-offline', run: (app) => waitForRows(app).then(app.goOffline) },
   { name: 'detail-live', run: (app) => openCampaign(app, 'live') },
   ...createRequestScenes(
@@ -72,19 +95,31 @@ const ownerScenes: Scene[] = [
   ),
   { name: 'detail-offline', run: (app) => openCampaign(app, 'live').then(app.goOffline) },
   { name: 'detail-draft', run: (app) => openCampaign(app, 'draft') },
+  { name: 'detail-scheduled', run: (app) => openCampaign(app, 'scheduled') },
+  { name: 'detail-paused', run: (app) => openCampaign(app, 'paused') },
   { name: 'detail-ended', run: (app) => openCampaign(app, 'ended') },
   createActionScene('add-stock', 'campaigns:actions.addStock'),
   createActionScene('end', 'campaigns:actions.end'),
+  createActionScene('delete', 'campaigns:actions.delete', 'draft'),
   createActionScene('edit', 'common:edit'),
 ];
 
-const builderScenes: Scene[] = [
+const newBrandScenes: Scene[] = [
+  { name: 'list-empty', run: ({ page, t }) => page.getByText(t('campaigns:empty.title')).waitFor() },
   { name: 'builder-format', run: (app) => openBuilder(app) },
   {
     name: 'builder-reward',
     run: async (app) => {
       await openBuilder(app);
       await openBuilderStep(app, 'reward');
+    },
+  },
+  {
+    name: 'builder-reward-perk',
+    run: async (app) => {
+      await openBuilder(app);
+      await openBuilderStep(app, 'reward');
+      await app.page.getByRole('radio', { name: app.t('builder:reward.types.perk') }).click();
     },
   },
   {
@@ -95,7 +130,7 @@ const builderScenes: Scene[] = [
       await app.pressButton(new RegExp(`^${app.t('builder:stores.label')}:`));
     },
   },
-  ...EDITED_FORMATS.map((format) => ({
+  ...FORMATS.map((format) => ({
     name: `builder-content-${format}`,
     run: async (app: SceneContext) => {
       await openBuilder(app, format);
@@ -107,19 +142,21 @@ const builderScenes: Scene[] = [
     run: async (app) => {
       await openBuilder(app);
       await openBuilderStep(app, 'reward');
-      await app.page.getByRole('radio', { name: /50/ }).evaluate((oddsChip) => oddsChip.scrollIntoView());
+      await app.page
+        .getByRole('heading', { name: app.t('builder:schedule.title') })
+        .evaluate((heading) => heading.scrollIntoView());
     },
   },
   {
     name: 'builder-late-checkpoint',
     run: async (app) => {
-      await openBuilder(app, 'watch');
-      await openBuilderStep(app, 'content');
-      await app.pickFiles(() => app.pressButton(app.t('builder:media.add.video')), [VIDEO_PATH]);
+      await openVideoUpload(app);
       const pauseField = getBuilderField(app, 'watch.pauseAt');
       await pauseField.fill('50');
       await app.page.getByRole('alert').waitFor();
-      await pauseField.evaluate((field) => field.scrollIntoView());
+      await app.page
+        .getByRole('button', { name: app.t('builder:media.replace') })
+        .evaluate((button) => button.scrollIntoView());
     },
   },
   {
@@ -157,14 +194,26 @@ const builderScenes: Scene[] = [
       await app.page.getByText(app.t('builder:paymentOverdue')).waitFor();
     },
   },
+  { name: 'builder-generated', run: (app) => generateDraft(app, 'social') },
   {
-    name: 'builder-generated',
+    name: 'builder-generated-quiz',
+    run: (app) => generateDraft(app, 'quiz').then(() => openBuilderStep(app, 'content')),
+  },
+  {
+    name: 'builder-generated-puzzle',
+    run: (app) => generateDraft(app, 'puzzle').then(() => openBuilderStep(app, 'content')),
+  },
+  {
+    name: 'builder-replace',
     run: async (app) => {
-      await openBuilder(app, 'social');
+      await openBuilder(app);
+      await openBuilderStep(app, 'reward');
+      await getBuilderField(app, 'reward.discount').fill('35');
+      await openBuilderStep(app, 'format');
       await app.pressButton(app.t('builder:generation.button'));
-      await app.page.getByRole('button', { name: app.t('builder:generation.again') }).waitFor();
     },
   },
+  ...createRequestScenes({ name: 'builder-upload', run: openVideoUpload }, '/media'),
   {
     name: 'builder-generation-failed',
     prepare: ({ page }) => failRequests(page, '/ai/draft'),
@@ -185,7 +234,7 @@ const builderScenes: Scene[] = [
 
 export const scenes: Scene[] = [
   ...ownerScenes.map((scene): Scene => ({ ...scene, account: 'owner' })),
-  ...builderScenes.map((scene): Scene => ({
+  ...newBrandScenes.map((scene): Scene => ({
     ...scene,
     account: 'new',
     mode: 'partner',
