@@ -161,6 +161,20 @@ export const DEMO_BRANDS = {
       ],
     },
   },
+  kahwa: {
+    name: 'Brûlerie Kahwa',
+    category: 'cafe',
+    hue: 350,
+    logoIconPath: icons.mdiCoffeeMaker,
+    openingHours: [8, 19],
+    stores: [{ name: 'Sidi Dhrif', address: '3 Rue des Moulins, La Marsa', lat: 36.8668, lng: 10.3192 }],
+    itemsByCategory: {
+      Coffee: [
+        ['Espresso', 3500, icons.mdiCoffee, 'Roasted this week'],
+        ['House blend beans 250 g', 22_000, icons.mdiSack],
+      ],
+    },
+  },
 } satisfies Record<string, DemoBrand>;
 
 export type DemoBrandKey = keyof typeof DEMO_BRANDS;

@@ -7,6 +7,8 @@ export interface DemoCampaign {
   /** Defaults to live. */
   status?: 'draft' | 'scheduled' | 'paused' | 'ended';
   hasArtwork?: boolean;
+  /** Limits the campaign to one of the brand's stores. */
+  storeIndex?: number;
   draft: z.input<typeof CampaignDraftSchema>;
 }
 
@@ -25,6 +27,7 @@ export const DEMO_CAMPAIGNS = {
   },
   survey: {
     brandKey: 'jasmin',
+    storeIndex: 1,
     hasArtwork: true,
     draft: {
       format: 'survey',
@@ -46,7 +49,7 @@ export const DEMO_CAMPAIGNS = {
     },
   },
   watch: {
-    brandKey: 'jasmin',
+    brandKey: 'kahwa',
     draft: {
       format: 'watch',
       title: 'From bean to cup',

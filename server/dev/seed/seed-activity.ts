@@ -151,6 +151,9 @@ async function seedDemoWallet(world: DemoWorld): Promise<void> {
   }
 
   await winCoupon('tap', buyer, 18);
+  // A redemption is a visit, and visited brands lead the feed.
+  for (const key of ['quiz', 'reveal'] as const)
+    await redeemAtAnyStore(world, campaigns[key], await winCoupon(key, buyer, 16));
   await winCoupon('fortune', buyer, 13.8);
   await winCoupon('quiz', buyer, 10);
   await winCoupon('social', buyer, 2);

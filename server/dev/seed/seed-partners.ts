@@ -94,7 +94,7 @@ export async function seedCampaign(
   createdAt: Date,
 ): Promise<Campaign> {
   const { pool, random, clock } = context;
-  const { draft, status, hasArtwork } = demoCampaign;
+  const { draft, status, hasArtwork, storeIndex } = demoCampaign;
   const artwork = hasArtwork
     ? await storeImage(context, brand.ownerId, await composeArtwork(brand, random))
     : null;
@@ -109,7 +109,7 @@ export async function seedCampaign(
     ...draft,
     config: { ...draft.config, ...(video && { videoUrl: video.url }) },
     mediaUrl: artwork?.url,
-    storeIds: brand.storeIds,
+    storeIds: storeIndex === undefined ? brand.storeIds : [brand.storeIds[storeIndex]],
     startAt: status === 'scheduled' ? addMilliseconds(clock.getNow(), 8 * DAY_MS).toISOString() : null,
     endAt: addMilliseconds(clock.getNow(), 90 * DAY_MS).toISOString(),
   });

@@ -1,5 +1,6 @@
 import { refreshInsights } from '../../src/analytics/insights.js';
 import { insertInvoices } from '../../src/billing/invoice-queries.js';
+import { saveCard } from '../../src/billing/payments.js';
 import { setCampaignState } from '../../src/campaigns/lifecycle.js';
 import type { AppContext } from '../../src/context.js';
 import { executeStatement } from '../../src/database/query.js';
@@ -53,6 +54,8 @@ export async function seedDemoDataOnce(context: AppContext): Promise<void> {
     addMilliseconds(now, -14 * DAY_MS),
     addMilliseconds(now, -14 * DAY_MS),
   );
+  // Without a card, the oldest charge would block publishing ten days after seeding.
+  await saveCard(context, brands.jasmin.id, `fake_visa_4242_12_${now.getFullYear() + 3}`);
   await executeStatement(pool, 'UPDATE campaign_daily_stats SET view_count = play_count * 3');
   await executeStatement(
     pool,
