@@ -1,38 +1,23 @@
-import { useRef, useState, type PointerEvent } from 'react';
+import { useRef, type PointerEvent } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../src/context/ThemeContext';
-import { MARKER_HEIGHT, toDegreeSpan, type MapsAdapter, type MapViewProps } from '../../src/device/maps';
-import type { Position } from '../../src/device/types';
+import { MARKER_HEIGHT, type MapsAdapter, type MapViewProps } from '../../src/device/maps';
 import { MapDrawing } from './MapDrawing';
+import { useMapProjection } from './useMapProjection';
 
 /** Places the real markers at their true offsets from the centre, over a drawn street plan. */
 function MapView({
-  center: requestedCenter,
-  spanMeters,
   markers,
-  isPannable,
   userPosition,
-  bottomInset = 0,
+  isPannable,
   onMarkerPress,
   onPress,
   onMoveEnd,
+  ...region
 }: MapViewProps) {
   const { colors } = useTheme();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  // A new `center` prop replaces the dragged centre.
-  const centerKey = `${requestedCenter.lat},${requestedCenter.lng}`;
-  const [drag, setDrag] = useState<{ centerKey: string; center: Position }>();
-  const center = drag?.centerKey === centerKey ? drag.center : requestedCenter;
+  const { size, center, setSize, panBy, projectPosition, unprojectPoint } = useMapProjection(region);
   const hasDragged = useRef(false);
-  const centerPoint = { x: width / 2, y: (height - bottomInset) / 2 };
-  const degreesPerPixel = toDegreeSpan(spanMeters / Math.max(1, Math.min(width, height)), center.lat);
-
-  function projectPosition({ lat, lng }: Position) {
-    return {
-      x: centerPoint.x + (lng - center.lng) / degreesPerPixel.lng,
-      y: centerPoint.y - (lat - center.lat) / degreesPerPixel.lat,
-    };
-  }
 
   function startDrag({ currentTarget, pointerId }: PointerEvent) {
     hasDragged.current = false;
@@ -42,27 +27,23 @@ function MapView({
   function moveCenter({ buttons, movementX, movementY }: PointerEvent) {
     if (!isPannable || buttons === 0) return;
     hasDragged.current = true;
-    const lat = center.lat + movementY * degreesPerPixel.lat;
-    setDrag({ centerKey, center: { lat, lng: center.lng - movementX * degreesPerPixel.lng } });
+    panBy({ x: movementX, y: movementY });
   }
 
   function reportRelease({ nativeEvent: { offsetX, offsetY } }: PointerEvent) {
     if (hasDragged.current) return onMoveEnd?.(center);
-    onPress?.({
-      lat: center.lat - (offsetY - centerPoint.y) * degreesPerPixel.lat,
-      lng: center.lng + (offsetX - centerPoint.x) * degreesPerPixel.lng,
-    });
+    onPress?.(unprojectPoint({ x: offsetX, y: offsetY }));
   }
 
   const userPoint = userPosition && projectPosition(userPosition);
   const visibleMarkers = markers
     .map((marker) => ({ ...marker, ...projectPosition(marker) }))
-    .filter(({ x, y }) => x > 0 && x < width && y > 0 && y < height + MARKER_HEIGHT / 2)
+    .filter(({ x, y }) => x > 0 && x < size.width && y > 0 && y < size.height + MARKER_HEIGHT / 2)
     .sort((first, second) => first.y - second.y);
 
   return (
     <View testID="map-view" style={styles.map} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      <MapDrawing origin={projectPosition(userPosition ?? requestedCenter)} />
+      <MapDrawing origin={projectPosition(userPosition ?? region.center)} />
       <div
         style={{ position: 'absolute', inset: 0 }}
         onPointerDown={startDrag}
