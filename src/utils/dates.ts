@@ -40,6 +40,11 @@ export function formatDatePattern(
   return format(parseDate(date), pattern, { locale: DATE_FORMATS[language].locale });
 }
 
+/** "17 Jan" in any year, for a chart's axis or a narrow column. */
+export function formatDayAndMonth(date: DateInput, language: Language = getLanguage()): string {
+  return formatDatePattern(date, DATE_FORMATS[language].day, language);
+}
+
 /** "17 Jan", with the year when it is not the current one. */
 export function formatDate(date: DateInput, language: Language = getLanguage()): string {
   const { day, dayWithYear } = DATE_FORMATS[language];
