@@ -7,6 +7,7 @@ import { camera } from './camera';
 import { DateTimeDialog } from './DateTimeDialog';
 import { documents } from './documents';
 import { files } from './files';
+import { applyLineBreakStrategies } from './lineBreaking';
 import { location } from './location';
 import { maps } from './maps';
 import { notifications } from './notifications';
@@ -17,6 +18,7 @@ function applyDocumentLanguage(language: string): void {
   document.documentElement.dir = isLanguage(language) ? getDirection(language) : 'ltr';
 }
 
+applyLineBreakStrategies();
 applyDocumentLanguage(i18n.language);
 i18n.on('languageChanged', applyDocumentLanguage);
 

@@ -141,7 +141,7 @@ const DISPLAY_GLYPH_WIDTHS: Record<Script, number> = { latin: 0.5, cyrillic: 0.5
 /** These letters are half as wide again as the others. */
 const WIDE_GLYPH_PATTERN = /[mwжмшщыю]/gi;
 
-/** A high estimate of the width of `text` in the title or numeral role, per unit of nominal size. */
+/** Estimates the width of `text` per unit of nominal size: high for the title and numeral roles, close for body text. */
 export function estimateTextWidth(text: string): number {
   const wideGlyphCount = text.match(WIDE_GLYPH_PATTERN)?.length ?? 0;
   return (

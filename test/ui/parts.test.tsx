@@ -1,11 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   AppText,
+  Banner,
   Button,
+  Chip,
   CodeInput,
   Numeral,
+  Panel,
   QueryBoundary,
   Select,
+  Shape,
   Slider,
   Stepper,
 } from '../../src/components/ui';
@@ -21,6 +26,14 @@ describe('AppText', () => {
     expect(screen.getByText(text)).toHaveStyle({ fontFamily });
   });
 
+  it('balances the lines of centred text', async () => {
+    await renderInProviders(<AppText align="center">Try again.</AppText>);
+    expect(screen.getByText('Try again.').props).toMatchObject({
+      textBreakStrategy: 'balanced',
+      lineBreakStrategyIOS: 'standard',
+    });
+  });
+
   it('never sets text below 12 px', async () => {
     await renderInProviders(<AppText size={9}>Small</AppText>);
     expect(screen.getByText('Small')).toHaveStyle({ fontSize: 12 });
@@ -34,6 +47,36 @@ it.each([
 ])('Numeral shows %i as %s', async (value, text) => {
   await renderInProviders(<Numeral value={value} />);
   expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+describe('Banner on a 320 px screen', () => {
+  const initialWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...initialWindow, width: 320, fontScale: 1 } }));
+  afterAll(() => Dimensions.set({ window: initialWindow }));
+  const action = { label: 'Retry', onPress: jest.fn() };
+
+  it('shares the row between a short message and its action', async () => {
+    await renderInProviders(<Banner message="Offline" action={action} />);
+    expect(screen.getByText('Offline')).toHaveStyle({ flex: 1 });
+  });
+
+  it('moves the action below a long message', async () => {
+    const message = 'Perkade can’t be reached. Check your connection and try again.';
+    await renderInProviders(<Banner message={message} action={action} />);
+    expect(screen.getByText(message)).not.toHaveStyle({ flex: 1 });
+  });
+});
+
+it('an unselected Chip differs in fill from the Panel behind it', async () => {
+  await renderInProviders(
+    <Panel>
+      <Chip label="Rating" isSelected={false} onPress={jest.fn()} />
+    </Panel>,
+  );
+  expect(screen.UNSAFE_getAllByType(Shape).map((shape) => shape.props.fill)).toEqual([
+    'surface',
+    'surfaceRaised',
+  ]);
 });
 
 it('Button ignores presses while it is loading', async () => {

@@ -75,6 +75,9 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE[variant]}
+      // These strategies keep a single word off the last line.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       {...(shrinksToFit && { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.6 })}
       {...textProps}
       style={[

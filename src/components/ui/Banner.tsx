@@ -1,10 +1,16 @@
-import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing, type IconName, type ThemeColor } from '../../themes';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { estimateTextWidth, MIN_TOUCH_SIZE, spacing, type IconName, type ThemeColor } from '../../themes';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Shape } from './Shape';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+
+const FONT_SIZE = 13;
+const ICON_SIZE = 20;
+const HORIZONTAL_PADDING = spacing.lg;
+const GAP = 6;
+const MAX_LINE_COUNT_BESIDE_ACTION = 2;
 
 interface BannerProps {
   message: string;
@@ -13,22 +19,48 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** A bright inline message with an optional action. */
+/** Estimated rather than measured, so that the banner has its final height on the first frame. */
+function useFitsBesideAction(message: string, actionLabel = ''): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const estimateWidth = (text: string) => estimateTextWidth(text) * FONT_SIZE * fontScale;
+  const contentWidth = width - 2 * (spacing.screen + HORIZONTAL_PADDING + GAP) - ICON_SIZE;
+  return estimateWidth(message) <= MAX_LINE_COUNT_BESIDE_ACTION * (contentWidth - estimateWidth(actionLabel));
+}
+
+/** A bright inline message with an optional action, which moves below a long message. */
 export function Banner({ message, icon = 'alert', color = 'warning', action }: BannerProps) {
+  const isInline = useFitsBesideAction(message, action?.label);
   useAnnouncement(message);
   return (
     <Shape role="alert" fill={color} style={styles.banner}>
-      <Icon name={icon} size={20} color="textOnAccent" />
-      <AppText variant="bodyBold" size={13} color="textOnAccent" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="bodyBold" size={13} color="textOnAccent" align="center" style={styles.link}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <Icon name={icon} size={ICON_SIZE} color="textOnAccent" />
+      <View style={[styles.content, isInline && styles.row]}>
+        <AppText
+          variant="bodyBold"
+          size={FONT_SIZE}
+          color="textOnAccent"
+          style={[styles.message, isInline && styles.content]}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            style={[styles.action, !isInline && styles.actionBelow]}
+          >
+            <AppText
+              variant="bodyBold"
+              size={FONT_SIZE}
+              color="textOnAccent"
+              align={isInline ? 'end' : 'start'}
+              style={styles.link}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </Shape>
   );
 }
@@ -38,10 +70,14 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 18,
+    gap: GAP,
+    paddingHorizontal: HORIZONTAL_PADDING,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '40%', justifyContent: 'center' },
+  content: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  message: { paddingVertical: spacing.sm },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  // The touch target overlaps the message's last line, which keeps the banner low.
+  actionBelow: { marginTop: -spacing.lg, marginBottom: -spacing.xs },
   link: { textDecorationLine: 'underline' },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing, type IconName, type ThemeColor } from '../../themes';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useInactiveFill } from './PanelFillContext';
 import { Shape } from './Shape';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
@@ -18,7 +19,6 @@ const VARIANT_COLORS = {
   danger: { fill: 'error', content: 'textOnAccent', shadow: 'surfaceRaised' },
   ghost: { fill: 'transparent', content: 'primary' },
 } satisfies Record<string, ButtonColors>;
-const DISABLED_COLORS: ButtonColors = { fill: 'surface', content: 'textMuted' };
 
 interface ButtonProps {
   label: string;
@@ -45,7 +45,8 @@ export function Button({
   disabled = false,
   ...touchableProps
 }: ButtonProps) {
-  const colors: ButtonColors = disabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const disabledColors = { fill: useInactiveFill(), content: 'textMuted' };
+  const colors: ButtonColors = disabled ? disabledColors : VARIANT_COLORS[variant];
   const isSmall = size === 'small';
   return (
     <Touchable

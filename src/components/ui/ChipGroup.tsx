@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing, type IconName } from '../../themes';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useInactiveFill } from './PanelFillContext';
 import { Shape } from './Shape';
 import { Touchable } from './Touchable';
 
@@ -15,6 +16,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, isSelected, onPress, icon, role = 'checkbox', isLowered = false }: ChipProps) {
+  const inactiveFill = useInactiveFill();
   const contentColor = isSelected ? 'textOnAccent' : 'textMuted';
   return (
     <Touchable
@@ -24,7 +26,7 @@ export function Chip({ label, isSelected, onPress, icon, role = 'checkbox', isLo
       onPress={() => onPress()}
       style={[styles.target, isLowered && styles.lowered]}
     >
-      <Shape fill={isSelected ? 'primary' : 'surface'} edgeSize={9} style={styles.chip}>
+      <Shape fill={isSelected ? 'primary' : inactiveFill} edgeSize={9} style={styles.chip}>
         {icon && <Icon name={icon} size={17} color={contentColor} />}
         <AppText variant="heading" size={18} color={contentColor} style={styles.label}>
           {label}

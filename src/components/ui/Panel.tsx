@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useThemeColor } from '../../context/ThemeContext';
 import { spacing, type ThemeColor } from '../../themes';
+import { PanelFillContext } from './PanelFillContext';
 import { Shape } from './Shape';
 import { Touchable } from './Touchable';
 
@@ -39,7 +40,7 @@ export function Panel({
       style={[styles.panel, accent !== undefined && styles.accented, style]}
     >
       {accent !== undefined && <View style={[styles.accent, { backgroundColor: accentColor }]} />}
-      {children}
+      <PanelFillContext value={fill}>{children}</PanelFillContext>
     </Shape>
   );
   if (!onPress) return panel;

@@ -7,12 +7,12 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../themes';
 import { CornerGlow } from './CornerGlow';
 import { useBottomClearance } from './useBottomClearance';
 import { usePullToRefresh } from './usePullToRefresh';
+import { useTopClearance } from './useTopClearance';
 
 interface ScreenProps {
   /** `scroll` scrolls the children; `fixed` does not; `list` lets a PagedList run under the tab bar. */
@@ -41,17 +41,14 @@ export function Screen({
   children,
 }: ScreenProps) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const paddingTop = useTopClearance();
   const bottomClearance = useBottomClearance();
   const refreshControl = usePullToRefresh(onRefresh);
   const paddingBottom = footer ? spacing.md : bottomClearance;
   return (
     <View testID={testID} style={[styles.screen, { backgroundColor: colors.background }]}>
       {backdrop}
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, { paddingTop: Math.max(insets.top, spacing.md) }]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop }]}>
         {header ? <View style={styles.header}>{header}</View> : null}
         {layout === 'scroll' ? (
           <ScrollView

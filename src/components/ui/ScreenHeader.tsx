@@ -5,6 +5,8 @@ import { spacing } from '../../themes';
 import { IconButton } from './IconButton';
 import { TitleBanner } from './TitleBanner';
 
+export const HEADER_HEIGHT = 60;
+
 interface ScreenHeaderProps {
   title?: string;
   onBack?: () => void;
@@ -31,6 +33,6 @@ export function ScreenHeader({ title, onBack, onClose, trailing }: ScreenHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { minHeight: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 import { Field, useInputFrameStyle } from './Field';
 import { Icon } from './Icon';
-import { TextField } from './TextField';
+import { SearchField } from './SearchField';
 import { Touchable } from './Touchable';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
@@ -29,15 +29,7 @@ function OptionList<Value extends string | number>({ options, value, onChange }:
   return (
     <>
       {options.length > MAX_UNSEARCHED_OPTION_COUNT && (
-        <TextField
-          label={t('common:search')}
-          placeholder={t('common:search')}
-          isLabelHidden
-          icon="magnify"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField label={t('common:search')} value={query} onChangeText={setQuery} />
       )}
       <FlatList
         role="radiogroup"
@@ -114,7 +106,7 @@ export function Select<Value extends string | number>({
   style,
   ...selection
 }: SelectProps<Value>) {
-  const { t } = useTranslation(['ui', 'common']);
+  const { t } = useTranslation('ui');
   const [isOpen, setIsOpen] = useState(false);
   const frameStyle = useInputFrameStyle({ hasError: Boolean(error), isFocused: isOpen });
   const selectedOption = selection.options.find((option) => option.value === selection.value);

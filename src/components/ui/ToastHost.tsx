@@ -1,13 +1,15 @@
 import { isValidElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Toaster } from 'sonner-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useDirection } from '../../hooks/useDirection';
-import { useTranslation } from 'react-i18next';
-import { getFontStyle, spacing } from '../../themes';
+import { getFontStyle, MIN_TOUCH_SIZE, spacing } from '../../themes';
 import { getAlignmentStyle } from './AppText';
 import { Icon } from './Icon';
+import { HEADER_HEIGHT } from './ScreenHeader';
 import { useAnnouncement } from './useAnnouncement';
+import { useTopClearance } from './useTopClearance';
 
 /** A toast is a live region, which only Android reads aloud. */
 function AnnouncedToast({ children }: { children: ReactNode }) {
@@ -28,7 +30,9 @@ export function ToastHost() {
     <Toaster
       theme="dark"
       position="top-center"
+      offset={useTopClearance()}
       visibleToasts={2}
+      maxFontSizeMultiplier={2}
       // The iOS overlay is modal, so VoiceOver could reach nothing else while a toast shows.
       fullWindowOverlay={false}
       ToastWrapper={AnnouncedToast}
@@ -39,23 +43,34 @@ export function ToastHost() {
         info: <Icon name="information" color="primary" />,
       }}
       toastOptions={{
+        // Three lines and an action take the height of the header, so the control below it stays uncovered.
         style: {
           direction,
+          minHeight: HEADER_HEIGHT,
+          paddingVertical: spacing.xs,
+          paddingHorizontal: spacing.sm,
+          marginHorizontal: spacing.md,
           backgroundColor: colors.surfaceRaised,
           boxShadow: `${direction === 'rtl' ? -4 : 4}px 4px 0 ${colors.secondary}`,
           borderRadius: 0,
           borderStartWidth: 6,
           borderStartColor: colors.primary,
         },
-        // The action sits beside the title, so that the toast covers the header and not the field below it.
+        toastContentStyle: { gap: spacing.sm },
         textContainerStyle: { flexDirection: 'row', alignItems: 'center' },
-        buttonsStyle: { marginTop: -spacing.sm, marginBottom: -spacing.sm, marginStart: spacing.sm },
-        titleStyle: { ...getFontStyle('bodyBold', sampleText), ...alignment, flex: 1, color: colors.text },
+        buttonsStyle: { marginTop: 0, marginStart: spacing.sm },
+        titleStyle: {
+          ...getFontStyle('bodyBold', sampleText, 13),
+          ...alignment,
+          flex: 1,
+          color: colors.text,
+        },
         actionButtonStyle: {
           backgroundColor: colors.primary,
           borderRadius: 0,
           borderWidth: 0,
-          minHeight: 44,
+          minHeight: MIN_TOUCH_SIZE,
+          paddingHorizontal: spacing.md,
           justifyContent: 'center',
         },
         actionButtonTextStyle: { ...getFontStyle('heading', sampleText, 18), color: colors.textOnAccent },
