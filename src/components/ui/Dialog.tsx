@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,6 +10,7 @@ import { spacing, type ThemeColor } from '../../themes';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Panel } from './Panel';
+import { DialogQueueContext, useDialogQueue, type DialogQueue } from './useDialogQueue';
 
 interface DialogProps {
   visible: boolean;
@@ -51,11 +52,14 @@ function DialogCard({ title, onClose, accent = 'primary', actions, scrolls = tru
   );
 }
 
-export function Dialog(props: DialogProps) {
+function DialogModal(props: DialogProps) {
   const { colors } = useTheme();
   const direction = useDirection();
   const insets = useSafeAreaInsets();
-  if (!props.visible) return null;
+  const canPresent = useDialogQueue();
+  // A dialog among the children is presented by this modal's own view controller.
+  const [nestedQueue] = useState<DialogQueue>([]);
+  if (!canPresent) return null;
   return (
     <Modal
       transparent
@@ -69,12 +73,18 @@ export function Dialog(props: DialogProps) {
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Pressable aria-hidden tabIndex={-1} onPress={props.onClose} style={StyleSheet.absoluteFill} />
           <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-            <DialogCard {...props} />
+            <DialogQueueContext value={nestedQueue}>
+              <DialogCard {...props} />
+            </DialogQueueContext>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+export function Dialog(props: DialogProps) {
+  return props.visible ? <DialogModal {...props} /> : null;
 }
 
 const styles = StyleSheet.create({
