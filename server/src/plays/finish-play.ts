@@ -55,7 +55,7 @@ async function findLossReason(
   now: Date,
 ): Promise<LossReason | null> {
   if (now > play.deadlineAt || !play.challenge) return 'deadline_passed';
-  if (play.stockLeft === 0) return 'sold_out';
+  if (!play.hasStock) return 'sold_out';
   if (hasCampaignEnded(play, now)) return 'campaign_ended';
 
   const elapsedSec = (now.getTime() - play.startedAt.getTime()) / SECOND_MS;

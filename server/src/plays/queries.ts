@@ -1,7 +1,8 @@
 import type { SessionUser } from '../auth/sessions.js';
-import { STOCK_LEFT_JOIN, type CampaignState } from '../campaigns/queries.js';
+import type { CampaignState } from '../campaigns/queries.js';
 import type { CouponCodes } from '../coupons/codes.js';
 import { buildCouponSelect, createCoupon, type CouponRow } from '../coupons/queries.js';
+import { createBatchedLookup } from '../database/batch.js';
 import { executeStatement, queryOptionalRow, type Database } from '../database/query.js';
 import type { Challenge, FormatSettings } from '../formats/formats.js';
 import type { Answers, LossReason } from '../formats/rules.js';
@@ -12,7 +13,7 @@ export type CampaignAvailability = FormatSettings & {
   state: CampaignState;
   startAt: Date;
   endAt: Date;
-  stockLeft: number;
+  hasStock: boolean;
 };
 
 export type PlayableCampaign = CampaignAvailability & {
@@ -35,27 +36,32 @@ export interface PlayRow {
   lossReason: LossReason | null;
 }
 
+const AVAILABILITY_COLUMNS = `format, config, state, start_at, end_at,
+  EXISTS (SELECT FROM campaign_stock WHERE campaign_id = campaigns.id AND remaining_count > 0) AS has_stock`;
+
 export function findPlayableCampaign(database: Database, campaignId: string, user: SessionUser, now: Date) {
   return queryOptionalRow<PlayableCampaign & { nextPlayAt: Date | null }>(
     database,
-    `SELECT format, config, state, start_at, end_at, stock_left, duration_sec, media_url, win_probability,
+    `SELECT ${AVAILABILITY_COLUMNS}, duration_sec, media_url, win_probability,
        play_id AS cooldown_play_id, next_play_at
-     FROM campaigns ${STOCK_LEFT_JOIN}
+     FROM campaigns
      LEFT JOIN play_cooldowns ON email_hash = $3 AND campaign_id = id AND next_play_at > $1
      WHERE id = $2 AND state <> 'draft'`,
     [now, campaignId, user.emailHash],
   );
 }
 
-export function findPlay(database: Database, playId: string, userId: string) {
-  return queryOptionalRow<PlayRow & CampaignAvailability>(
-    database,
-    `SELECT plays.id, campaign_id, started_at, deadline_at, has_winning_draw, challenge, attempted_codes, result,
-       loss_reason, format, config, state, start_at, end_at, stock_left
-     FROM plays JOIN campaigns ON campaigns.id = campaign_id ${STOCK_LEFT_JOIN}
-     WHERE plays.id = $1 AND user_id = $2`,
-    [playId, userId],
-  );
+// A crowd finishes its plays together, and reading them in batches saves the API a round trip for most of them.
+const findPlayById = createBatchedLookup<PlayRow & CampaignAvailability & { userId: string }>(
+  `SELECT plays.id, user_id, campaign_id, started_at, deadline_at, has_winning_draw, challenge, attempted_codes,
+     result, loss_reason, ${AVAILABILITY_COLUMNS}
+   FROM plays JOIN campaigns ON campaigns.id = campaign_id
+   WHERE plays.id = ANY ($1)`,
+);
+
+export async function findPlay(database: Database, playId: string, userId: string) {
+  const play = await findPlayById(database, playId);
+  return play?.userId === userId ? play : null;
 }
 
 const OPEN_PLAY_STATEMENT = `

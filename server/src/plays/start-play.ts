@@ -53,7 +53,7 @@ export async function startPlay(
     result: null,
     lossReason: null,
   };
-  if (campaign.stockLeft === 0) {
+  if (!campaign.hasStock) {
     const lostPlay: PlayRow = { ...play, result: 'lost', lossReason: 'sold_out' };
     await insertLostPlay(pool, lostPlay, user.id);
     return describePlay(pool, lostPlay, now);
