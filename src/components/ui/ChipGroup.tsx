@@ -1,6 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing, type IconName } from '../../themes';
+import { useRef, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, type IconName } from '../../themes';
 import { AppText } from './AppText';
+import { ChipScroller } from './ChipScroller';
 import { Icon } from './Icon';
 import { useInactiveFill } from './PanelFillContext';
 import { Shape } from './Shape';
@@ -13,13 +15,23 @@ interface ChipProps {
   icon?: IconName;
   role?: 'radio' | 'checkbox';
   isLowered?: boolean;
+  ref?: Ref<View>;
 }
 
-export function Chip({ label, isSelected, onPress, icon, role = 'checkbox', isLowered = false }: ChipProps) {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  icon,
+  role = 'checkbox',
+  isLowered = false,
+  ref,
+}: ChipProps) {
   const inactiveFill = useInactiveFill();
   const contentColor = isSelected ? 'textOnAccent' : 'textMuted';
   return (
     <Touchable
+      ref={ref}
       role={role}
       aria-label={label}
       aria-checked={isSelected}
@@ -44,6 +56,8 @@ interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
   /** Wraps onto several lines, for forms. The default is one staggered line that scrolls edge to edge. */
   wraps?: boolean;
+  /** A chip that scrolls ahead of the options and is not one of them. */
+  leading?: ReactNode;
 }
 
 export function ChipGroup<Value extends string | number>({
@@ -52,17 +66,20 @@ export function ChipGroup<Value extends string | number>({
   value,
   onChange,
   wraps = false,
+  leading,
 }: ChipGroupProps<Value>) {
+  const selectedChipRef = useRef<View>(null);
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.row, wraps ? styles.wrapped : styles.margins]}>
+    <View role="radiogroup" aria-label={label} style={[styles.row, wraps && styles.wrapped]}>
       {options.map((option, index) => (
         <Chip
           key={option.value}
+          ref={option.value === value ? selectedChipRef : undefined}
           role="radio"
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
-          isLowered={!wraps && index % 2 === 1}
+          isLowered={!wraps && index % 2 === (leading ? 0 : 1)}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -70,21 +87,15 @@ export function ChipGroup<Value extends string | number>({
   );
   if (wraps) return chips;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
+    <ChipScroller selectedChipRef={selectedChipRef} selectedValue={value}>
+      {leading}
       {chips}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
   row: { flexDirection: 'row', gap: 2 },
-  margins: { paddingHorizontal: spacing.screen },
   wrapped: { flexWrap: 'wrap' },
   target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%' },
   lowered: { paddingTop: 5 },

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  spacious: { paddingTop: 64, paddingBottom: spacing.xxl, gap: spacing.md },
+  spacious: { paddingVertical: spacing.xxl, gap: spacing.md },
   emblem: {
     alignItems: 'center',
     justifyContent: 'center',

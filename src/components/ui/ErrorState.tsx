@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { EmptyState } from './EmptyState';
 import { useAnnouncement } from './useAnnouncement';
 import { useBottomClearance } from './useBottomClearance';
@@ -18,7 +18,11 @@ export function ErrorState({ onRetry, title, message, isOffline = false, isRetry
   const paddingBottom = useBottomClearance();
   useAnnouncement(heading);
   return (
-    <View style={{ flexGrow: 1, paddingBottom }}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+    >
       <EmptyState
         icon={isOffline ? 'wifi-off' : 'alert-rhombus'}
         color={isOffline ? 'warning' : 'error'}
@@ -26,6 +30,6 @@ export function ErrorState({ onRetry, title, message, isOffline = false, isRetry
         message={message ?? t(isOffline ? 'offlineMessage' : 'errorMessage')}
         action={{ label: t('common:retry'), icon: 'refresh', onPress: onRetry, isLoading: isRetrying }}
       />
-    </View>
+    </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDirection } from '../../hooks/useDirection';
@@ -7,6 +7,7 @@ import { spacing } from '../../themes';
 import { Button } from './Button';
 import { EnterView } from './EnterView';
 import { ItemCountContext, ListCell } from './ListCell';
+import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
 import { Spinner } from './Spinner';
 import { useBottomClearance } from './useBottomClearance';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -31,7 +32,7 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, ForwardedProps
   footer?: ReactElement;
   empty?: ReactElement;
   gap?: number;
-  listRef?: Ref<FlashListRef<Item>>;
+  listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
 // FlashList anchors the first visible row by default, which would hide a row added at the top.
@@ -47,13 +48,15 @@ export function PagedList<Item>({
   footer,
   empty,
   gap = spacing.md,
-  listRef,
+  listRef: forwardedListRef,
   ...listProps
 }: PagedListProps<Item>) {
   const { t } = useTranslation('ui');
   const rowStyle = [styles.margins, { direction: useDirection(), paddingBottom: gap }];
   const paddingBottom = useBottomClearance();
   const refreshControl = usePullToRefresh(query?.refetch);
+  const ownListRef = useRef<FlashListRef<Item>>(null);
+  const listRef = forwardedListRef ?? ownListRef;
   const itemCountRef = useRef(items.length);
   useLayoutEffect(() => {
     itemCountRef.current = items.length;
@@ -66,6 +69,7 @@ export function PagedList<Item>({
   // FlashList positions its cells for left-to-right only, so each cell sets the direction again.
   return (
     <View style={[styles.frame, { direction: 'ltr' }]}>
+      <ScrollToTopOnTabPress scrollRef={listRef} />
       <ItemCountContext value={itemCountRef}>
         <FlashList
           {...listProps}
@@ -79,7 +83,7 @@ export function PagedList<Item>({
             </EnterView>
           )}
           ListHeaderComponent={header && <View style={[rowStyle, { gap }]}>{header}</View>}
-          ListEmptyComponent={empty && <View style={rowStyle}>{empty}</View>}
+          ListEmptyComponent={empty && <View style={[rowStyle, !footer && styles.grow]}>{empty}</View>}
           ListFooterComponent={
             <View style={[rowStyle, { gap, paddingBottom }]}>
               {query?.isFetchingNextPage && <Spinner />}
@@ -89,6 +93,7 @@ export function PagedList<Item>({
               {footer}
             </View>
           }
+          contentContainerStyle={items.length === 0 ? styles.grow : undefined}
           refreshControl={refreshControl}
           onEndReached={loadNextPage}
           onEndReachedThreshold={1}
@@ -103,5 +108,6 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, marginHorizontal: -spacing.screen },
+  grow: { flexGrow: 1 },
   margins: { paddingHorizontal: spacing.screen },
 });

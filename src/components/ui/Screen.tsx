@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -10,6 +10,7 @@ import {
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../themes';
 import { CornerGlow } from './CornerGlow';
+import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
 import { useBottomClearance } from './useBottomClearance';
 import { usePullToRefresh } from './usePullToRefresh';
 import { useTopClearance } from './useTopClearance';
@@ -23,7 +24,7 @@ interface ScreenProps {
   /** Drawn edge to edge behind everything, in place of the corner glow. */
   backdrop?: ReactNode;
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   contentStyle?: StyleProp<ViewStyle>;
   testID?: string;
   children: ReactNode;
@@ -35,12 +36,14 @@ export function Screen({
   footer,
   backdrop = <CornerGlow />,
   onRefresh,
-  scrollRef,
+  scrollRef: forwardedScrollRef,
   contentStyle,
   testID,
   children,
 }: ScreenProps) {
   const { colors } = useTheme();
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollRef = forwardedScrollRef ?? ownScrollRef;
   const paddingTop = useTopClearance();
   const bottomClearance = useBottomClearance();
   const refreshControl = usePullToRefresh(onRefresh);
@@ -48,6 +51,7 @@ export function Screen({
   return (
     <View testID={testID} style={[styles.screen, { backgroundColor: colors.background }]}>
       {backdrop}
+      {layout === 'scroll' && <ScrollToTopOnTabPress scrollRef={scrollRef} />}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop }]}>
         {header ? <View style={styles.header}>{header}</View> : null}
         {layout === 'scroll' ? (
