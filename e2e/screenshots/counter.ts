@@ -1,3 +1,4 @@
+import { typeCouponCode } from '../support/counter';
 import {
   createRequestScenes,
   failRequests,
@@ -46,6 +47,7 @@ function createRefusalScene(name: string, problem: object): Scene {
   };
 }
 
+const typeCode = (context: SceneContext) => typeCouponCode(context, '048213');
 const openLog = ({ t, pressButton }: SceneContext) => pressButton(t('counter:log.open'));
 
 const staffScenes: Scene[] = [
@@ -80,9 +82,21 @@ const staffScenes: Scene[] = [
     redeemedAt: new Date(),
     storeName: 'La Marsa',
   }),
-  createRefusalScene('wrong-store', { code: 'wrong_store', validStoreNames: ['Lac 2', 'Sidi Bou Saïd'] }),
-  createRefusalScene('unknown-code', { code: 'coupon_not_found' }),
-  createRefusalScene('typing-paused', { code: 'typed_entry_paused', retryAfterSec: 480 }),
+  createRefusalScene('wrong-store', { code: 'wrong_store', validStoreNames: ['Lac 2', 'سيدي بوسعيد'] }),
+  createRefusalScene('expired', { code: 'expired', expiresAt: new Date(Date.now() - 90 * MINUTE_MS) }),
+  createRefusalScene('transferred', { code: 'transferred' }),
+  { ...createRefusalScene('unknown-code', { code: 'coupon_not_found' }), run: typeCode },
+  {
+    ...createRefusalScene('typing-paused', { code: 'typed_entry_paused', retryAfterSec: 480 }),
+    run: typeCode,
+  },
+  {
+    name: 'ready-offline',
+    async run({ page, goOffline }) {
+      await page.getByTestId('scanner-view').waitFor();
+      await goOffline();
+    },
+  },
   {
     name: 'offline',
     async run({ page, goOffline, scanQrCode }) {
@@ -93,6 +107,15 @@ const staffScenes: Scene[] = [
   },
   { name: 'undo', prepare: stubLog, run: ({ t, pressButton }) => pressButton(t('counter:undo.action')) },
   { name: 'log', prepare: stubLog, run: openLog },
+  {
+    name: 'log-offline',
+    prepare: stubLog,
+    async run(context) {
+      await context.page.getByText(context.t('counter:lastRedemption')).waitFor();
+      await context.goOffline();
+      await openLog(context);
+    },
+  },
   ...createRequestScenes({ name: 'log', run: openLog }, LOG_PATH),
   {
     name: 'log-empty',

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { failRequests, stallRequests, type Scene, type SceneContext } from '../support/scenes';
+import { substituteArabicNames } from '../support/arabicNames';
+import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
 
 const DEALS_PATH = /\/deals$/;
 const COMPARISON_PATH = '/list/comparison';
@@ -37,8 +38,28 @@ export const scenes: Scene[] = [
       const checkbox = page.getByRole('checkbox', { name: 'Cappuccino' });
       await checkbox.waitFor();
       await goOffline();
-      await checkbox.click();
+      await checkbox.dispatchEvent('click');
     },
+  },
+  { name: 'arabic-names', prepare: substituteArabicNames, run: (app) => app.openTab('List') },
+  {
+    name: 'refused',
+    async run({ openTab, page, t, pressButton }) {
+      await openTab('List');
+      await page.getByRole('checkbox', { name: 'Cappuccino' }).waitFor();
+      await failRequests(page, /^\/list$/, {
+        code: 'validation_failed',
+        errors: [{ field: 'edits.0.name', code: 'invalid' }],
+      });
+      await page.getByRole('textbox', { name: t('list:add.label') }).fill('Birthday candles');
+      await pressButton(t('list:add.submit'));
+    },
+  },
+  {
+    name: 'entry-free-text',
+    account: 'new',
+    prepare: (app) => addFreeText(app, 'Birthday candles'),
+    run: (app) => openEntry(app, 'Birthday candles'),
   },
   { name: 'entry', run: (app) => openEntry(app, 'Cappuccino') },
   {
@@ -51,6 +72,14 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'best-deal', run: (app) => openBestDeal(app) },
+  { name: 'best-deal-arabic-names', prepare: substituteArabicNames, run: (app) => openBestDeal(app) },
+  {
+    name: 'best-deal-no-area',
+    account: 'new',
+    permissions: { location: 'blocked' },
+    prepare: (app) => addFreeText(app, 'Cappuccino'),
+    run: (app) => openBestDeal(app),
+  },
   {
     name: 'best-deal-pack-size',
     account: 'new',
@@ -74,6 +103,18 @@ export const scenes: Scene[] = [
     run: (app) => openBestDeal(app),
   },
   { name: 'comparison', run: openComparison },
+  { name: 'comparison-arabic-names', prepare: substituteArabicNames, run: openComparison },
+  {
+    name: 'comparison-complete',
+    account: 'new',
+    prepare: (app) => Promise.all(['Cappuccino', 'Sourdough baguette'].map((name) => addFreeText(app, name))),
+    run: openComparison,
+  },
+  {
+    name: 'comparison-empty',
+    prepare: ({ page }) => stubResponse(page, COMPARISON_PATH, { plans: null }),
+    run: openComparison,
+  },
   {
     name: 'comparison-per-item',
     async run(app) {

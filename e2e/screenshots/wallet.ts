@@ -1,3 +1,4 @@
+import { substituteArabicNames } from '../support/arabicNames';
 import {
   createOfflineRun,
   failRequests,
@@ -8,6 +9,8 @@ import {
   type SceneContext,
 } from '../support/scenes';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 const openWallet = ({ openTab }: SceneContext) => openTab('Wallet');
 
 async function openGroup(context: SceneContext, status: string) {
@@ -15,9 +18,15 @@ async function openGroup(context: SceneContext, status: string) {
   await context.page.getByRole('radio', { name: context.t(`wallet:groups.${status}`) }).click();
 }
 
-async function openCoupon(context: SceneContext, status = 'active') {
+function stubEmptyGroup({ page }: SceneContext, status: string) {
+  return page.route(new RegExp(`/wallet\\?status=${status}`), async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
+  );
+}
+
+async function openCoupon(context: SceneContext, status = 'active', isGift = false) {
   const { items } = await context.user?.get(`/wallet?status=${status}`);
-  await context.start(`/coupons/${items.find(({ isGift }) => !isGift).id}`);
+  await context.start(`/coupons/${items.find((coupon) => coupon.isGift === isGift).id}`);
 }
 
 async function submitRecipient(context: SceneContext, recipient: string) {
@@ -33,6 +42,25 @@ async function openNotices(context: SceneContext) {
   await context.pressButton(new RegExp(`^${context.t('notices:title')}`));
 }
 
+/** One notice of each kind, the first two unread. */
+function stubNotices({ page }: SceneContext) {
+  const reward = { type: 'percent', percent: 25, itemName: 'Cappuccino' };
+  const items = [
+    { kind: 'coupon_moved', brandName: 'Café Jasmin' },
+    { kind: 'gift', brandName: 'مقهى الياسمين', senderHandle: 'lina' },
+    { kind: 'redemption_undone', brandName: 'Maison Blé' },
+    { kind: 'redemption', brandName: 'مقهى الياسمين' },
+  ].map((notice, index, notices) => ({
+    ...notice,
+    id: notices.length - index,
+    couponId: UNKNOWN_ID,
+    reward,
+    createdAt: new Date(Date.now() - index * DAY_MS),
+    isRead: index >= 2,
+  }));
+  return stubResponse(page, '/notices', { items, nextCursor: null, unreadCount: 2 });
+}
+
 async function openSettings(context: SceneContext) {
   await openNotices(context);
   await context.pressButton(context.t('notices:settings.open'));
@@ -46,6 +74,11 @@ export const scenes: Scene[] = [
   ]),
   { name: 'empty', account: 'new', run: openWallet },
   { name: 'empty-group', account: 'new', run: (context) => openGroup(context, 'transferred-out') },
+  {
+    name: 'empty-group-with-active',
+    prepare: (context) => stubEmptyGroup(context, 'expired'),
+    run: (context) => openGroup(context, 'expired'),
+  },
   { name: 'loading', prepare: ({ page }) => stallRequests(page, '/wallet'), run: openWallet },
   { name: 'error', prepare: ({ page }) => failRequests(page, '/wallet'), run: openWallet },
   {
@@ -57,6 +90,8 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'coupon', run: (context) => openCoupon(context) },
+  { name: 'coupon-gift', run: (context) => openCoupon(context, 'active', true) },
+  { name: 'coupon-arabic-names', prepare: substituteArabicNames, run: (context) => openCoupon(context) },
   { name: 'coupon-missing', path: `/coupons/${UNKNOWN_ID}` },
   { name: 'transfer-confirm', run: (context) => submitRecipient(context, 'lina@example.com') },
   {
@@ -67,7 +102,20 @@ export const scenes: Scene[] = [
       await context.pressButton(context.t('wallet:transfer.send'));
     },
   },
-  { name: 'notices', run: openNotices },
+  {
+    name: 'transfer-offline',
+    async run(context) {
+      await submitRecipient(context, '@lina');
+      await context.goOffline();
+      await context.pressButton(context.t('wallet:transfer.send'));
+    },
+  },
+  {
+    name: 'unread',
+    prepare: (context) => Promise.all([stubNotices(context), substituteArabicNames(context)]),
+    run: openWallet,
+  },
+  { name: 'notices', prepare: stubNotices, run: openNotices },
   {
     name: 'notices-empty',
     prepare: ({ page }) => stubResponse(page, '/notices', { items: [], nextCursor: null, unreadCount: 0 }),
@@ -80,10 +128,7 @@ export const scenes: Scene[] = [
   { name: 'notices-offline', run: createOfflineRun(openNotices) },
   {
     name: 'none-active',
-    prepare: ({ page }) =>
-      page.route(/\/wallet\?status=active/, async (route) =>
-        route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
-      ),
+    prepare: (context) => stubEmptyGroup(context, 'active'),
     run: openWallet,
   },
   {
