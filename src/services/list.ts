@@ -38,7 +38,7 @@ export function useRefreshStaleList(): () => void {
   );
 }
 
-interface ProductSwitch {
+export interface ProductSwitch {
   itemId: string;
   name: string;
   product: ListProduct;

@@ -1,3 +1,4 @@
+import { joinDetails } from './details';
 import type { ListEntry, ListProduct } from './listEdits';
 import type { Money } from './money';
 
@@ -5,9 +6,21 @@ export type ListRowData =
   | { type: 'store'; key: string; store: ListProduct | null; total: Money | undefined }
   | { type: 'entry'; key: string; entry: ListEntry };
 
+type StoreNames = Pick<ListProduct, 'brandName' | 'storeName'>;
+
 /** "Café Jasmin · Lac 2", or one name when the store's name already holds the brand's. */
-export function getStoreTitle({ brandName, storeName }: ListProduct): string {
-  return storeName.includes(brandName) ? storeName : `${brandName} · ${storeName}`;
+export function getStoreTitle({ brandName, storeName }: StoreNames): string {
+  return storeName.includes(brandName) ? storeName : joinDetails([brandName, storeName]);
+}
+
+/** The store's name for a line below its brand's, or null when the two are the same. */
+export function getBranchName({ brandName, storeName }: StoreNames): string | null {
+  return storeName === brandName ? null : storeName;
+}
+
+/** "2 × Milk". */
+export function formatPackCount(packCount: number, name: string): string {
+  return joinDetails([String(packCount), name], '\u00a0× ');
 }
 
 /** What the unchecked entries cost, with one amount for each currency on the list. */

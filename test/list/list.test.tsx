@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ListScreen } from '../../src/screens/list/ListScreen';
-import { getListQueue, useListSync } from '../../src/services/listSync';
+import { getListQueue, listKey, useListSync } from '../../src/services/listSync';
 import { createProblem, renderScreen, setOnline } from '../support';
 import type { FakeRoutes } from '../support/fakeApi';
 import { createItem, createProduct } from './fixtures';
@@ -39,6 +39,21 @@ test('an offline edit applies at once and shows as pending', async () => {
   fireEvent.press(await findCheckbox('Milk'));
   expect(await screen.findByRole('button', { name: /waiting to sync/ })).toBeOnTheScreen();
   expect(await findCheckbox('Milk')).toBeChecked();
+});
+
+test('losing the connection keeps the rows mounted, and with them the scroll position', async () => {
+  await renderList([createItem('Milk')]);
+  const checkbox = await findCheckbox('Milk');
+  await setOnline(false);
+  expect(checkbox).toBeOnTheScreen();
+});
+
+test('a failed refresh shows a banner above the stored list', async () => {
+  const { api, queryClient } = await renderList([createItem('Milk')]);
+  api.routes['GET /list'] = createProblem(400, 'internal_error');
+  await act(() => queryClient.refetchQueries({ queryKey: listKey }));
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(await findCheckbox('Milk')).toBeOnTheScreen();
 });
 
 test('offline edits are sent in one request on reconnection', async () => {

@@ -30,6 +30,15 @@ describe('the wallet', () => {
     expect(await screen.findByText('No active coupons')).toBeOnTheScreen();
   });
 
+  test('leads from an empty group to the active coupons', async () => {
+    await renderScreen(WalletScreen, { routes: { 'GET /wallet': createWalletRoute([createCoupon()]) } });
+    fireEvent.press(screen.getByRole('radio', { name: 'Expired' }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'See active coupons' }));
+
+    expect(await screen.findByText('Any coffee')).toBeOnTheScreen();
+  });
+
   test('warns of a coupon that expires within a day', async () => {
     const coupon = createCoupon({ expiresAt: new Date(Date.now() + 5 * HOUR_MS).toISOString() });
     await renderScreen(WalletScreen, { routes: { 'GET /wallet': createWalletRoute([coupon]) } });
@@ -70,6 +79,14 @@ describe('a coupon', () => {
 
     expect(screen.getByText(/\d\d:\d\d · Lac 2/)).toBeOnTheScreen();
     expect(screen.queryByText(/048 213/)).toBeNull();
+  });
+
+  test('that has expired leads to the feed', async () => {
+    const { navigationActions } = await renderCoupon(createCoupon({ status: 'expired' }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Find offers' }));
+
+    expect(navigationActions).toMatchObject([{ name: 'BuyerTabs', params: { screen: 'Feed' } }]);
   });
 
   test('names the sender of a gift and offers no transfer', async () => {

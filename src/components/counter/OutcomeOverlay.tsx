@@ -4,18 +4,30 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { isApiError } from '../../services/api';
 import { isRefusal, type Redemption } from '../../services/redemptions';
-import { spacing, type IconName } from '../../themes';
+import { estimateTextWidth, spacing, type IconName } from '../../themes';
 import { formatCouponCode } from '../../utils/coupons';
 import { formatTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/details';
 import { describeRefusal } from '../../utils/refusals';
-import { AppText, Button, EnterView, Icon, Shape, useAnnouncement, useBottomClearance } from '../ui';
+import {
+  AppText,
+  Button,
+  EnterView,
+  Icon,
+  Shape,
+  useAnnouncement,
+  useBottomClearance,
+  useTiltStyle,
+} from '../ui';
 import { RewardInstruction } from './RewardInstruction';
 
 /** The redemption and its Undo button stay on the scanner afterwards. */
 const REDEEMED_DISPLAY_MS = 6000;
-const GLYPH_WIDTH_RATIO = 0.58;
+/** The screen's margins and the banner's padding, on both sides. */
+const TITLE_INSET = 2 * (spacing.screen + spacing.xl);
 
 interface OverlayProps {
   color: 'success' | 'error' | 'warning';
@@ -33,8 +45,9 @@ function Overlay({ color, icon, title, detail, action, onClose, children }: Over
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const padding = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomClearance() };
-  const longestWordLength = Math.max(...title.split(' ').map((word) => word.length));
-  const titleSize = Math.min(56, height * 0.07, (width - 96) / (longestWordLength * GLYPH_WIDTH_RATIO));
+  const isCompact = useIsCompactHeight();
+  const longestWordWidth = Math.max(...title.split(' ').map(estimateTextWidth));
+  const titleSize = Math.min(56, height * 0.07, (width - TITLE_INSET) / longestWordWidth);
   useAnnouncement(`${title}. ${detail}`);
   useHardwareBack(onClose);
 
@@ -45,8 +58,14 @@ function Overlay({ color, icon, title, detail, action, onClose, children }: Over
     >
       <ScrollView contentContainerStyle={styles.content}>
         <EnterView style={styles.outcome}>
-          <Icon name={icon} size={height < 700 ? 56 : 136} color="textOnAccent" />
-          <Shape fill="background" shadow="paper" shadowOffset={6} edgeSize={18} style={styles.banner}>
+          <Icon name={icon} size={isCompact ? 56 : 136} color="textOnAccent" />
+          <Shape
+            fill="background"
+            shadow="paper"
+            shadowOffset={6}
+            edgeSize={18}
+            style={[styles.banner, useTiltStyle(-4)]}
+          >
             <AppText role="heading" variant="title" size={titleSize} color={color} align="center">
               {title}
             </AppText>
@@ -71,7 +90,7 @@ export function RedeemedOverlay({ redemption, onClose }: { redemption: Redemptio
     const timer = setTimeout(onClose, REDEEMED_DISPLAY_MS);
     return () => clearTimeout(timer);
   }, [onClose]);
-  const detail = `${formatCouponCode(redemption.code6)} · ${formatTime(redemption.redeemedAt)}`;
+  const detail = joinDetails([formatCouponCode(redemption.code6), formatTime(redemption.redeemedAt)]);
   return (
     <Overlay color="success" icon="check-decagram" title={t('redeemed')} detail={detail} onClose={onClose}>
       <RewardInstruction reward={redemption.reward} isOnAccent />
@@ -109,7 +128,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
-    transform: [{ rotate: '-4deg' }],
+    marginBottom: spacing.xs,
   },
   actions: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm, gap: spacing.md },
 });

@@ -5,6 +5,7 @@ import type { Redemption } from '../../services/redemptions';
 import { spacing, type ThemeColor } from '../../themes';
 import { formatCouponCode } from '../../utils/coupons';
 import { formatTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/details';
 import { getRewardSummary } from '../../utils/rewards';
 import { AppText, Badge, Button, Panel } from '../ui';
 
@@ -29,7 +30,7 @@ export function RedemptionRow({ redemption, fill, onUndo }: RedemptionRowProps) 
     <Panel accent={undoneAt ? 'outline' : 'success'} fill={fill} style={styles.row}>
       <View style={styles.details}>
         <AppText variant="label" size={14} color="textMuted">
-          {`${formatTime(redeemedAt)} · ${formatCouponCode(code6)}`}
+          {joinDetails([formatTime(redeemedAt), formatCouponCode(code6)])}
         </AppText>
         <AppText variant="heading" size={21} color={undoneAt ? 'textMuted' : 'text'} numberOfLines={2}>
           {getRewardSummary(reward)}

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDirection } from '../../hooks/useDirection';
-import { spacing } from '../../themes';
+import { estimateTextWidth, spacing } from '../../themes';
 import { getRewardSubject, getRewardTerms, getRewardValueText, type Reward } from '../../utils/rewards';
 import { AppText } from '../ui';
-
-const GLYPH_WIDTH_RATIO = 0.52;
 
 /** What the cashier gives, in type that is legible at arm's length. `isOnAccent` is for a bright background. */
 export function RewardInstruction({ reward, isOnAccent = false }: { reward: Reward; isOnAccent?: boolean }) {
@@ -14,7 +12,7 @@ export function RewardInstruction({ reward, isOnAccent = false }: { reward: Rewa
   // The numeral variant is always left-to-right, which would detach the percent sign in an Arabic phrase.
   const valueVariant = useDirection() === 'rtl' ? 'title' : 'numeral';
   const value = getRewardValueText(reward);
-  const size = Math.min(84, height * 0.1, (width - 2 * spacing.screen) / (value.length * GLYPH_WIDTH_RATIO));
+  const size = Math.min(84, height * 0.1, (width - 2 * spacing.screen) / estimateTextWidth(value));
   const getColor = (color: string) => (isOnAccent ? 'textOnAccent' : color);
   return (
     <View style={styles.instruction}>

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppMode } from '../../context/AppModeContext';
 import { usePartner, type PartnerStore } from '../../services/partner';
 import { getStoredValue, setStoredValue } from '../../services/storage';
+import { joinDetails } from '../../utils/details';
+import { getStoreTitle } from '../../utils/listRows';
 import { AppText, Button, Dialog } from '../ui';
 
 const STORAGE_KEY = 'account:staffStores';
@@ -19,19 +21,22 @@ export function StaffRemovalDialog() {
   const isVisible = removedStores.length > 0 && acknowledgedPartner !== partner;
 
   useEffect(() => {
-    if (partner && !isVisible) void storeStaffStores(partner.stores);
+    if (partner && !isVisible) void saveStaffStores(partner.stores);
   }, [partner, isVisible]);
 
   if (!partner || !isVisible) return null;
   const hasNoRole = !partner.brand && partner.stores.length === 0;
 
   function acknowledgeRemoval() {
-    void storeStaffStores(partner?.stores ?? []);
+    void saveStaffStores(partner?.stores ?? []);
     setAcknowledgedPartner(partner);
     if (hasNoRole) setMode('buyer');
   }
 
-  const stores = removedStores.map(({ brandName, name }) => `${brandName} · ${name}`).join(', ');
+  const stores = joinDetails(
+    removedStores.map(({ brandName, name }) => getStoreTitle({ brandName, storeName: name })),
+    ', ',
+  );
   return (
     <Dialog
       visible
@@ -50,7 +55,7 @@ export function StaffRemovalDialog() {
   );
 }
 
-function storeStaffStores(stores: PartnerStore[]): Promise<void> {
+function saveStaffStores(stores: PartnerStore[]): Promise<void> {
   return setStoredValue(
     STORAGE_KEY,
     stores.filter(({ role }) => role === 'staff'),

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PurchasePlan } from '../../services/deals';
 import { spacing, type ThemeColor } from '../../themes';
-import { formatDistance } from '../../utils/distance';
-import { getStoreTitle } from '../../utils/listRows';
+import { formatPackCount } from '../../utils/listRows';
 import { getMoneyParts } from '../../utils/money';
 import { getRewardSummary } from '../../utils/rewards';
 import { isolateLeftToRight } from '../../utils/text';
 import { AppText, Panel } from '../ui';
 import { Price } from './Price';
+import { StoreName } from './StoreName';
 
 function ReceiptLine({ text, amount, color }: { text: string; amount: string; color?: ThemeColor }) {
   return (
@@ -30,20 +30,15 @@ export function BasketPanel({ basket }: { basket: PurchasePlan['baskets'][number
   return (
     <Panel accent="primary">
       <View style={styles.line}>
-        <View style={styles.text}>
-          <AppText role="heading" variant="heading">
-            {store && getStoreTitle(store)}
-          </AppText>
-          {basket.distanceMeters !== null && (
-            <AppText variant="label" color="textMuted">
-              {formatDistance(basket.distanceMeters)}
-            </AppText>
-          )}
-        </View>
+        {store && <StoreName store={store} distanceMeters={basket.distanceMeters} />}
         <Price money={basket.total} size={30} />
       </View>
       {basket.lines.map(({ itemId, name, packCount, subtotal }) => (
-        <ReceiptLine key={itemId} text={`${packCount} × ${name}`} amount={getMoneyParts(subtotal).amount} />
+        <ReceiptLine
+          key={itemId}
+          text={formatPackCount(packCount, name)}
+          amount={getMoneyParts(subtotal).amount}
+        />
       ))}
       {basket.discounts.map(({ couponId, reward, amount }) => (
         <ReceiptLine

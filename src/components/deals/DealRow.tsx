@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { Deal } from '../../services/deals';
 import { spacing } from '../../themes';
 import { formatRelativeTime } from '../../utils/dates';
-import { formatDistance } from '../../utils/distance';
+import { joinDetails } from '../../utils/details';
+import { formatPackCount } from '../../utils/listRows';
 import { formatMoney, getMoneyParts } from '../../utils/money';
 import { getRewardValueText } from '../../utils/rewards';
 import { AppText, Badge, Panel, ProgressBar, Touchable } from '../ui';
 import { Price } from './Price';
+import { StoreName } from './StoreName';
+
+const NARROW_PRICE_SCALE = 0.8;
 
 interface DealRowProps {
   deal: Deal;
@@ -23,14 +28,19 @@ interface DealRowProps {
 function PackDetails({ deal, entryName }: Pick<DealRowProps, 'deal' | 'entryName'>) {
   const { t } = useTranslation('deals');
   const { name, packCount, unitPrice, total, comparableTotal } = deal;
-  const parts = [
-    (name.toLowerCase() !== entryName.toLowerCase() || packCount > 1) &&
-      (packCount > 1 ? `${packCount} × ${name}` : name),
+  const hasOwnName = name.toLowerCase() !== entryName.toLowerCase();
+  const packText = joinDetails([
+    packCount > 1 ? formatPackCount(packCount, name) : hasOwnName && name,
     unitPrice && t(`unitPrice.${unitPrice.unit}`, { price: formatMoney(unitPrice.price) }),
-    comparableTotal.amountMinor !== total.amountMinor &&
-      t('forYourAmount', { price: formatMoney(comparableTotal) }),
-  ].filter(Boolean);
-  return parts.length > 0 ? <AppText size={13}>{parts.join(' · ')}</AppText> : null;
+  ]);
+  return (
+    <>
+      {packText !== '' && <AppText size={13}>{packText}</AppText>}
+      {comparableTotal.amountMinor !== total.amountMinor && (
+        <AppText size={13}>{t('forYourAmount', { price: formatMoney(comparableTotal) })}</AppText>
+      )}
+    </>
+  );
 }
 
 function CouponDetails({ deal: { reward, subtotal } }: Pick<DealRowProps, 'deal'>) {
@@ -61,10 +71,7 @@ export function DealRow({
   const { product, distanceMeters, savings, comparableTotal } = deal;
   const highestMinor = comparableTotal.amountMinor + savings.amountMinor;
   const color = isBest ? 'success' : 'outline';
-  const location = [
-    distanceMeters !== null && formatDistance(distanceMeters),
-    product.storeName !== product.brandName && product.storeName,
-  ].filter(Boolean);
+  const priceSize = (isBest ? 42 : 34) * (useIsNarrowWidth() ? NARROW_PRICE_SCALE : 1);
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} pressedScale={0.98}>
       <Panel accent={isSelected && !isBest ? 'primary' : color} shadow={isSelected ? 'secondary' : undefined}>
@@ -77,19 +84,9 @@ export function DealRow({
           </View>
         )}
         <View style={styles.summary}>
-          <View style={styles.store}>
-            <AppText variant="heading" size={23}>
-              {product.brandName}
-            </AppText>
-            {location.length > 0 && (
-              <AppText variant="label" color="textMuted">
-                {location.join(' · ')}
-              </AppText>
-            )}
-            <CouponDetails deal={deal} />
-          </View>
+          <StoreName store={product} distanceMeters={distanceMeters} />
           <View style={styles.price}>
-            <Price money={deal.total} size={isBest ? 42 : 34} color={isBest ? 'success' : 'text'} />
+            <Price money={deal.total} size={priceSize} color={isBest ? 'success' : 'text'} />
             {savings.amountMinor > 0 && (
               <AppText variant="label" color="success" align="end">
                 {t('save', { amount: getMoneyParts(savings).amount })}
@@ -102,6 +99,7 @@ export function DealRow({
             )}
           </View>
         </View>
+        <CouponDetails deal={deal} />
         <PackDetails deal={deal} entryName={entryName} />
         <ProgressBar value={comparableTotal.amountMinor / highestMinor} color={color} style={styles.bar} />
         <AppText size={12} color="textMuted">
@@ -115,7 +113,6 @@ export function DealRow({
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  store: { flex: 1 },
   price: { alignItems: 'flex-end' },
   coupon: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   struck: { textDecorationLine: 'line-through' },

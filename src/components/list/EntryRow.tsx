@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../themes';
+import { joinDetails } from '../../utils/details';
 import type { ListEntry } from '../../utils/listEdits';
 import { formatMoney } from '../../utils/money';
 import { AppText, Checkbox, Icon, IconButton, Panel, Touchable } from '../ui';
@@ -40,7 +41,7 @@ export function EntryRow({ entry, onCheck, onEdit, onCompare }: EntryRowProps) {
           </AppText>
           {priceText && (
             <AppText variant="label" color={soldOutText ? 'warning' : 'textMuted'}>
-              {soldOutText ? `${priceText} · ${soldOutText}` : priceText}
+              {joinDetails([priceText, soldOutText])}
             </AppText>
           )}
         </View>

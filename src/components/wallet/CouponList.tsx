@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Coupon } from '../../services/wallet';
 import { formatHandle, getCouponStatus } from '../../utils/coupons';
 import { formatDate, formatRecentTime, formatRelativeTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/details';
 import { CouponRow } from '../coupons/CouponRow';
 import { PagedList } from '../ui';
 
@@ -28,7 +29,7 @@ function WalletRow({ coupon, now }: { coupon: Coupon; now: number }) {
   const giftLabel = senderHandle && t('giftFrom', { handle: formatHandle(senderHandle) });
   return (
     <CouponRow
-      brandName={giftLabel ? t('row.gift', { brand: brand.name, gift: giftLabel }) : brand.name}
+      brandName={joinDetails([brand.name, giftLabel])}
       reward={coupon.reward}
       format={coupon.format}
       caption={getCaption()}

@@ -4,6 +4,7 @@ import type { Coupon } from '../../services/wallet';
 import { spacing } from '../../themes';
 import { formatHandle } from '../../utils/coupons';
 import { formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/details';
 import { getRewardTerms } from '../../utils/rewards';
 import { InfoLine } from '../ui';
 
@@ -13,7 +14,7 @@ export function CouponTerms({ coupon, isActive }: { coupon: Coupon; isActive: bo
 
   function getStoresText(): string {
     if (storeCount === 0) return t('coupon.storesClosed');
-    const stores = storeNames.join(' · ');
+    const stores = joinDetails(storeNames);
     const unlistedCount = storeCount - storeNames.length;
     return unlistedCount > 0 ? t('coupon.moreStores', { stores, unlistedCount }) : stores;
   }

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { Coupon, CouponStatus, PastCouponStatus } from '../../services/wallet';
 import { formatStyles, spacing } from '../../themes';
 import { formatCouponCode, formatHandle } from '../../utils/coupons';
 import { formatDateTime, formatRecentTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/details';
 import { getRewardSubject } from '../../utils/rewards';
 import { RewardValue } from '../rewards/RewardValue';
 import { AppText, EnterView, Icon, Shape, useAnnouncement, useTiltStyle } from '../ui';
@@ -22,7 +24,7 @@ function CouponCodes({ coupon }: { coupon: Coupon }) {
   const { t } = useTranslation('wallet');
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const isCompact = height < 700;
+  const isCompact = useIsCompactHeight();
   return (
     <View style={[styles.codes, isCompact && styles.compactCodes]}>
       <CouponQrCode
@@ -66,7 +68,7 @@ function StatusStamp({ coupon, status }: { coupon: Coupon; status: PastCouponSta
 
   function getDetail(): string {
     if (status === 'expired') return formatDateTime(coupon.expiresAt);
-    if (redeemedAt) return [formatRecentTime(redeemedAt), redeemedStoreName].filter(Boolean).join(' · ');
+    if (redeemedAt) return joinDetails([formatRecentTime(redeemedAt), redeemedStoreName]);
     return recipientHandle ? t('sentTo', { recipient: formatHandle(recipientHandle) }) : '';
   }
 

@@ -14,9 +14,19 @@ const EMPTY_ICONS = {
 
 const skeleton = <SkeletonRows count={4} height={96} />;
 
-function NoActiveCoupons() {
+function useFindOffersAction() {
   const { t } = useTranslation('wallet');
   const navigation = useNavigation();
+  return {
+    label: t('empty.findOffers'),
+    icon: 'lightning-bolt',
+    onPress: () => navigation.navigate('BuyerTabs', { screen: 'Feed' }),
+  } as const;
+}
+
+function NoActiveCoupons() {
+  const { t } = useTranslation('wallet');
+  const findOffersAction = useFindOffersAction();
   const pastQueries = [
     usePastCoupons('redeemed'),
     usePastCoupons('expired'),
@@ -29,11 +39,7 @@ function NoActiveCoupons() {
       icon="ticket-confirmation"
       title={t(hasPastCoupons ? 'empty.active.noneLeftTitle' : 'empty.active.title')}
       message={t('empty.active.message')}
-      action={{
-        label: t('empty.findOffers'),
-        icon: 'lightning-bolt',
-        onPress: () => navigation.navigate('BuyerTabs', { screen: 'Feed' }),
-      }}
+      action={findOffersAction}
     />
   );
 }
@@ -56,10 +62,18 @@ export function ActiveGroup({ now }: { now: number }) {
   );
 }
 
-export function PastGroup({ status, now }: { status: PastCouponStatus; now: number }) {
+interface PastGroupProps {
+  status: PastCouponStatus;
+  now: number;
+  onShowActive: () => void;
+}
+
+export function PastGroup({ status, now, onShowActive }: PastGroupProps) {
   const { t } = useTranslation('wallet');
+  const findOffersAction = useFindOffersAction();
   const query = usePastCoupons(status);
   const activeQuery = useActiveCoupons();
+  const hasActiveCoupons = activeQuery.data?.some((coupon) => getCouponStatus(coupon, now) === 'active');
   // A coupon that expired since the last fetch is still in the active list, possibly for days when offline.
   const newlyExpiredCoupons = (activeQuery.data ?? [])
     .filter((coupon) => getCouponStatus(coupon, now) === status)
@@ -81,6 +95,11 @@ export function PastGroup({ status, now }: { status: PastCouponStatus; now: numb
               icon={EMPTY_ICONS[status]}
               title={t(`empty.${status}.title`)}
               message={t(`empty.${status}.message`)}
+              action={
+                hasActiveCoupons
+                  ? { label: t('empty.showActive'), icon: 'ticket-confirmation', onPress: onShowActive }
+                  : findOffersAction
+              }
             />
           }
         />

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 import { DealRow } from '../../components/deals/DealRow';
 import { NoDeals } from '../../components/deals/NoDeals';
 import {
@@ -13,10 +12,12 @@ import {
   ScreenHeader,
   SkeletonRows,
 } from '../../components/ui';
+import { useApplyOffers } from '../../hooks/useApplyOffers';
 import type { ScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api';
 import { useItemDeals, type Deal } from '../../services/deals';
-import { useList, useListActions } from '../../services/list';
+import { useList } from '../../services/list';
+import { joinDetails } from '../../utils/details';
 import { formatDistance } from '../../utils/distance';
 
 const getDealId = (deal: Deal) => deal.product.catalogueItemId;
@@ -35,7 +36,7 @@ function SearchSummary({ result }: { result: Schemas['ItemDeals'] }) {
   ];
   return (
     <AppText variant="label" color="textMuted">
-      {parts.filter(Boolean).join(' · ')}
+      {joinDetails(parts)}
     </AppText>
   );
 }
@@ -44,19 +45,13 @@ export function BestDealScreen({ route, navigation }: ScreenProps<'BestDeal'>) {
   const { t } = useTranslation('deals');
   const itemId = route.params.listItemId;
   const entry = useList().entries.find(({ id }) => id === itemId);
-  const { switchProducts } = useListActions();
+  const applyOffers = useApplyOffers();
   const query = useItemDeals(itemId);
   const [selectedId, setSelectedId] = useState<string>();
 
   const deals = query.data?.deals ?? [];
   const selectedDeal = deals.find((deal) => getDealId(deal) === selectedId) ?? deals[0];
   const hasPriceRange = deals.some((deal) => deal.savings.amountMinor > 0);
-
-  function buyDeal(deal: Deal) {
-    switchProducts([{ ...deal, itemId }]);
-    toast.success(t('switched', { name: deal.name, store: deal.product.brandName }));
-    navigation.goBack();
-  }
 
   return (
     <Screen
@@ -66,7 +61,7 @@ export function BestDealScreen({ route, navigation }: ScreenProps<'BestDeal'>) {
         selectedDeal && (
           <Button
             label={t('buyAt', { store: selectedDeal.product.brandName })}
-            onPress={() => buyDeal(selectedDeal)}
+            onPress={() => applyOffers([{ ...selectedDeal, itemId }])}
           />
         )
       }

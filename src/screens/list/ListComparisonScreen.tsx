@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 import { BasketPanel } from '../../components/deals/BasketPanel';
 import { NoDeals } from '../../components/deals/NoDeals';
 import { PlanCard } from '../../components/deals/PlanCard';
@@ -17,10 +16,11 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../components/ui';
+import { useApplyOffers } from '../../hooks/useApplyOffers';
 import type { ScreenProps } from '../../navigation/types';
 import { useListComparison, type PurchasePlan } from '../../services/deals';
-import { useListActions } from '../../services/list';
 import { spacing } from '../../themes';
+import { joinDetails } from '../../utils/details';
 import { formatMoney } from '../../utils/money';
 
 const PLAN_KINDS = [
@@ -50,40 +50,50 @@ function MissingItems({ plan, kind }: { plan: PurchasePlan; kind: PlanKind }) {
       <AppText role="heading" variant="heading" color="warning">
         {t(`comparison.missing.${kind}`)}
       </AppText>
-      <AppText size={14}>{plan.missingItems.map((item) => item.name).join(' · ')}</AppText>
+      <AppText size={14}>{joinDetails(plan.missingItems.map((item) => item.name))}</AppText>
     </Panel>
+  );
+}
+
+function ComparisonSkeleton() {
+  return (
+    <>
+      <View style={styles.plans}>
+        {PLAN_KINDS.map(({ kind }) => (
+          <Panel key={kind} style={styles.planSkeleton}>
+            <Skeleton width={28} height={26} />
+            <Skeleton width="70%" height={18} />
+            <Skeleton height={40} />
+            <Skeleton width="55%" />
+          </Panel>
+        ))}
+      </View>
+      <SkeletonRows count={2} height={130} />
+    </>
   );
 }
 
 export function ListComparisonScreen({ navigation }: ScreenProps<'ListComparison'>) {
   const { t } = useTranslation('deals');
   const query = useListComparison();
-  const { switchProducts } = useListActions();
+  const applyOffers = useApplyOffers();
   const [selectedKind, setSelectedKind] = useState<PlanKind>('singleStore');
   const selectedPlan = query.data?.plans?.[selectedKind];
-
-  function applyPlan(plan: PurchasePlan) {
-    switchProducts(plan.baskets.flatMap((basket) => basket.lines));
-    toast.success(t('comparison.applied'));
-    navigation.goBack();
-  }
-
-  const skeleton = (
-    <>
-      <Skeleton height={190} />
-      <SkeletonRows count={2} height={130} />
-    </>
-  );
 
   return (
     <Screen
       layout="list"
       header={<ScreenHeader title={t('comparison.title')} onBack={navigation.goBack} />}
       footer={
-        selectedPlan && <Button label={t('comparison.apply')} onPress={() => applyPlan(selectedPlan)} />
+        selectedPlan && (
+          <Button
+            label={t('comparison.apply')}
+            onPress={() => applyOffers(selectedPlan.baskets.flatMap((basket) => basket.lines))}
+          />
+        )
       }
     >
-      <QueryBoundary query={query} skeleton={skeleton}>
+      <QueryBoundary query={query} skeleton={<ComparisonSkeleton />}>
         {({ plans }) =>
           plans ? (
             <PagedList
@@ -121,4 +131,5 @@ export function ListComparisonScreen({ navigation }: ScreenProps<'ListComparison
 
 const styles = StyleSheet.create({
   plans: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.sm },
+  planSkeleton: { flex: 1, gap: spacing.lg },
 });

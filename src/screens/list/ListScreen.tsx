@@ -1,8 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
+import { HeaderCount } from '../../components/HeaderCount';
 import { AddEntryField } from '../../components/list/AddEntryField';
 import { EntryDialog } from '../../components/list/EntryDialog';
 import { EntryRow } from '../../components/list/EntryRow';
@@ -10,15 +10,13 @@ import { ListSummary } from '../../components/list/ListSummary';
 import { StoreHeading } from '../../components/list/StoreHeading';
 import { SyncStatus } from '../../components/list/SyncStatus';
 import {
-  AppText,
   Button,
   EmptyState,
-  Numeral,
+  OfflineBanner,
   PagedList,
   QueryBoundary,
   Screen,
   ScreenHeader,
-  Skeleton,
   SkeletonRows,
 } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -30,6 +28,13 @@ import { createListRows, type ListRowData } from '../../utils/listRows';
 
 const UNDO_DURATION_MS = 8000;
 
+const skeleton = (
+  <>
+    <SkeletonRows count={1} height={108} />
+    <SkeletonRows count={5} height={60} />
+  </>
+);
+
 export function ListScreen() {
   const { t } = useTranslation('list');
   const navigation = useNavigation<RootNavigation>();
@@ -40,8 +45,11 @@ export function ListScreen() {
   const rows = useMemo(() => createListRows(entries), [entries]);
   const checkedEntries = entries.filter((entry) => entry.isChecked);
   const editedEntry = entries.find((entry) => entry.id === editedId);
-  // The list is editable offline, and before its first load, so neither shows as an error or as stale data.
-  const bypassesQueryState = !useIsOnline() || (query.data === undefined && entries.length > 0);
+  const isOnline = useIsOnline();
+  // The list is editable offline and before its first load. It stays outside QueryBoundary, so that a change of
+  // connection does not remount it and lose the scroll position.
+  const isListShown = !isOnline || query.data !== undefined || entries.length > 0;
+  const isStale = isOnline && query.isRefetchError;
 
   function removeWithUndo(removedEntries: ListEntry[], message: string) {
     setEditedId(null);
@@ -107,21 +115,7 @@ export function ListScreen() {
     />
   );
 
-  const remainingCount = (
-    <View accessible style={styles.count}>
-      <Numeral value={entries.length - checkedEntries.length} digitCount={2} size={38} color="primary" />
-      <AppText variant="label" color="textMuted">
-        {t('toBuy')}
-      </AppText>
-    </View>
-  );
-
-  const skeleton = (
-    <>
-      <Skeleton height={108} />
-      <SkeletonRows count={5} height={60} />
-    </>
-  );
+  const remainingCount = <HeaderCount value={entries.length - checkedEntries.length} label={t('toBuy')} />;
 
   return (
     <Screen
@@ -130,25 +124,28 @@ export function ListScreen() {
     >
       <AddEntryField />
       <SyncStatus />
-      {bypassesQueryState ? (
+      {isStale && (
+        <OfflineBanner
+          isOffline={false}
+          updatedAt={query.dataUpdatedAt}
+          onRetry={() => void query.refetch()}
+        />
+      )}
+      {isListShown ? (
         list
       ) : (
         <QueryBoundary query={query} skeleton={skeleton}>
-          {() => list}
+          {() => null}
         </QueryBoundary>
       )}
       {editedEntry && (
         <EntryDialog
           entry={editedEntry}
           onChange={(changes) => updateItem(editedEntry, changes)}
-          onRemove={() => removeWithUndo([editedEntry], t('removed', { name: editedEntry.name }))}
+          onRemove={() => removeWithUndo([editedEntry], t('removed'))}
           onClose={() => setEditedId(null)}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  count: { alignItems: 'flex-end' },
-});

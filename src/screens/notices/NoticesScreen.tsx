@@ -15,6 +15,7 @@ import {
 import type { ScreenProps } from '../../navigation/types';
 import { useMarkNoticesRead, useNotices, type Notice } from '../../services/notices';
 import { formatRecentTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/details';
 import { getNoticeTitle } from '../../utils/notices';
 import { getRewardSummary } from '../../utils/rewards';
 
@@ -28,8 +29,8 @@ const KIND_STYLES = {
 function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => void }) {
   const { t } = useTranslation('notices');
   const { icon, color } = KIND_STYLES[notice.kind];
-  const reward = getRewardSummary(notice.reward);
-  const subject = notice.kind === 'gift' ? `${notice.brandName} · ${reward}` : reward;
+  // The title of a gift names its sender in place of the brand.
+  const subject = joinDetails([notice.kind === 'gift' && notice.brandName, getRewardSummary(notice.reward)]);
   const unreadBadge = (
     <View>
       <Badge label={t('new')} color={color} />

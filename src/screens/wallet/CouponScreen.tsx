@@ -13,6 +13,7 @@ import {
 } from '../../components/ui';
 import { CouponTerms } from '../../components/wallet/CouponTerms';
 import { CouponTicket } from '../../components/wallet/CouponTicket';
+import { useAppMode } from '../../context/AppModeContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMaximumBrightness } from '../../hooks/useMaximumBrightness';
 import { useNow } from '../../hooks/useNow';
@@ -39,6 +40,7 @@ const skeleton = (
 export function CouponScreen({ route, navigation }: ScreenProps<'Coupon'>) {
   const { t } = useTranslation(['wallet', 'common']);
   const { couponId } = route.params;
+  const { mode } = useAppMode();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const query = useCoupon(couponId, { isPolling: isFocused && isOnline });
@@ -62,11 +64,20 @@ export function CouponScreen({ route, navigation }: ScreenProps<'Coupon'>) {
       onPress={() => navigation.navigate('CouponTransfer', { couponId })}
     />
   );
+  // A reminder opens this screen in Partner mode too, which has no feed.
+  const findOffersButton = coupon && !isActive && mode === 'buyer' && (
+    <Button
+      variant="secondary"
+      icon="lightning-bolt"
+      label={t('empty.findOffers')}
+      onPress={() => navigation.popTo('BuyerTabs', { screen: 'Feed' })}
+    />
+  );
 
   return (
     <Screen
       header={<ScreenHeader onBack={navigation.goBack} trailing={offlineBadge} />}
-      footer={transferButton}
+      footer={transferButton || findOffersButton}
     >
       {isMissing && (
         <EmptyState

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { HeaderCount } from '../../components/HeaderCount';
 import { NoticeBell } from '../../components/notices/NoticeBell';
-import { AppText, ChipGroup, Numeral, Screen, ScreenHeader } from '../../components/ui';
+import { ChipGroup, Screen, ScreenHeader } from '../../components/ui';
 import { ActiveGroup, PastGroup } from '../../components/wallet/WalletGroups';
-import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import { useNow } from '../../hooks/useNow';
 import { useActiveCoupons, type CouponStatus } from '../../services/wallet';
 import { getCouponStatus } from '../../utils/coupons';
@@ -14,17 +13,8 @@ const EXPIRY_CHECK_INTERVAL_MS = 15_000;
 
 function ActiveCount({ now }: { now: number }) {
   const { t } = useTranslation('wallet');
-  const isNarrow = useIsNarrowWidth();
   const coupons = useActiveCoupons().data?.filter((coupon) => getCouponStatus(coupon, now) === 'active');
-  if (!coupons) return null;
-  return (
-    <View accessible style={styles.count}>
-      <Numeral value={coupons.length} size={isNarrow ? 30 : 38} color="primary" />
-      <AppText variant="label" size={isNarrow ? 12 : 13} color="textMuted" align="end">
-        {t('readyToUse')}
-      </AppText>
-    </View>
-  );
+  return coupons ? <HeaderCount value={coupons.length} label={t('readyToUse')} /> : null;
 }
 
 export function WalletScreen() {
@@ -52,11 +42,11 @@ export function WalletScreen() {
   );
   return (
     <Screen layout="list" header={header}>
-      {group === 'active' ? <ActiveGroup now={now} /> : <PastGroup key={group} status={group} now={now} />}
+      {group === 'active' ? (
+        <ActiveGroup now={now} />
+      ) : (
+        <PastGroup key={group} status={group} now={now} onShowActive={() => setGroup('active')} />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  count: { alignItems: 'flex-end', maxWidth: 104 },
-});
