@@ -31,6 +31,14 @@ async function createCustomers({ user }: SceneContext) {
 
 export const scenes: Scene[] = [
   { name: 'top', run: ({ openTab }) => openTab('Profile') },
+  {
+    name: 'bottom',
+    async run({ page, t, openTab }) {
+      await openTab('Profile');
+      await page.getByRole('button', { name: t('profile:language') }).hover();
+      await page.mouse.wheel(0, 2000);
+    },
+  },
   { name: 'sign-out', run: createRowOpener('profile:signOut.action') },
   { name: 'language', run: createRowOpener('profile:language') },
   { name: 'edit', run: createRowOpener('profile:edit.title') },

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { spacing, type IconName } from '../../themes';
@@ -7,10 +8,11 @@ interface StepIntroProps {
   icon: IconName;
   title: string;
   message: string;
+  children?: ReactNode;
 }
 
 /** The heading of an onboarding step. A short screen omits the emblem, so that the field stays above the keyboard. */
-export function StepIntro({ icon, title, message }: StepIntroProps) {
+export function StepIntro({ icon, title, message, children }: StepIntroProps) {
   const isCompact = useIsCompactHeight();
   const tiltStyle = useTiltStyle(-5);
   return (
@@ -30,6 +32,7 @@ export function StepIntro({ icon, title, message }: StepIntroProps) {
         {title}
       </AppText>
       <AppText color="textMuted">{message}</AppText>
+      {children}
     </EnterView>
   );
 }

@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { formatStyles, spacing, type FormatName } from '../../themes';
-import { AppText, EnterView, Icon, Shape } from '../ui';
+import { AppText, EnterView, Icon, Shape, useTiltStyle } from '../ui';
 
 const FORMATS: FormatName[] = ['fortune', 'quiz', 'reveal', 'tap', 'puzzle'];
 
 /** The app's name on a full-width banner, under a row of game tiles. */
 export function Wordmark() {
   const isCompact = useIsCompactHeight();
+  const tiltStyle = useTiltStyle(-6);
   const tileSize = isCompact ? 38 : 54;
   return (
-    <View style={[styles.wordmark, !isCompact && styles.spacious]}>
+    <View style={[styles.wordmark, tiltStyle, !isCompact && styles.spacious]}>
       <View aria-hidden style={styles.tiles}>
         {FORMATS.map((format, index) => (
           <EnterView key={format} index={index} style={index % 2 === 1 && styles.lowered}>
@@ -43,7 +44,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginTop: spacing.lg,
     marginBottom: spacing.xl,
-    transform: [{ rotate: '-6deg' }],
   },
   spacious: { gap: spacing.lg, marginTop: 56, marginBottom: 40 },
   tiles: { flexDirection: 'row', justifyContent: 'center' },

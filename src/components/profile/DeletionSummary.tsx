@@ -8,10 +8,10 @@ import { AppText, EnterView, InfoLine, Numeral, Panel } from '../ui';
 function CountLine({ count, text }: { count: number; text: string }) {
   return (
     <View accessible style={styles.countLine}>
-      <Numeral value={count} size={48} color="error" />
-      <AppText variant="bodyBold" style={styles.countText}>
-        {text}
-      </AppText>
+      <View style={styles.countText}>
+        <InfoLine icon="ticket-confirmation" color="error" text={text} />
+      </View>
+      <Numeral value={count} size={40} color="error" />
     </View>
   );
 }

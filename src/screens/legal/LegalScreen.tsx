@@ -9,11 +9,27 @@ import {
   QueryBoundary,
   Screen,
   ScreenHeader,
-  SkeletonRows,
+  Skeleton,
 } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useLegalDocument } from '../../services/legal';
 import { spacing } from '../../themes';
+
+function DocumentSkeleton() {
+  return (
+    <View style={styles.document}>
+      <Skeleton kind="cut" height={96} />
+      {[0, 1, 2, 3].map((index) => (
+        <View key={index} style={styles.skeletonSection}>
+          <Skeleton width="55%" height={26} />
+          <Skeleton />
+          <Skeleton />
+          <Skeleton width="70%" />
+        </View>
+      ))}
+    </View>
+  );
+}
 
 export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
   const { document } = route.params;
@@ -21,7 +37,7 @@ export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
   const query = useLegalDocument(document);
   return (
     <Screen header={<ScreenHeader title={t(`titles.${document}`)} onBack={navigation.goBack} />}>
-      <QueryBoundary query={query} skeleton={<SkeletonRows count={4} height={120} />}>
+      <QueryBoundary query={query} skeleton={<DocumentSkeleton />}>
         {({ summary, sections }) => (
           <EnterView style={styles.document}>
             <Panel fill="surfaceRaised" shadow="secondary" style={styles.row}>
@@ -58,6 +74,7 @@ export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
 const styles = StyleSheet.create({
   document: { gap: spacing.xl },
   section: { gap: spacing.xs },
+  skeletonSection: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { ResendButton } from '../../components/onboarding/ResendButton';
 import { StepIntro } from '../../components/onboarding/StepIntro';
-import { Button, CodeInput, InfoLine, Screen, ScreenHeader } from '../../components/ui';
+import { AppText, Button, CodeInput, InfoLine, Screen, ScreenHeader } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { getErrorMessage } from '../../services/api';
 import { useEmailCodeSignIn, useRequestEmailCode } from '../../services/auth';
@@ -34,11 +34,11 @@ export function EmailCodeScreen({ navigation, route }: ScreenProps<'EmailCode'>)
 
   return (
     <Screen header={<ScreenHeader onBack={navigation.goBack} />}>
-      <StepIntro
-        icon="email-fast"
-        title={t('code.title')}
-        message={t('code.message', { email: isolateLeftToRight(email) })}
-      />
+      <StepIntro icon="email-fast" title={t('code.title')} message={t('code.message')}>
+        <AppText variant="bodyBold" size={16}>
+          {isolateLeftToRight(email)}
+        </AppText>
+      </StepIntro>
       <Controller
         control={form.control}
         name="code"

@@ -67,7 +67,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         isDestructive
         visible={isConfirming && !isBlocked}
         title={t('deletion.confirmTitle')}
-        message={t('deletion.confirmMessage', { email: isolateLeftToRight(email) })}
+        message={t('deletion.confirmMessage')}
         confirmLabel={t('deletion.confirm')}
         cancelLabel={t('deletion.keep')}
         isLoading={deleteAccount.isPending}
@@ -75,6 +75,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         onConfirm={deleteAccount.mutate}
         onCancel={closeDialog}
       >
+        <AppText variant="bodyBold">{isolateLeftToRight(email)}</AppText>
         {brand && brand.customerCouponCount > 0 && (
           <AppText variant="bodyBold" color="error">
             {t('deletion.confirmVoided', { couponCount: brand.customerCouponCount })}
