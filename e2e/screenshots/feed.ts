@@ -1,22 +1,77 @@
-import { createIsolatedPosition, winCoupon } from '../support/api';
+import { createIsolatedPosition, createUser, DEMO_POSITION, winCoupon } from '../support/api';
 import { createOffer, openOffer } from '../support/moments';
-import { failRequests, stallRequests, UNKNOWN_ID, type Scene, type SceneContext } from '../support/scenes';
+import {
+  failRequests,
+  stallRequests,
+  stubResponse,
+  UNKNOWN_ID,
+  type Scene,
+  type SceneContext,
+} from '../support/scenes';
 
 const openFirstOffer = (context: SceneContext) => openOffer(context, 'Café Jasmin');
 
+async function openLoadedOffer(context: SceneContext) {
+  await openFirstOffer(context);
+  await context.page.getByText(context.t('feed:offer.terms'), { exact: true }).waitFor();
+}
+
+async function waitForCards({ page }: SceneContext) {
+  await page
+    .getByRole('button', { name: /^Café Jasmin, .* · /u })
+    .first()
+    .waitFor();
+}
+
+/** Reduces the demo feed to one card for each key of `overridesByFormat`. */
+async function stubFeedCards({ page, user }: SceneContext, overridesByFormat: Record<string, object>) {
+  const feed = await user?.get(`/feed?lat=${DEMO_POSITION.lat}&lng=${DEMO_POSITION.lng}&limit=50`);
+  const items = Object.entries(overridesByFormat).map(([format, overrides]) => ({
+    ...feed.items.find((item: { format: string }) => item.format === format),
+    ...overrides,
+  }));
+  await stubResponse(page, '/feed', { items, nextCursor: null });
+}
+
+const getTimeFromNow = (minutes: number) => new Date(Date.now() + minutes * 60_000).toISOString();
+
 export const scenes: Scene[] = [
-  { name: 'cards', run: ({ page }) => page.getByText('Café Jasmin').first().waitFor() },
+  { name: 'cards', run: waitForCards },
+  {
+    name: 'cards-rewards',
+    prepare: (context) => stubFeedCards(context, { social: {}, reveal: {}, quiz: {} }),
+    run: ({ page, t }) => page.getByText(t('rewards:headline.perk'), { exact: true }).waitFor(),
+  },
+  {
+    name: 'cards-played',
+    prepare: (context) =>
+      stubFeedCards(context, {
+        tap: { nextPlayAt: getTimeFromNow(300) },
+        puzzle: { resumableUntil: getTimeFromNow(1) },
+        market: {},
+      }),
+    run: ({ page, t }) => page.getByText(t('feed:inProgress')).waitFor(),
+  },
   { name: 'loading', prepare: ({ page }) => stallRequests(page, '/feed') },
-  { name: 'error', prepare: ({ page }) => failRequests(page, '/feed') },
-  { name: 'empty', account: 'new', position: createIsolatedPosition() },
+  {
+    name: 'error',
+    prepare: ({ page }) => failRequests(page, '/feed'),
+    run: ({ page, t }) => page.getByRole('button', { name: t('retry') }).waitFor(),
+  },
+  {
+    name: 'empty',
+    account: 'new',
+    position: createIsolatedPosition(),
+    run: ({ page, t }) => page.getByText(t('feed:empty.title')).waitFor(),
+  },
   {
     name: 'offline',
-    async run({ page, goOffline }) {
-      await page.getByText('Café Jasmin').first().waitFor();
-      await goOffline();
+    async run(context) {
+      await waitForCards(context);
+      await context.goOffline();
     },
   },
-  { name: 'offer', run: openFirstOffer },
+  { name: 'offer', run: openLoadedOffer },
   {
     name: 'offer-rules',
     async run(context) {
@@ -30,8 +85,7 @@ export const scenes: Scene[] = [
   {
     name: 'offer-offline',
     async run(context) {
-      await openFirstOffer(context);
-      await context.page.getByText(context.t('feed:offer.terms'), { exact: true }).waitFor();
+      await openLoadedOffer(context);
       await context.goOffline();
     },
   },
@@ -42,6 +96,16 @@ export const scenes: Scene[] = [
       const { campaign } = await createOffer();
       if (user) await winCoupon(user, campaign);
       await start(`/offers/${campaign.id}`);
+    },
+  },
+  {
+    name: 'offer-sold-out',
+    account: 'new',
+    async run({ page, t, start }) {
+      const { campaign } = await createOffer({ stockTotal: 1 });
+      await winCoupon(await createUser(), campaign);
+      await start(`/offers/${campaign.id}`);
+      await page.getByRole('button', { name: t('feed:offer.soldOut') }).waitFor();
     },
   },
   {

@@ -36,7 +36,7 @@ describe('feed', () => {
   it('requests the chosen category', async () => {
     const { api } = await renderFeed({ items: [], nextCursor: null });
     fireEvent.press(screen.getByRole('radio', { name: 'Beauty' }));
-    await screen.findByText('Nothing in this category yet');
+    await screen.findByText('Nothing here yet');
     expect(api.getRequests('GET /feed').at(-1)?.query).toMatchObject({ category: 'beauty' });
   });
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import { useNow } from '../../hooks/useNow';
 import { formatStyles, spacing } from '../../themes';
 import { getAvailability } from '../../utils/availability';
@@ -48,12 +49,12 @@ export function OfferCard({
       ? t('playAgain', { time: formatRelativeTime(availability.nextPlayAt) })
       : availability.state === 'resumable' && t('inProgress');
   const storeText = isOpenNow ? t('openNow') : t(`common:categories.${hero.category}`);
-  const caption = [
+  const captionParts = [
     isVisited ? t('visited') : storeText,
     typeof distanceMeters === 'number' && formatDistance(distanceMeters),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter(Boolean);
+  // A narrow card would wrap the caption after its dot.
+  const captionSeparator = useIsNarrowWidth() ? '\n' : ' · ';
 
   const card = (
     <>
@@ -65,8 +66,8 @@ export function OfferCard({
           <AppText variant="heading" numberOfLines={1}>
             {brandName}
           </AppText>
-          <AppText variant="label" color="textMuted" numberOfLines={2}>
-            {caption}
+          <AppText variant="label" color="textMuted" numberOfLines={3}>
+            {captionParts.join(captionSeparator)}
           </AppText>
         </View>
         <View style={styles.stock}>
@@ -87,7 +88,7 @@ export function OfferCard({
     brandName,
     getRewardSummary(hero.reward),
     t(`ui:formats.${hero.format}`),
-    caption,
+    captionParts.join(' · '),
     t('stockLeft', { count: stockLeft }),
     statusText,
   ];
@@ -109,6 +110,6 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.screen,
     paddingVertical: spacing.sm,
   },
-  stock: { minWidth: 68 },
+  stock: { minWidth: 68, gap: 3 },
   stockCount: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'flex-end', gap: spacing.xs },
 });

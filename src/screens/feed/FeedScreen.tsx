@@ -42,6 +42,7 @@ export function FeedScreen() {
     <EmptyState
       icon={categoryStyles[category].icon}
       title={t('emptyCategory.title')}
+      message={t('emptyCategory.message')}
       action={{ label: t('emptyCategory.action'), onPress: () => setCategory(undefined) }}
     />
   ) : (

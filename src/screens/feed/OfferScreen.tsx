@@ -19,6 +19,7 @@ export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>) {
         <EmptyState
           icon="calendar-remove"
           title={t('offer.unavailable')}
+          message={t('offer.missingMessage')}
           action={{ label: t('common:back'), onPress: navigation.goBack }}
         />
       </Screen>
