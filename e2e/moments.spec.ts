@@ -123,7 +123,6 @@ test('a buyer who confirmed leaving can resume from the offer', async ({ openApp
   await expect(app.page.getByRole('timer')).toBeHidden();
 
   await app.pressButton('Resume');
-  await app.pressButton('Resume');
 
   await expect(app.page.getByRole('timer')).toBeVisible();
 });

@@ -1,14 +1,7 @@
 import type { FormatName } from '../../src/themes/formats';
-import { DEMO_POSITION } from '../support/api';
-import {
-  answerQuestions,
-  enterSecretCode,
-  openOffer,
-  scratchFoil,
-  startMoment,
-  tapRepeatedly,
-} from '../support/moments';
-import { failRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+import { createBrand, createLiveCampaign, DEMO_POSITION } from '../support/api';
+import { answerQuestions, enterSecretCode, openOffer, startMoment, tapRepeatedly } from '../support/moments';
+import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
 
 type Step = (context: SceneContext) => Promise<unknown>;
 
@@ -41,13 +34,63 @@ function createPlayScene(name: string, format: FormatName, play?: Step): Scene {
 
 const waitForText = ({ page, t }: SceneContext, key: string) => page.getByText(t(key)).waitFor();
 
+const FINISH_PATH = /\/finish$/;
+
+function stubOutcome({ page }: SceneContext, lossReason: string | null) {
+  const result = lossReason ? 'lost' : 'won';
+  return stubResponse(page, FINISH_PATH, { result, lossReason, coupon: null, nextPlayAt: null });
+}
+
+/** A play of `format` that starts with only `remainingMs` on its countdown. */
+function createShortPlayScene(name: string, format: FormatName, remainingMs: number, play: Step): Scene {
+  return createScene(name, format, async (context) => {
+    await context.page.route('**/plays', async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), remainingMs } });
+    });
+    await startMoment(context, getCardName(context, format));
+    await play(context);
+  });
+}
+
+/** One diagonal stroke, which uncovers too little to clear the foil. */
+async function scratchDiagonally({ page }: SceneContext) {
+  const foil = page.getByTestId('foil');
+  await foil.hover({ position: { x: 50, y: 190 } });
+  await page.mouse.down();
+  await foil.hover({ position: { x: 150, y: 70 } });
+  await foil.hover({ position: { x: 170, y: 160 } });
+  await foil.hover({ position: { x: 250, y: 80 } });
+  await page.mouse.up();
+}
+
+function createPreviewScene(name: string, play?: Step): Scene {
+  return {
+    name,
+    account: 'new',
+    mode: 'partner',
+    prepare: async ({ user }) => user && createLiveCampaign(user, await createBrand(user)),
+    async run(context) {
+      await context.page.getByRole('button', { name: 'Spin for a coffee' }).click();
+      await context.pressButton(context.t('campaigns:actions.preview'));
+      await waitForText(context, 'moments:howToPlay');
+      await play?.(context);
+    },
+  };
+}
+
 export const scenes: Scene[] = [
   createIntroScene('fortune'),
   createIntroScene('watch'),
+  createIntroScene('puzzle'),
   createPlayScene('fortune', 'fortune'),
   createPlayScene('reveal', 'reveal'),
-  createPlayScene('reveal-scratched', 'reveal', (context) => scratchFoil(context, 2)),
+  createPlayScene('reveal-scratched', 'reveal', async (context) => {
+    await stubOutcome(context, null);
+    await scratchDiagonally(context);
+  }),
   createPlayScene('tap', 'tap', (context) => tapRepeatedly(context, 37, 60)),
+  createPlayScene('watch-playing', 'watch'),
   createPlayScene('watch', 'watch', ({ page }) => page.getByRole('radio').first().waitFor()),
   createPlayScene('quiz', 'quiz', ({ page }) => page.getByRole('radio').first().click()),
   createPlayScene('survey', 'survey', async ({ page, t, pressButton }) => {
@@ -55,7 +98,10 @@ export const scenes: Scene[] = [
     await pressButton(t('moments:question.next'));
     await page.getByRole('radio').nth(3).click();
   }),
-  createPlayScene('social', 'social', (context) => enterSecretCode(context, 'LEMON')),
+  createPlayScene('social', 'social', async (context) => {
+    await enterSecretCode(context, 'LEMON');
+    await waitForText(context, 'moments:errors.wrong_code');
+  }),
   createPlayScene('market', 'market', async ({ page, t, pressButton }) => {
     await page.getByTestId('market-item').first().click();
     await pressButton(t('moments:market.keepBrowsing'));
@@ -70,6 +116,31 @@ export const scenes: Scene[] = [
   createPlayScene('lost', 'quiz', async (context) => {
     await answerQuestions(context, [2, 2, 0]);
     await waitForText(context, 'moments:loss.quiz.title');
+  }),
+  createPlayScene('lost-draw', 'reveal', async (context) => {
+    await stubOutcome(context, 'draw_lost');
+    await context.pressButton(context.t('moments:reveal.revealAll'));
+    await waitForText(context, 'moments:loss.unlucky.message');
+  }),
+  createShortPlayScene('last-seconds', 'tap', 10_000, (context) => tapRepeatedly(context, 4, 60)),
+  createShortPlayScene('time-up', 'puzzle', 2000, async (context) => {
+    await stallRequests(context.page, FINISH_PATH);
+    await waitForText(context, 'moments:timeUp');
+  }),
+  createShortPlayScene('lost-timeout', 'puzzle', 1000, (context) =>
+    waitForText(context, 'moments:loss.timeout.message'),
+  ),
+  createPreviewScene('preview'),
+  createPreviewScene('preview-won', async (context) => {
+    await context.pressButton(context.t('moments:start'));
+    await context.pressButton(context.t('moments:fortune.spin'));
+    await waitForText(context, 'moments:result.closePreview');
+  }),
+  createScene('video-error', 'watch', async (context) => {
+    await failRequests(context.page, /\.mp4$/);
+    await openOffer(context, getCardName(context, 'watch'));
+    await context.pressButton(context.t('feed:offer.play'));
+    await waitForText(context, 'moments:watch.failed');
   }),
   createScene('start-error', 'quiz', async (context) => {
     await failRequests(context.page, /\/plays$/);

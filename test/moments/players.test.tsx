@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createOffer } from '../feed/fixtures';
 import { createProblem } from '../support';
 import { fakePlayer } from '../support/fakeVideo';
 import { advanceTime, createLoss, FINISH_ROUTE, pressButton, startMoment } from './renderMoment';
@@ -18,6 +19,16 @@ describe('players, operated as a screen reader does', () => {
     await advanceTime(1000);
     expect(screen.queryByText('Won')).toBeNull();
     expect(await findWonBanner()).toBeOnTheScreen();
+  });
+
+  it('Fortune shows the stock from before the spin while the wheel turns', async () => {
+    const { api } = await startMoment({ format: 'fortune' });
+    await advanceTime(100);
+    api.routes['GET /offers/{id}'] = createOffer({ stockLeft: 7 });
+    pressButton('Spin');
+    await advanceTime(100);
+    await advanceTime(500);
+    expect(screen.getByText(/8 coupons left/)).toBeOnTheScreen();
   });
 
   it('Reveal can be uncovered with a button', async () => {

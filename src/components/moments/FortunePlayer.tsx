@@ -11,6 +11,7 @@ import { createWedges } from '../../utils/wheel';
 import { AppText, Button } from '../ui';
 import { OddsLine } from './parts/OddsLine';
 import { Stage } from './parts/Stage';
+import { useHardShadow } from './parts/useHardShadow';
 import { useWheelSpin } from './parts/useWheelSpin';
 import { WheelFace } from './parts/WheelFace';
 import type { PlayerProps } from './types';
@@ -21,6 +22,7 @@ const PEG_ANGLE = 15;
 export function FortunePlayer({ offer, controls }: PlayerProps<'fortune'>) {
   const { t } = useTranslation('moments');
   const { colors } = useTheme();
+  const boxShadow = useHardShadow('secondary');
   const { outcome, isSubmitting, requestOutcome } = controls;
   const wedges = useMemo(() => createWedges(offer.winProbability), [offer.winProbability]);
   const rotation = useWheelSpin({
@@ -48,10 +50,7 @@ export function FortunePlayer({ offer, controls }: PlayerProps<'fortune'>) {
                 accessible
                 role="img"
                 aria-label={t('fortune.wheel')}
-                style={[
-                  styles.centered,
-                  { borderRadius: size / 2, boxShadow: `5px 7px 0 ${colors.secondary}` },
-                ]}
+                style={[styles.centered, { borderRadius: size / 2, boxShadow }]}
               >
                 <Animated.View style={wheelStyle}>
                   <WheelFace wedges={wedges} reward={offer.reward} size={size} />

@@ -2,10 +2,11 @@ import { impactAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { Schemas } from '../../services/api';
 import { formatStyles, spacing, type CategoryName } from '../../themes';
 import { formatMoney } from '../../utils/money';
-import { AppText, Artwork, Badge, Button, Dialog, Shape, Touchable } from '../ui';
+import { AppText, Artwork, Button, Dialog, Icon, Shape, Touchable } from '../ui';
 import { ProgressCaption } from './parts/ProgressCaption';
 import type { PlayerProps } from './types';
 
@@ -22,6 +23,7 @@ interface ItemTileProps {
 
 function ItemTile({ item, category, isOpened, onPress }: ItemTileProps) {
   const { t } = useTranslation('moments');
+  const imageHeight = useIsCompactHeight() ? 92 : 126;
   return (
     <Touchable testID="market-item" onPress={onPress} style={styles.tile}>
       <Artwork
@@ -29,7 +31,7 @@ function ItemTile({ item, category, isOpened, onPress }: ItemTileProps) {
         imageUrl={item.imageUrl}
         tones={formatStyles.market}
         width="100%"
-        height={92}
+        height={imageHeight}
       />
       <Shape kind="cut" edgeSize={12} style={styles.caption}>
         <AppText variant="heading" size={18} numberOfLines={2}>
@@ -40,7 +42,18 @@ function ItemTile({ item, category, isOpened, onPress }: ItemTileProps) {
         </AppText>
       </Shape>
       {isOpened && (
-        <Badge isInverted icon="check-bold" color={color} label={t('market.opened')} style={styles.badge} />
+        <Shape
+          accessible
+          role="img"
+          aria-label={t('market.opened')}
+          fill={color}
+          shadow="background"
+          shadowOffset={2}
+          edgeSize={6}
+          style={styles.badge}
+        >
+          <Icon name="check-bold" size={20} color="textOnAccent" />
+        </Shape>
       )}
     </Touchable>
   );
@@ -58,6 +71,7 @@ export function MarketPlayer({
   const openedCount = Math.min(itemIds.length, itemCount);
   const isComplete = openedCount === itemCount;
   const { category } = offer.brand;
+  const dialogImageHeight = useIsCompactHeight() ? 150 : 230;
 
   function openItem(item: MarketItem) {
     setShownItem(item);
@@ -124,7 +138,7 @@ export function MarketPlayer({
             imageUrl={shownItem.imageUrl}
             tones={formatStyles.market}
             width="100%"
-            height={170}
+            height={dialogImageHeight}
           />
           <View>
             <AppText variant="label" color="textMuted">
@@ -133,7 +147,7 @@ export function MarketPlayer({
             <AppText variant="numeral" color={color}>
               {formatMoney(shownItem.price)}
             </AppText>
-            <AppText color="textMuted">{shownItem.description}</AppText>
+            {shownItem.description !== '' && <AppText color="textMuted">{shownItem.description}</AppText>}
           </View>
         </Dialog>
       )}
@@ -150,5 +164,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  badge: { position: 'absolute', top: spacing.sm, end: spacing.xs },
+  badge: {
+    position: 'absolute',
+    top: spacing.xs,
+    end: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

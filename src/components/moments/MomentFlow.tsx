@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTimeout } from '../../hooks/useTimeout';
 import type { Offer } from '../../services/offers';
 import type { Outcome, Round } from '../../services/plays';
+import { getAvailability } from '../../utils/availability';
 import { MomentIntro } from './MomentIntro';
 import { MomentRound } from './MomentRound';
 import { MomentVideoProvider } from './parts/MomentVideo';
@@ -10,7 +11,7 @@ import { MomentVideoProvider } from './parts/MomentVideo';
 interface MomentFlowProps {
   offer: Offer;
   isPreview?: boolean;
-  /** Skips the introduction, for a play whose clock is already running. */
+  /** Reopens a play that a restart interrupted, which may have a result by now. */
   isResuming?: boolean;
   startRound: () => Promise<Round | Outcome>;
   renderResult: (outcome: Outcome) => ReactNode;
@@ -26,7 +27,9 @@ export function MomentFlow({
 }: MomentFlowProps) {
   const start = useMutation({ mutationFn: startRound });
   const [outcome, setOutcome] = useState<Outcome>();
-  useTimeout(start.mutate, isResuming ? 0 : null);
+  // The clock of an open play is running, so its introduction is skipped.
+  const [hasOpenPlay] = useState(() => getAvailability(offer, Date.now()).state === 'resumable');
+  useTimeout(start.mutate, isResuming || hasOpenPlay ? 0 : null);
 
   const state = outcome ?? start.data;
   if (state && 'result' in state) return renderResult(state);

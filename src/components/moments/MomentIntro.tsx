@@ -40,7 +40,8 @@ export function MomentIntro({ offer, isPreview, isResuming, isStarting, error, o
   const navigation = useNavigation();
   const video = useMomentVideo();
   const tiltStyle = useTiltStyle(-6);
-  const emblemSize = useIsCompactHeight() ? 72 : 170;
+  const isCompact = useIsCompactHeight();
+  const emblemSize = isCompact ? 64 : 170;
   const { color, shade, icon } = formatStyles[offer.format];
   const isBuffering = video !== null && video.status !== 'readyToPlay';
   const buttonProps = {
@@ -52,7 +53,7 @@ export function MomentIntro({ offer, isPreview, isResuming, isStarting, error, o
 
   return (
     <Screen
-      backdrop={<Sunburst color={shade} />}
+      backdrop={<Sunburst color={shade} centerPercent={isCompact ? 23 : 34} />}
       header={<ScreenHeader title={t(`ui:formats.${offer.format}`)} onClose={navigation.goBack} />}
       footer={
         <>
@@ -88,12 +89,14 @@ export function MomentIntro({ offer, isPreview, isResuming, isStarting, error, o
           <AppText role="heading" variant="heading" color={color}>
             {t('howToPlay')}
           </AppText>
-          <AppText size={16}>{t(`${offer.format}.howTo`)}</AppText>
+          <AppText size={isCompact ? 14 : 16}>{t(`${offer.format}.howTo`)}</AppText>
         </View>
         <InfoLine
           icon="timer-outline"
           color={color}
-          text={isBuffering ? t('watch.buffering') : t('duration', { seconds: offer.durationSec })}
+          text={
+            video?.status === 'loading' ? t('watch.buffering') : t('duration', { seconds: offer.durationSec })
+          }
         />
       </Panel>
     </Screen>
@@ -101,7 +104,7 @@ export function MomentIntro({ offer, isPreview, isResuming, isStarting, error, o
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
+  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xs },
   emblem: { alignItems: 'center', justifyContent: 'center' },
   howTo: { gap: spacing.sm },
 });

@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRound } from '../../hooks/useRound';
 import { getErrorMessage, isApiError } from '../../services/api';
 import type { Offer } from '../../services/offers';
 import type { Outcome, Round } from '../../services/plays';
 import { formatStyles } from '../../themes';
-import { Badge, Banner, IconButton, Screen, Spinner } from '../ui';
+import { Sunburst } from '../result/Sunburst';
+import { Badge, Banner, EmptyState, IconButton, Screen, Spinner } from '../ui';
 import { Countdown } from './parts/Countdown';
 import { PrizeHeading } from './parts/PrizeHeading';
 import { Player } from './Player';
 
 const UNFINISHED_LOSS_REASONS: Outcome['lossReason'][] = ['incomplete', 'target_missed', 'unsolved'];
+// These formats have one object in the middle of the screen.
+const STAGE_FORMATS: Offer['format'][] = ['fortune', 'reveal', 'tap', 'puzzle'];
 
 interface MomentRoundProps {
   offer: Offer;
@@ -23,13 +26,15 @@ interface MomentRoundProps {
 }
 
 /** A running game under its countdown. */
-export function MomentRound({ offer, round, isPreview, onResult }: MomentRoundProps) {
+export function MomentRound({ offer: currentOffer, round, isPreview, onResult }: MomentRoundProps) {
+  // A win refreshes the offer, and its lower stock would give the outcome away before the wheel stops.
+  const [offer] = useState(currentOffer);
   const { t } = useTranslation(['moments', 'ui', 'common']);
   const navigation = useNavigation();
   const controls = useRound(round, offer.durationSec);
   const { outcome, error, hasTimedOut, showsResult } = controls;
   const { discardDialog } = useDiscardGuard(!isPreview, t('leave', { returnObjects: true }));
-  const { color, icon } = formatStyles[offer.format];
+  const { color, shade, icon } = formatStyles[offer.format];
 
   const reportResult = useEffectEvent(() => {
     if (!outcome) return;
@@ -40,6 +45,9 @@ export function MomentRound({ offer, round, isPreview, onResult }: MomentRoundPr
     if (showsResult) reportResult();
   }, [showsResult]);
 
+  const backdrop = STAGE_FORMATS.includes(offer.format) ? (
+    <Sunburst color={shade} centerPercent={53} />
+  ) : undefined;
   const header = (
     <Countdown endsAt={round.endsAt} durationSec={offer.durationSec} onTimeout={controls.finishAtTimeout}>
       <IconButton
@@ -51,7 +59,7 @@ export function MomentRound({ offer, round, isPreview, onResult }: MomentRoundPr
     </Countdown>
   );
   return (
-    <Screen layout="fixed" header={header}>
+    <Screen layout="fixed" header={header} backdrop={backdrop}>
       <PrizeHeading offer={offer} />
       {error && !isApiError(error, 'wrong_code') && (
         <Banner
@@ -60,7 +68,9 @@ export function MomentRound({ offer, round, isPreview, onResult }: MomentRoundPr
         />
       )}
       {hasTimedOut ? (
-        <View style={styles.waiting}>{controls.isSubmitting && <Spinner size="large" />}</View>
+        <EmptyState icon="timer-alert" color={color} title={t('timeUp')}>
+          {controls.isSubmitting && <Spinner size="large" />}
+        </EmptyState>
       ) : (
         <Player offer={offer} challenge={round.challenge} round={round} controls={controls} />
       )}
@@ -71,5 +81,4 @@ export function MomentRound({ offer, round, isPreview, onResult }: MomentRoundPr
 
 const styles = StyleSheet.create({
   badge: { alignSelf: 'center', marginStart: 24 },
-  waiting: { flex: 1, justifyContent: 'center' },
 });

@@ -2,9 +2,11 @@ import { impactAsync, selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useTimeout } from '../../hooks/useTimeout';
 import { formatStyles, spacing } from '../../themes';
+import { AppText, Panel, Shape } from '../ui';
 import { ProgressCaption } from './parts/ProgressCaption';
 import { PuzzlePicture } from './parts/PuzzlePicture';
 import { GRID_SIZE, PuzzleTile } from './parts/PuzzleTile';
@@ -12,6 +14,7 @@ import { Stage } from './parts/Stage';
 import type { PlayerProps } from './types';
 
 const SOLVED_PAUSE_MS = 800;
+const FRAME_PADDING = spacing.sm;
 
 function applySwaps(tiles: number[], swaps: number[][]): number[] {
   const board = [...tiles];
@@ -22,7 +25,9 @@ function applySwaps(tiles: number[], swaps: number[][]): number[] {
 
 export function PuzzlePlayer({ offer, challenge, round, controls }: PlayerProps<'puzzle'>) {
   const { t } = useTranslation('moments');
-  const thumbnailSize = useIsCompactHeight() ? 48 : 84;
+  const { colors } = useTheme();
+  const { color, shade } = formatStyles.puzzle;
+  const isCompact = useIsCompactHeight();
   const [swaps, setSwaps] = useState(round.savedAnswers.swaps ?? []);
   const [selectedSlot, setSelectedSlot] = useState<number | null>(null);
   const board = applySwaps(challenge.tiles, swaps);
@@ -52,46 +57,74 @@ export function PuzzlePlayer({ offer, challenge, round, controls }: PlayerProps<
     <>
       <Stage>
         {(width) => {
-          const tileSize = Math.floor(width / GRID_SIZE);
+          const tileSize = Math.floor((width - 2 * FRAME_PADDING - spacing.sm) / GRID_SIZE);
           // The picture does not mirror in a right-to-left layout.
           return (
-            <View style={{ width: tileSize * GRID_SIZE, height: tileSize * GRID_SIZE, direction: 'ltr' }}>
-              {challenge.tiles.map((tile) => {
-                const slotIndex = board.indexOf(tile);
-                return (
-                  <PuzzleTile
-                    key={tile}
-                    picture={picture}
-                    tile={tile}
-                    slotIndex={slotIndex}
-                    size={tileSize}
-                    isSelected={slotIndex === selectedSlot}
-                    isSolved={isSolved}
-                    onSelect={() => selectSlot(slotIndex)}
-                    onDrop={(dropSlot) => swapTiles(slotIndex, dropSlot)}
-                  />
-                );
-              })}
-            </View>
+            <Shape
+              kind="cut"
+              edgeSize={12}
+              fill={isSolved ? 'paper' : color}
+              shadow={shade}
+              shadowOffset={7}
+              style={styles.frame}
+            >
+              <View
+                style={{
+                  backgroundColor: colors.background,
+                  width: tileSize * GRID_SIZE,
+                  height: tileSize * GRID_SIZE,
+                  direction: 'ltr',
+                }}
+              >
+                {challenge.tiles.map((tile) => {
+                  const slotIndex = board.indexOf(tile);
+                  return (
+                    <PuzzleTile
+                      key={tile}
+                      picture={picture}
+                      tile={tile}
+                      slotIndex={slotIndex}
+                      size={tileSize}
+                      isSelected={slotIndex === selectedSlot}
+                      isSolved={isSolved}
+                      onSelect={() => selectSlot(slotIndex)}
+                      onDrop={(dropSlot) => swapTiles(slotIndex, dropSlot)}
+                    />
+                  );
+                })}
+              </View>
+            </Shape>
           );
         }}
       </Stage>
-      <View style={styles.footer}>
-        <PuzzlePicture {...picture} size={thumbnailSize} />
+      <Panel style={styles.footer}>
+        <PuzzlePicture {...picture} size={isCompact ? 48 : 96} />
         <View style={styles.progress}>
           <ProgressCaption
             text={t('puzzle.progress', { placedCount, total: board.length })}
             doneCount={placedCount}
             totalCount={board.length}
-            color={formatStyles.puzzle.color}
+            color={color}
           />
+          {!isCompact && (
+            <AppText size={13} color="textMuted">
+              {t('puzzle.hint')}
+            </AppText>
+          )}
         </View>
-      </View>
+      </Panel>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  progress: { flex: 1 },
+  frame: { padding: FRAME_PADDING },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingStart: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  progress: { flex: 1, gap: spacing.sm },
 });

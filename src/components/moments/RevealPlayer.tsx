@@ -2,13 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useTimeout } from '../../hooks/useTimeout';
+import type { Offer } from '../../services/offers';
 import type { Outcome } from '../../services/plays';
 import { formatStyles, spacing } from '../../themes';
 import { FOIL_COLUMN_COUNT, FOIL_ROW_COUNT } from '../../utils/foil';
 import { getRewardSubject, type Reward } from '../../utils/rewards';
 import { RewardValue } from '../rewards/RewardValue';
-import { AppText, Button, Icon, Shape, Spinner } from '../ui';
+import { AppText, BrandLogo, Button, Icon, Shape, Spinner, useTiltStyle } from '../ui';
 import { Foil } from './parts/Foil';
 import { OddsLine } from './parts/OddsLine';
 import { Stage } from './parts/Stage';
@@ -40,10 +42,24 @@ function HiddenFace({ outcome, reward, width }: { outcome: Outcome; reward: Rewa
   );
 }
 
+function CardHeader({ brand, width }: { brand: Offer['brand']; width: number }) {
+  return (
+    <View aria-hidden style={[styles.header, { width }]}>
+      <BrandLogo name={brand.name} logoUrl={brand.logoUrl} size={48} />
+      <AppText variant="title" size={28} numberOfLines={1} allowFontScaling={false} style={styles.brandName}>
+        {brand.name}
+      </AppText>
+      <Icon name="creation" size={40} color={formatStyles.fortune.color} />
+    </View>
+  );
+}
+
 export function RevealPlayer({ offer, controls }: PlayerProps<'reveal'>) {
   const { t } = useTranslation('moments');
   const { colors } = useTheme();
   const { outcome, requestOutcome } = controls;
+  const tiltStyle = useTiltStyle(-2);
+  const hasHeader = !useIsCompactHeight();
   const [isCleared, setIsCleared] = useState(false);
   useTimeout(() => controls.finishRound({}), isCleared && outcome ? RESULT_PAUSE_MS : null);
 
@@ -54,17 +70,18 @@ export function RevealPlayer({ offer, controls }: PlayerProps<'reveal'>) {
 
   return (
     <>
-      <Stage aspectRatio={1.1}>
+      <Stage aspectRatio={hasHeader ? 0.86 : 1.1}>
         {(width) => {
-          const foilWidth = width - 2 * CARD_PADDING - spacing.sm;
+          const foilWidth = width - 2 * CARD_PADDING - spacing.md;
           return (
             <Shape
               kind="cut"
               fill={formatStyles.reveal.shade}
               shadow="secondary"
               shadowOffset={7}
-              style={styles.card}
+              style={[styles.card, tiltStyle]}
             >
+              {hasHeader && <CardHeader brand={offer.brand} width={foilWidth} />}
               <View
                 aria-hidden={!isCleared}
                 style={[
@@ -106,6 +123,8 @@ export function RevealPlayer({ offer, controls }: PlayerProps<'reveal'>) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: CARD_PADDING },
+  card: { padding: CARD_PADDING, gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  brandName: { flex: 1 },
   face: { alignItems: 'center', justifyContent: 'center' },
 });

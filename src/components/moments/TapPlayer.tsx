@@ -1,8 +1,9 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatStyles } from '../../themes';
-import { AppText, useAnnouncement } from '../ui';
+import { StyleSheet } from 'react-native';
+import { formatStyles, spacing } from '../../themes';
+import { AppText, EnterView, Shape, useAnnouncement, useTiltStyle } from '../ui';
 import { OddsLine } from './parts/OddsLine';
 import { Stage } from './parts/Stage';
 import { TapTarget } from './parts/TapTarget';
@@ -23,6 +24,7 @@ export function TapPlayer({ offer, challenge: { tapTarget }, round, controls }: 
   // Several taps can arrive between two renders.
   const latestTapCount = useRef(tapCount);
   const encouragement = t(getEncouragementKey(tapCount / tapTarget));
+  const tiltStyle = useTiltStyle(-3);
   useAnnouncement(encouragement);
 
   function addTaps(addedCount: number) {
@@ -41,10 +43,23 @@ export function TapPlayer({ offer, challenge: { tapTarget }, round, controls }: 
       <Stage>
         {(size) => <TapTarget size={size} tapCount={tapCount} tapTarget={tapTarget} onTaps={addTaps} />}
       </Stage>
-      <AppText variant="heading" size={28} color={formatStyles.tap.color} align="center" shrinksToFit>
-        {encouragement}
-      </AppText>
+      <EnterView key={encouragement}>
+        <Shape fill="paper" shadow={formatStyles.tap.shade} style={[styles.encouragement, tiltStyle]}>
+          <AppText variant="title" size={24} color="textOnAccent" align="center">
+            {encouragement}
+          </AppText>
+        </Shape>
+      </EnterView>
       <OddsLine offer={offer} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  encouragement: {
+    alignSelf: 'center',
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xs,
+  },
+});

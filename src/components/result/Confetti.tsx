@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
+  Extrapolation,
+  interpolate,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
@@ -12,6 +14,8 @@ import { formatStyles } from '../../themes';
 
 const COLORS = Object.values(formatStyles).map((style) => style.color);
 const PIECE_COUNT = 40;
+// The pieces fade out before they reach the text under the coupon.
+const FADE_HEIGHT_RATIOS = [0.35, 0.5];
 const FALL_TIMING = { duration: 4200, easing: Easing.linear };
 
 function createPiece(index: number) {
@@ -19,7 +23,7 @@ function createPiece(index: number) {
     color: COLORS[index % COLORS.length],
     offsetPercent: (index * 100) / PIECE_COUNT,
     startHeightRatio: -Math.random() * 0.7,
-    fallHeightRatio: 1.8 + Math.random() * 0.8,
+    fallHeightRatio: 1.25 + Math.random() * 0.5,
     turnCount: 2 + Math.random() * 4,
     length: 8 + Math.random() * 10,
   };
@@ -35,9 +39,11 @@ function Piece({
   const { height } = useWindowDimensions();
   const fallStyle = useAnimatedStyle(() => {
     const turns = progress.get() * piece.turnCount + piece.length;
+    const heightRatio = piece.startHeightRatio + progress.get() * piece.fallHeightRatio;
     return {
+      opacity: interpolate(heightRatio, FADE_HEIGHT_RATIOS, [1, 0], Extrapolation.CLAMP),
       transform: [
-        { translateY: height * (piece.startHeightRatio + progress.get() * piece.fallHeightRatio) },
+        { translateY: height * heightRatio },
         { translateX: 22 * Math.sin(turns * Math.PI) },
         { rotate: `${turns * 360}deg` },
       ],
@@ -70,6 +76,6 @@ export function Confetti() {
 }
 
 const styles = StyleSheet.create({
-  frame: { pointerEvents: 'none' },
+  frame: { overflow: 'hidden', pointerEvents: 'none' },
   piece: { position: 'absolute', top: -20, width: 7 },
 });

@@ -9,7 +9,7 @@ import { spacing } from '../../themes';
 import { formatDateTime, formatRelativeTime } from '../../utils/dates';
 import { getRewardSummary } from '../../utils/rewards';
 import { CouponRow } from '../coupons/CouponRow';
-import { AppText, EnterView, Icon, Panel, Screen, useAnnouncement } from '../ui';
+import { AppText, EnterView, Icon, Panel, Screen, useAnnouncement, useTiltStyle } from '../ui';
 import { Confetti } from './Confetti';
 import { ResultBanner } from './ResultBanner';
 import { Sunburst } from './Sunburst';
@@ -42,6 +42,7 @@ export function MomentResult({
   actions,
 }: MomentResultProps) {
   const { t } = useTranslation(['moments', 'feed']);
+  const tiltStyle = useTiltStyle(1.5);
   const isWon = result === 'won';
   const title = t(isWon ? 'result.won' : 'result.lost');
   const loss = LOSS_EXPLANATIONS[lossReason ?? 'deadline_passed'];
@@ -64,7 +65,7 @@ export function MomentResult({
       <EnterView index={DETAILS_ENTER_INDEX} style={styles.details}>
         {isWon ? (
           <>
-            <View style={styles.coupon}>
+            <View style={[styles.coupon, tiltStyle]}>
               <CouponRow
                 brandName={offer.brand.name}
                 reward={reward}
@@ -103,7 +104,7 @@ export function MomentResult({
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
   details: { gap: spacing.sm },
-  coupon: { marginBottom: spacing.md, transform: [{ rotate: '1.5deg' }] },
+  coupon: { marginBottom: spacing.md },
   confirmation: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   loss: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.sm },
   shrink: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -7,7 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { useThemeColor } from '../../context/ThemeContext';
 import type { ThemeColor } from '../../themes';
 
@@ -22,8 +22,16 @@ const RAY_PATH = Array.from({ length: RAY_COUNT }, (_, index) => {
 // Android rasterizes an SVG at its layout size, so the rays are drawn small and scaled up.
 const DRAWING_SIZE = 480;
 
-/** Slowly turning rays, for a Screen's `backdrop`. */
-export function Sunburst({ color }: { color: ThemeColor }) {
+interface SunburstProps {
+  color: ThemeColor;
+  /** The distance of the centre from the top, in percent of the screen's height. */
+  centerPercent?: number;
+}
+
+/** Slowly turning rays that fade outwards, for a Screen's `backdrop`. */
+export function Sunburst({ color, centerPercent = 35 }: SunburstProps) {
+  const gradientId = useId();
+  const rayColor = useThemeColor(color);
   const { height } = useWindowDimensions();
   const rotation = useSharedValue(0);
   useEffect(() => {
@@ -33,10 +41,17 @@ export function Sunburst({ color }: { color: ThemeColor }) {
     transform: [{ scale: (1.5 * height) / DRAWING_SIZE }, { rotate: `${rotation.get()}deg` }],
   }));
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, { height: `${2 * centerPercent}%` }]}>
       <Animated.View style={turnStyle}>
         <Svg width={DRAWING_SIZE} height={DRAWING_SIZE} viewBox="-100 -100 200 200">
-          <Path d={RAY_PATH} fill={useThemeColor(color)} opacity={0.18} />
+          <Defs>
+            <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" cx={0} cy={0} r={100}>
+              <Stop offset={0} stopColor={rayColor} stopOpacity={0.42} />
+              <Stop offset={0.7} stopColor={rayColor} stopOpacity={0.04} />
+              <Stop offset={1} stopColor={rayColor} stopOpacity={0} />
+            </RadialGradient>
+          </Defs>
+          <Path d={RAY_PATH} fill={`url(#${gradientId})`} />
         </Svg>
       </Animated.View>
     </View>
@@ -47,7 +62,6 @@ const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
     width: '100%',
-    height: '70%',
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

@@ -1,6 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../themes';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
+import { MIN_TOUCH_SIZE, spacing } from '../../../themes';
 import { AppText, EnterView, Icon, Shape, Touchable } from '../../ui';
 
 interface AnswerOptionsProps {
@@ -12,6 +13,7 @@ interface AnswerOptionsProps {
 }
 
 export function AnswerOptions({ label, options, selectedIndex, color, onSelect }: AnswerOptionsProps) {
+  const minHeight = useIsCompactHeight() ? MIN_TOUCH_SIZE : 56;
   return (
     <View role="radiogroup" aria-label={label} style={styles.options}>
       {options.map((option, index) => {
@@ -28,7 +30,11 @@ export function AnswerOptions({ label, options, selectedIndex, color, onSelect }
                 onSelect(index);
               }}
             >
-              <Shape fill={isSelected ? color : 'surfaceRaised'} edgeSize={12} style={styles.option}>
+              <Shape
+                fill={isSelected ? color : 'surfaceRaised'}
+                edgeSize={12}
+                style={[styles.option, { minHeight }]}
+              >
                 <View style={styles.marker}>
                   {isSelected ? (
                     <Icon name="check-bold" color="textOnAccent" />
@@ -58,12 +64,11 @@ export function AnswerOptions({ label, options, selectedIndex, color, onSelect }
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
   option: {
-    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   marker: { width: 24, alignItems: 'center' },
   text: { flex: 1 },

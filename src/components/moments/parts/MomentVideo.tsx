@@ -4,9 +4,9 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
-import { useDirection } from '../../../hooks/useDirection';
 import { resolveMediaUrl } from '../../../services/api';
 import { Banner, Spinner } from '../../ui';
+import { useHardShadow } from './useHardShadow';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.2;
 
@@ -38,9 +38,9 @@ export function MomentVideoProvider({ url, children }: { url: string; children: 
 export function VideoFrame({ video, children }: { video: MomentVideo; children?: ReactNode }) {
   const { t } = useTranslation(['moments', 'common']);
   const { colors } = useTheme();
-  const boxShadow = `${useDirection() === 'rtl' ? -5 : 5}px 5px 0 ${colors.secondary}`;
+  const boxShadow = useHardShadow('secondary');
   return (
-    <View style={[styles.frame, { backgroundColor: colors.ink, boxShadow }]}>
+    <View style={[styles.frame, { backgroundColor: colors.surface, boxShadow }]}>
       <VideoView
         aria-label={t('watch.video')}
         player={video.player}

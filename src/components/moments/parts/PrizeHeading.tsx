@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import type { Offer } from '../../../services/offers';
@@ -7,10 +8,11 @@ import { AppText } from '../../ui';
 
 /** The brand, and what the buyer is playing for. */
 export function PrizeHeading({ offer }: { offer: Offer }) {
+  const { t } = useTranslation('moments');
   const size = useIsCompactHeight() ? 21 : 34;
   const subject = getRewardSubject(offer.reward);
-  const [highlight, rest] =
-    offer.reward.type === 'perk' ? [subject, ''] : [getRewardValueText(offer.reward), subject];
+  const value = t('prizeValue', { value: getRewardValueText(offer.reward) });
+  const [highlight, rest] = offer.reward.type === 'perk' ? [subject, ''] : [value, subject];
   return (
     <View>
       <AppText variant="label" color="textMuted" numberOfLines={1}>

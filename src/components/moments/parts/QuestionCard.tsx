@@ -1,11 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
+import { ScrollView, StyleSheet } from 'react-native';
 import { formatStyles, spacing, type FormatName } from '../../../themes';
-import { AppText, EnterView, Icon, Panel, useAnnouncement } from '../../ui';
+import { Numeral, useAnnouncement } from '../../ui';
 import { AnswerOptions } from './AnswerOptions';
+import { PromptCard } from './PromptCard';
 import { RatingInput } from './RatingInput';
-
-const MAX_SHORT_QUESTION_LENGTH = 50;
 
 export interface Question {
   text: string;
@@ -18,36 +16,21 @@ interface QuestionCardProps {
   format: FormatName;
   choiceIndex?: number;
   onChoose: (choiceIndex: number) => void;
-  /** Grows into the free space, which moves the answers within reach of the thumb. */
-  fillsSpace?: boolean;
+  /** With a number the card fills the free space; without one it takes only its own height. */
+  questionNumber?: number;
 }
 
-export function QuestionCard({
-  question,
-  format,
-  choiceIndex,
-  onChoose,
-  fillsSpace = false,
-}: QuestionCardProps) {
-  const { color, shade, icon } = formatStyles[format];
-  const isLarge = !useIsCompactHeight() && fillsSpace;
-  const largeSize = question.text.length <= MAX_SHORT_QUESTION_LENGTH ? 34 : 25;
+export function QuestionCard({ question, format, choiceIndex, onChoose, questionNumber }: QuestionCardProps) {
+  const { color } = formatStyles[format];
   const answerProps = { label: question.text, color, selectedIndex: choiceIndex, onSelect: onChoose };
+  const numeral =
+    questionNumber === undefined ? undefined : (
+      <Numeral value={questionNumber} size={96} color="textOnAccent" />
+    );
   useAnnouncement(question.text);
   return (
-    <ScrollView style={fillsSpace ? styles.fill : styles.shrink} contentContainerStyle={styles.card}>
-      <EnterView style={styles.grow}>
-        <Panel fill={color} style={styles.panel}>
-          {fillsSpace && (
-            <View style={styles.watermark}>
-              <Icon name={icon} size={isLarge ? 240 : 110} color={shade} />
-            </View>
-          )}
-          <AppText role="heading" variant="bodyBold" size={isLarge ? largeSize : 17} color="textOnAccent">
-            {question.text}
-          </AppText>
-        </Panel>
-      </EnterView>
+    <ScrollView style={numeral ? styles.fill : styles.shrink} contentContainerStyle={styles.card}>
+      <PromptCard format={format} text={question.text} bannerContent={numeral} />
       {question.kind === 'rating' ? (
         <RatingInput {...answerProps} />
       ) : (
@@ -60,8 +43,5 @@ export function QuestionCard({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexGrow: 0, flexShrink: 1 },
-  grow: { flexGrow: 1 },
-  card: { flexGrow: 1, gap: spacing.md },
-  panel: { flexGrow: 1, justifyContent: 'flex-end', overflow: 'hidden' },
-  watermark: { position: 'absolute', top: -24, end: -24, opacity: 0.22, transform: [{ rotate: '12deg' }] },
+  card: { flexGrow: 1, gap: spacing.sm },
 });

@@ -39,7 +39,7 @@ export function QuestionSteps({ questions, format, round, controls }: QuestionSt
       {question && (
         <QuestionCard
           key={questionIndex}
-          fillsSpace
+          questionNumber={questionIndex + 1}
           question={question}
           format={format}
           choiceIndex={choiceIndex}
@@ -70,6 +70,5 @@ export function QuestionSteps({ questions, format, round, controls }: QuestionSt
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

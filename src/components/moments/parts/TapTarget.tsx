@@ -12,10 +12,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatStyles } from '../../../themes';
 import { AppText, Icon } from '../../ui';
+import { useHardShadow } from './useHardShadow';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const METER_RADIUS = 94;
 const METER_LENGTH = 2 * Math.PI * METER_RADIUS;
+const SEGMENT_GAP_DASHES = [3, METER_LENGTH / 24 - 3];
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 // A screen reader's double tap is slow. At this weight one a second reaches the highest target that can be published.
 const TAPS_PER_ACTIVATION = 6;
@@ -31,6 +33,7 @@ export function TapTarget({ size, tapCount, tapTarget, onTaps }: TapTargetProps)
   const { t } = useTranslation('moments');
   const { colors } = useTheme();
   const { color, shade } = formatStyles.tap;
+  const boxShadow = useHardShadow(shade);
   const pulse = useSharedValue(0);
   const discSize = size * 0.76;
   const discFrame = { width: discSize, height: discSize, borderRadius: discSize / 2 };
@@ -70,6 +73,7 @@ export function TapTarget({ size, tapCount, tapTarget, onTaps }: TapTargetProps)
       >
         <View style={styles.meter}>
           <Svg width={size} height={size} viewBox="-100 -100 200 200">
+            <Circle r={100} fill={colors.background} />
             <Circle r={METER_RADIUS} fill="none" stroke={colors.surfaceRaised} strokeWidth={11} />
             <AnimatedCircle
               r={METER_RADIUS}
@@ -79,17 +83,17 @@ export function TapTarget({ size, tapCount, tapTarget, onTaps }: TapTargetProps)
               strokeDasharray={METER_LENGTH}
               animatedProps={meterProps}
             />
+            <Circle
+              r={METER_RADIUS}
+              fill="none"
+              stroke={colors.background}
+              strokeWidth={12}
+              strokeDasharray={SEGMENT_GAP_DASHES}
+            />
           </Svg>
         </View>
         <Animated.View style={[styles.ripple, discFrame, { borderColor: colors.paper }, rippleStyle]} />
-        <Animated.View
-          style={[
-            styles.centered,
-            discFrame,
-            { backgroundColor: color, boxShadow: `5px 7px 0 ${shade}` },
-            discStyle,
-          ]}
-        >
+        <Animated.View style={[styles.centered, discFrame, { backgroundColor: color, boxShadow }, discStyle]}>
           <Icon
             name={tapCount < tapTarget ? 'gesture-tap' : 'check-bold'}
             size={size * 0.14}
