@@ -72,6 +72,8 @@ const ownerScenes: Scene[] = [
     prepare: async ({ page, user }) =>
       stubResponse(page, /^\/billing$/, {
         ...(await user?.get('/billing')),
+        plan: 'free',
+        card: null,
         acceptsCards: false,
         paymentInstructions: 'Bank transfer to TN59 1000 6035 1835 9847 8831',
         operatorContact: 'billing@example.com',
@@ -110,5 +112,11 @@ export const scenes: Scene[] = [
   createChargedScene(createCardScene('card-invalid', '4242424212345678', '0120'), 1),
   createChargedScene(createCardScene('card-declined', CARD_NUMBERS.declined), 1),
   createChargedScene({ name: 'invoice-declined', run: openInvoice }, 1, 'fake_visa_0341_12_2045'),
-  createChargedScene({ name: 'invoice-paid', run: openInvoice }, 1, 'fake_visa_4242_12_2045'),
+  createChargedScene(
+    {
+      name: 'invoice-unpaid',
+      run: async (app) => app.user?.post('/billing/invoices').then(() => openInvoice(app)),
+    },
+    1,
+  ),
 ];

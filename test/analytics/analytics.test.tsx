@@ -31,7 +31,7 @@ async function tapChart(x) {
 describe('the chart', () => {
   test('is named with its period and its four totals', async () => {
     await renderChart();
-    const name = 'Daily chart from 1 Mar 2020 to 2 Mar 2020. Views: 100, plays: 40, won: 20, redeemed: 8.';
+    const name = 'Daily chart from 1 Mar to 2 Mar. Views: 100, plays: 40, won: 20, redeemed: 8.';
     expect(screen.getByRole('img', { name })).toBeOnTheScreen();
   });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Analytics } from '../../services/analytics';
 import { spacing } from '../../themes';
-import { formatDate } from '../../utils/dates';
+import { formatDayAndMonth } from '../../utils/dates';
 import { AppText, IconButton } from '../ui';
 import { DayValues, RedemptionRate } from './ChartHeadline';
 import { DailyBars } from './DailyBars';
@@ -18,7 +18,7 @@ export function ActivityChart({ analytics }: { analytics: Analytics }) {
   const [isTableVisible, setIsTableVisible] = useState(false);
   const { days, totals, redemptionRate } = analytics;
   const selectedCounts = days.find(({ day }) => day === selectedDay);
-  const [firstDay, lastDay] = [days[0], days.at(-1)].map((counts) => counts && formatDate(counts.day));
+  const [firstDay, lastDay] = [days[0], days.at(-1)].map((counts) => counts && formatDayAndMonth(counts.day));
   return (
     <View style={styles.chart}>
       {selectedCounts ? <DayValues counts={selectedCounts} /> : <RedemptionRate rate={redemptionRate} />}

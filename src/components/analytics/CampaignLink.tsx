@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Campaign } from '../../services/campaigns';
 import { formatStyles } from '../../themes';
+import { joinDetails } from '../../utils/details';
 import { getStatusCaption, STATUS_COLORS } from '../campaigns/campaignStatus';
 import { ListRow } from '../ui';
 
@@ -11,7 +12,7 @@ export function CampaignLink({ campaign, onPress }: { campaign: Campaign; onPres
   return (
     <ListRow
       title={campaign.title || t('untitled')}
-      subtitle={`${t(`statuses.${campaign.status}`)} · ${getStatusCaption(campaign)}`}
+      subtitle={joinDetails([t(`statuses.${campaign.status}`), getStatusCaption(campaign)])}
       icon={icon}
       color={color}
       accent={STATUS_COLORS[campaign.status]}

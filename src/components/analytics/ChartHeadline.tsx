@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { DailyCounts } from '../../services/analytics';
 import { spacing } from '../../themes';
 import { formatDate, formatDatePattern } from '../../utils/dates';
+import { joinDetails } from '../../utils/details';
 import { formatNumber, formatPercent } from '../../utils/numbers';
 import { AppText, Metric } from '../ui';
 import { MISSING_VALUE, SERIES_COLORS, SERIES_NAMES } from './series';
 
 export function RedemptionRate({ rate }: { rate: number | null }) {
   const { t } = useTranslation('analytics');
+  const size = useIsNarrowWidth() ? 68 : 84;
   return (
     <View accessible style={[styles.headline, styles.rate]}>
-      <AppText variant="numeral" size={84} color={rate === null ? 'outline' : 'primary'}>
+      <AppText variant="numeral" size={size} color={rate === null ? 'outline' : 'primary'}>
         {rate === null ? MISSING_VALUE : formatPercent(Math.round(rate * 100))}
       </AppText>
       <AppText variant="label" size={14} color="textMuted" style={styles.caption}>
@@ -27,7 +30,7 @@ export function DayValues({ counts }: { counts: DailyCounts }) {
   return (
     <View testID="day-values" style={[styles.headline, styles.day]}>
       <AppText variant="heading" size={20} color="primary">
-        {`${formatDatePattern(counts.day, 'EEEE')} · ${formatDate(counts.day)}`}
+        {joinDetails([formatDatePattern(counts.day, 'EEEE'), formatDate(counts.day)])}
       </AppText>
       <View style={styles.metrics}>
         {SERIES_NAMES.map((name) => (

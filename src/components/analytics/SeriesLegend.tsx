@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.sm,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 10, height: 9 },

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Billing } from '../../services/billing';
 import { isCardExpired } from '../../utils/cards';
+import { joinDetails } from '../../utils/details';
 import { isolateLeftToRight } from '../../utils/text';
 import { AppText, ListRow, Panel } from '../ui';
 import { useCanEnterCard } from './useCanEnterCard';
@@ -16,7 +17,7 @@ function SavedCard({ card, onReplace }: { card: NonNullable<Billing['card']>; on
       icon="credit-card"
       accent={isExpired ? 'error' : 'secondary'}
       title={isolateLeftToRight(`${card.network} •••• ${card.lastDigits}`)}
-      subtitle={onReplace ? `${expiryText} · ${t('card.replace')}` : expiryText}
+      subtitle={joinDetails([expiryText, onReplace && t('card.replace')])}
       onPress={onReplace}
     />
   );

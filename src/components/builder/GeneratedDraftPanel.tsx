@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { DraftGeneration } from '../../hooks/builder/useDraftGeneration';
 import type { CampaignDraft } from '../../services/campaigns';
 import { spacing } from '../../themes';
-import { formatMoney } from '../../utils/money';
-import { formatNumber } from '../../utils/numbers';
-import { Banner, Button, InfoLine, Metric, Panel, useAnnouncement } from '../ui';
+import { Banner, Button, InfoLine, Panel, useAnnouncement } from '../ui';
 
 interface GeneratedDraftPanelProps {
   generation: DraftGeneration;
@@ -21,7 +19,6 @@ export function GeneratedDraftPanel({ generation, draft, onEditContent }: Genera
   useAnnouncement(result?.explanation);
   if (!result) return null;
 
-  const { explanation, forecast } = result;
   const hasVideo = draft.format === 'watch' && Boolean(draft.config.videoUrl);
   const missingInputs = result.missingInputs.filter((input) => input !== 'video' || !hasVideo);
   const isForecastCurrent = (['stockTotal', 'winProbability', 'startAt', 'endAt'] as const).every(
@@ -38,31 +35,7 @@ export function GeneratedDraftPanel({ generation, draft, onEditContent }: Genera
         />
       ))}
       <Panel accent="secondary" style={styles.panel}>
-        <InfoLine icon="auto-fix" text={isForecastCurrent ? explanation : t('generation.edited')} />
-        {isForecastCurrent && (
-          <View style={styles.metrics}>
-            <Metric
-              size={24}
-              value={formatNumber(forecast.expectedWinCount)}
-              label={t('generation.wins')}
-              color="secondary"
-              style={styles.metric}
-            />
-            <Metric
-              size={24}
-              value={formatNumber(forecast.expectedRedemptionCount)}
-              label={t('generation.redemptions')}
-              color="success"
-              style={styles.metric}
-            />
-            <Metric
-              size={24}
-              value={formatMoney(forecast.expectedCost, { isCompact: true })}
-              label={t('generation.cost')}
-              style={styles.metric}
-            />
-          </View>
-        )}
+        <InfoLine icon="auto-fix" text={isForecastCurrent ? result.explanation : t('generation.edited')} />
         <Button
           variant="secondary"
           size="small"
@@ -78,6 +51,4 @@ export function GeneratedDraftPanel({ generation, draft, onEditContent }: Genera
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.md },
-  metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  metric: { flexGrow: 1 },
 });

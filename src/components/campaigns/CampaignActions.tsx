@@ -127,9 +127,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 68,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
-    paddingVertical: 6,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
     paddingHorizontal: 9,
   },
 });

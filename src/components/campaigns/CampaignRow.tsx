@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { Campaign } from '../../services/campaigns';
 import { formatStyles, spacing } from '../../themes';
+import { joinDetails } from '../../utils/details';
 import { AppText, Badge, Numeral, Panel, ProgressBar } from '../ui';
 import { getStatusCaption, getWonCount, STATUS_COLORS } from './campaignStatus';
 
@@ -12,7 +13,10 @@ export function CampaignRow({ campaign, onPress }: { campaign: Campaign; onPress
   const color = STATUS_COLORS[campaign.status];
   const title = campaign.title || t('untitled');
   const statusText = t(`statuses.${campaign.status}`);
-  const caption = `${getStatusCaption(campaign)} · ${t('storeCount', { count: campaign.storeIds.length })}`;
+  const caption = joinDetails([
+    getStatusCaption(campaign),
+    t('storeCount', { count: campaign.storeIds.length }),
+  ]);
   const wonCount = getWonCount(campaign);
   const stockTotal = campaign.stockTotal ?? 0;
   return (

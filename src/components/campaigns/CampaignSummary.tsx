@@ -5,6 +5,7 @@ import { useOwnedStores } from '../../services/partner';
 import { spacing } from '../../themes';
 import { createReward, getPricing } from '../../utils/campaigns/pricing';
 import { formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/details';
 import { formatPercent } from '../../utils/numbers';
 import { getRewardSummary, getRewardTerms } from '../../utils/rewards';
 import { AppText, InfoLine, Panel } from '../ui';
@@ -37,7 +38,7 @@ export function CampaignSummary({ campaign, hasEndDate = true }: CampaignSummary
         {title || t('untitled')}
       </AppText>
       {body ? <AppText color="textMuted">{body}</AppText> : null}
-      <InfoLine icon="gift" text={[getRewardSummary(reward), ...getRewardTerms(reward)].join(' · ')} />
+      <InfoLine icon="gift" text={joinDetails([getRewardSummary(reward), ...getRewardTerms(reward)])} />
       {campaign.format === 'social' && campaign.config.secretCode ? (
         <InfoLine
           icon="key-variant"

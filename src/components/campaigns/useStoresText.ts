@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useOwnedStores } from '../../services/partner';
-import { isolateDirection } from '../../utils/text';
+import { joinDetails } from '../../utils/details';
 
 const MAX_NAMED_STORE_COUNT = 3;
 
@@ -11,5 +11,5 @@ export function useStoresText(storeIds: string[]): string {
   const countText = t('storeCount', { count: storeIds.length });
   if (storeIds.length > MAX_NAMED_STORE_COUNT) return countText;
   const names = stores.filter(({ id }) => storeIds.includes(id)).map(({ name }) => name);
-  return (names.length > 1 ? names.map(isolateDirection) : names).join(' · ') || countText;
+  return joinDetails(names) || countText;
 }
