@@ -26,7 +26,7 @@ export function sumUnpaidCharges(database: Database, brandId: string) {
 
 /**
  * Blocks every insert that references the user until the transaction ends. Null if the user is already gone.
- * A win, transfer or redemption locks its play or coupon and then the user; the same order here avoids a deadlock.
+ * A win, transfer or redemption locks its play or coupon and then the user; the same order here makes deadlocks rare.
  */
 export async function lockUser(transaction: Database, userId: string) {
   await executeStatement(transaction, 'SELECT FROM plays WHERE user_id = $1 AND result IS NULL FOR UPDATE', [

@@ -1,12 +1,12 @@
 import { generateKeyPair } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
+import { startAppleServer } from '../../dev/apple-server.js';
 import { findTablesContaining } from '../accounts/history.js';
 import { createClient, readBody } from '../support/client.js';
 import { createUser } from '../support/fixtures.js';
 import { TEST_START_TIME, useTestServer } from '../support/server.js';
-import { startAppleServer } from './apple-server.js';
 
-const apple = await startAppleServer();
+const apple = await startAppleServer({ getNow: () => TEST_START_TIME });
 afterAll(apple.stop);
 
 describe('with Apple configured', () => {

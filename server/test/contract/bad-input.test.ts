@@ -1,9 +1,9 @@
 import { afterAll, expect, test } from 'vitest';
-import { startAppleServer } from '../apple/apple-server.js';
-import { useTestServer } from '../support/server.js';
+import { startAppleServer } from '../../dev/apple-server.js';
+import { TEST_START_TIME, useTestServer } from '../support/server.js';
 import { createInput, createWorld, OPERATIONS, sendOperation } from './operations.js';
 
-const apple = await startAppleServer();
+const apple = await startAppleServer({ getNow: () => TEST_START_TIME });
 afterAll(apple.stop);
 const server = useTestServer({ settings: apple.settings });
 

@@ -1,15 +1,16 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import express from 'express';
 import { exportJWK, exportPKCS8, generateKeyPair, jwtVerify, SignJWT } from 'jose';
-import { TEST_START_TIME } from '../support/server.js';
+import type { Clock } from '../src/time.js';
 
 const ISSUER = 'https://appleid.apple.com';
 const BUNDLE_ID = 'com.perkade.test';
 const TEAM_ID = 'TEAM123456';
 
 /** A loopback stand-in for Apple's key, token and revocation endpoints. It checks the client secret. */
-export async function startAppleServer() {
+export async function startAppleServer(clock: Clock) {
   const identityKeys = await generateKeyPair('RS256');
   const clientKeys = await generateKeyPair('ES256', { extractable: true });
   const publicKey = { ...(await exportJWK(identityKeys.publicKey)), kid: 'identity', alg: 'RS256' };
@@ -21,7 +22,7 @@ export async function startAppleServer() {
     const expectedClaims = { issuer: TEAM_ID, subject: BUNDLE_ID, audience: ISSUER };
     await jwtVerify(request.body.client_secret, clientKeys.publicKey, {
       ...expectedClaims,
-      currentDate: TEST_START_TIME,
+      currentDate: clock.getNow(),
     });
     next();
   });
@@ -39,7 +40,7 @@ export async function startAppleServer() {
   /** The body that the app sends after Apple's sheet, with `claims` replacing valid ones. */
   async function createCredential(claims = {}, signingKey = identityKeys.privateKey) {
     const nonce = randomUUID();
-    const issuedAt = TEST_START_TIME.getTime() / 1000;
+    const issuedAt = Math.floor(clock.getNow().getTime() / 1000);
     const identityToken = await new SignJWT({
       iss: ISSUER,
       aud: BUNDLE_ID,
@@ -57,7 +58,7 @@ export async function startAppleServer() {
   }
 
   const settings = {
-    APPLE_AUTH_URL: `http://127.0.0.1:${httpServer.address().port}`,
+    APPLE_AUTH_URL: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
     IOS_BUNDLE_ID: BUNDLE_ID,
     APPLE_TEAM_ID: TEAM_ID,
     APPLE_KEY_ID: 'KEY1234567',
