@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 import { useTabBarHeight } from './useBottomClearance';
 
 const ARCH_RISE = 26;
-const OUTER_TAB_DROP = 13;
+const OUTER_TAB_DROP = 10;
 const ACTIVE_DISC_SIZE = 50;
 
 interface TabProps {
