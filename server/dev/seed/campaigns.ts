@@ -66,6 +66,7 @@ export const DEMO_CAMPAIGNS = {
   },
   quiz: {
     brandKey: 'ble',
+    hasArtwork: true,
     draft: {
       format: 'quiz',
       title: 'How well do you know our bakery?',
@@ -102,7 +103,7 @@ export const DEMO_CAMPAIGNS = {
       body: 'Every other card hides a treat for your hands.',
       reward: { type: 'amount', amountMinor: 10_000, itemName: 'Manicure', minimumSpendMinor: 40_000 },
       winProbability: 0.5,
-      stockTotal: 24,
+      stockTotal: 30,
     },
   },
   tap: {
