@@ -53,7 +53,7 @@ describe('Banner on a 320 px screen', () => {
   const initialWindow = Dimensions.get('window');
   beforeAll(() => Dimensions.set({ window: { ...initialWindow, width: 320, fontScale: 1 } }));
   afterAll(() => Dimensions.set({ window: initialWindow }));
-  const action = { label: 'Retry', onPress: jest.fn() };
+  const action = { label: 'Erneut versuchen', onPress: jest.fn() };
 
   it('shares the row between a short message and its action', async () => {
     await renderInProviders(<Banner message="Offline" action={action} />);
@@ -61,7 +61,7 @@ describe('Banner on a 320 px screen', () => {
   });
 
   it('moves the action below a long message', async () => {
-    const message = 'Perkade can’t be reached. Check your connection and try again.';
+    const message = 'Perkade ist nicht erreichbar. Prüfe deine Verbindung und versuch es erneut.';
     await renderInProviders(<Banner message={message} action={action} />);
     expect(screen.getByText(message)).not.toHaveStyle({ flex: 1 });
   });

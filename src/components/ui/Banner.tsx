@@ -10,7 +10,6 @@ const FONT_SIZE = 13;
 const ICON_SIZE = 20;
 const HORIZONTAL_PADDING = spacing.lg;
 const GAP = 6;
-const MAX_LINE_COUNT_BESIDE_ACTION = 2;
 
 interface BannerProps {
   message: string;
@@ -19,12 +18,16 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** Estimated rather than measured, so that the banner has its final height on the first frame. */
+/**
+ * True unless sharing the row costs the message more than the one line that the action would take below it.
+ * Estimated rather than measured, so that the banner has its final height on the first frame.
+ */
 function useFitsBesideAction(message: string, actionLabel = ''): boolean {
   const { width, fontScale } = useWindowDimensions();
   const estimateWidth = (text: string) => estimateTextWidth(text) * FONT_SIZE * fontScale;
   const contentWidth = width - 2 * (spacing.screen + HORIZONTAL_PADDING + GAP) - ICON_SIZE;
-  return estimateWidth(message) <= MAX_LINE_COUNT_BESIDE_ACTION * (contentWidth - estimateWidth(actionLabel));
+  const countLines = (lineWidth: number) => Math.ceil(estimateWidth(message) / Math.max(1, lineWidth));
+  return countLines(contentWidth - estimateWidth(actionLabel)) <= countLines(contentWidth) + 1;
 }
 
 /** A bright inline message with an optional action, which moves below a long message. */

@@ -15,6 +15,7 @@ interface ChipProps {
   icon?: IconName;
   role?: 'radio' | 'checkbox';
   isLowered?: boolean;
+  /** Refers to the shape: an animated pressable keeps the ref that it was mounted with. */
   ref?: Ref<View>;
 }
 
@@ -31,14 +32,13 @@ export function Chip({
   const contentColor = isSelected ? 'textOnAccent' : 'textMuted';
   return (
     <Touchable
-      ref={ref}
       role={role}
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={[styles.target, isLowered && styles.lowered]}
     >
-      <Shape fill={isSelected ? 'primary' : inactiveFill} edgeSize={9} style={styles.chip}>
+      <Shape ref={ref} fill={isSelected ? 'primary' : inactiveFill} edgeSize={9} style={styles.chip}>
         {icon && <Icon name={icon} size={17} color={contentColor} />}
         <AppText variant="heading" size={18} color={contentColor} style={styles.label}>
           {label}

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { useThemeColor } from '../../context/ThemeContext';
@@ -15,6 +16,7 @@ interface ShapeProps extends ViewProps {
   shadowOffset?: number;
   /** Width of the slant, or size of the cut. */
   edgeSize?: number;
+  ref?: Ref<View>;
 }
 
 const EDGE_POINTS = { start: '1,0 1,1 0,1', end: '0,0 1,0 0,1', tip: '0,0 1,0.5 0,1' };

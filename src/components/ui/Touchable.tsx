@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -13,7 +13,6 @@ const PRESS_SPRING = { stiffness: 600, damping: 32, mass: 1 };
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   pressedScale?: number;
-  ref?: Ref<View>;
   children: ReactNode;
 }
 
