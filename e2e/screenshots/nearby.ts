@@ -72,7 +72,20 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'area', run: (context) => searchCity(context, '') },
-  { name: 'area-no-matches', run: (context) => searchCity(context, 'Qqqq') },
+  {
+    name: 'area-no-matches',
+    async run(context) {
+      await searchCity(context, 'Qqqq');
+      await context.page.getByText(context.t('nearby:city.noMatchesTitle')).waitFor();
+    },
+  },
   { name: 'area-loading', prepare: ({ page }) => stallRequests(page, /^\/cities$/), run: searchCity },
-  { name: 'area-error', prepare: ({ page }) => failRequests(page, /^\/cities$/), run: searchCity },
+  {
+    name: 'area-error',
+    prepare: ({ page }) => failRequests(page, /^\/cities$/),
+    async run(context) {
+      await searchCity(context);
+      await context.page.getByRole('button', { name: context.t('retry') }).waitFor();
+    },
+  },
 ];

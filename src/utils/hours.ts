@@ -27,6 +27,11 @@ export function formatWeekday(weekday: number, width: 'short' | 'long' = 'short'
   return formatDatePattern(new Date(2024, 0, weekday), width === 'short' ? shortPattern : 'cccc');
 }
 
+/** A weekday within a phrase. Arabic drops the article only in a calendar's column heading. */
+export function formatInlineWeekday(weekday: number): string {
+  return formatWeekday(weekday, getLanguage() === 'ar' ? 'long' : 'short');
+}
+
 export function formatMinuteOfDay(minute: number): string {
   return [Math.floor(minute / 60), minute % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AreaSearch } from '../../src/components/nearby/AreaSearch';
 import { NearbyScreen } from '../../src/screens/nearby/NearbyScreen';
 import { StoreScreen } from '../../src/screens/nearby/StoreScreen';
 import { createFakeLocation, createProblem, renderScreen } from '../support';
@@ -12,7 +13,7 @@ describe('Nearby', () => {
   it('shows the distance, the closing time and the offers of a store', async () => {
     await renderScreen(NearbyScreen, { routes });
     expect(await screen.findByRole('button', { name: /350 m/ })).toHaveTextContent(
-      /Open until 02:00.*2 offers/i,
+      /2 offers.*Open until 02:00/i,
     );
   });
 
@@ -54,6 +55,25 @@ describe('Nearby', () => {
     expect(await screen.findByText(/111\skm/i)).toBeOnTheScreen();
   });
 
+  it('moves the enlarged map from a pressed pin to a chosen city', async () => {
+    await renderScreen(
+      () => (
+        <>
+          <NearbyScreen />
+          <AreaSearch />
+        </>
+      ),
+      { routes },
+    );
+    fireEvent.press(await screen.findByRole('button', { name: 'Enlarge the map' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Café Jasmin on the map' }));
+
+    fireEvent.changeText(screen.getByLabelText('Search for a city'), 'sfa');
+    fireEvent.press(await screen.findByRole('button', { name: /Sfax/i }));
+
+    await waitFor(() => expect(screen.getByTestId('map-view').props.center.lng).toBe(CITY.lng));
+  });
+
   it('lists the stores in a build without a map', async () => {
     await renderScreen(NearbyScreen, {
       routes,
@@ -75,8 +95,9 @@ describe('Nearby', () => {
 });
 
 describe('Store page', () => {
-  const renderStore = (store: object) =>
+  const renderStore = (store: object, options = {}) =>
     renderScreen(StoreScreen, {
+      ...options,
       params: { storeId: 's1' },
       routes: { 'GET /stores/{id}': store, 'GET /stores/{id}/offers': createPage([]) },
     });
@@ -89,6 +110,12 @@ describe('Store page', () => {
   it('names the day on which a closed store opens', async () => {
     await renderStore({ ...STORE, isOpenNow: false, localWeekday: 1, nextChangeWeekMinute: 4 * 1440 + 1080 });
     expect(await screen.findByText(/Closed · opens Fri 18:00/i)).toBeOnTheScreen();
+  });
+
+  it('names that day with its article in Arabic', async () => {
+    const store = { ...STORE, isOpenNow: false, localWeekday: 1, nextChangeWeekMinute: 4 * 1440 + 1080 };
+    await renderStore(store, { language: 'ar' });
+    expect(await screen.findByText(/يفتح الجمعة 18:00/)).toBeOnTheScreen();
   });
 
   it('says that a removed store has left', async () => {

@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useCitySearch, type City } from '../../services/cities';
 import { spacing } from '../../themes';
-import { AppText, Banner, ListRow, QueryBoundary, SearchField, SkeletonRows } from '../ui';
+import { joinDetails } from '../../utils/details';
+import { AppText, EmptyState, ListRow, QueryBoundary, SearchField, SkeletonRows } from '../ui';
 
 function CityResults({ query, onSelect }: { query: string; onSelect: (city: City) => void }) {
   const { t } = useTranslation('nearby');
@@ -12,14 +13,18 @@ function CityResults({ query, onSelect }: { query: string; onSelect: (city: City
     <QueryBoundary query={useCitySearch(query)} skeleton={<SkeletonRows count={3} height={60} />}>
       {(cities) =>
         cities.length === 0 ? (
-          <Banner icon="map-search" color="info" message={t('city.noMatches')} />
+          <EmptyState
+            icon="map-search"
+            title={t('city.noMatchesTitle')}
+            message={t('city.noMatchesMessage')}
+          />
         ) : (
           cities.map((city) => (
             <ListRow
               key={city.id}
               icon="map-marker"
               title={city.name}
-              subtitle={city.region ? `${city.region} · ${city.countryName}` : city.countryName}
+              subtitle={joinDetails([city.region, city.countryName])}
               onPress={() => onSelect(city)}
             />
           ))
@@ -58,5 +63,5 @@ export function CitySearch({ onSelect, autoFocus, paddingBottom, children }: Cit
 }
 
 const styles = StyleSheet.create({
-  results: { gap: spacing.sm },
+  results: { flexGrow: 1, gap: spacing.sm },
 });

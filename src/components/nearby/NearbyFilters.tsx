@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import type { NearbyFilter } from '../../services/stores';
-import { CATEGORY_NAMES, spacing } from '../../themes';
-import { Chip } from '../ui';
+import { CATEGORY_NAMES } from '../../themes';
+import { Chip, ChipGroup } from '../ui';
 
 interface NearbyFiltersProps {
   filter: NearbyFilter;
@@ -12,37 +11,22 @@ interface NearbyFiltersProps {
 export function NearbyFilters({ filter, onChange }: NearbyFiltersProps) {
   const { t } = useTranslation(['nearby', 'common']);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
-      <Chip
-        icon="clock-outline"
-        label={t('filter.openNow')}
-        isSelected={filter.isOpenOnly}
-        onPress={() => onChange({ ...filter, isOpenOnly: !filter.isOpenOnly })}
-      />
-      <View role="radiogroup" aria-label={t('filter.category')} style={styles.categories}>
-        {[undefined, ...CATEGORY_NAMES].map((category, index) => (
-          <Chip
-            key={category ?? 'all'}
-            role="radio"
-            label={category ? t(`common:categories.${category}`) : t('common:all')}
-            isSelected={category === filter.category}
-            isLowered={index % 2 === 0}
-            onPress={() => onChange({ ...filter, category })}
-          />
-        ))}
-      </View>
-    </ScrollView>
+    <ChipGroup
+      label={t('filter.category')}
+      options={[
+        { value: 'all' as const, label: t('common:all') },
+        ...CATEGORY_NAMES.map((value) => ({ value, label: t(`common:categories.${value}`) })),
+      ]}
+      value={filter.category ?? 'all'}
+      onChange={(value) => onChange({ ...filter, category: value === 'all' ? undefined : value })}
+      leading={
+        <Chip
+          icon="clock-outline"
+          label={t('filter.openNow')}
+          isSelected={filter.isOpenOnly}
+          onPress={() => onChange({ ...filter, isOpenOnly: !filter.isOpenOnly })}
+        />
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
-  content: { paddingHorizontal: spacing.screen, gap: spacing.sm },
-  categories: { flexDirection: 'row', gap: 2 },
-});

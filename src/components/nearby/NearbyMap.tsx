@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import type { SearchArea } from '../../context/SearchAreaContext';
+import { MARKER_HEIGHT, toDegreeSpan } from '../../device/maps';
 import type { Position } from '../../device/types';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { NearbyStore } from '../../services/stores';
@@ -19,6 +20,15 @@ const PREVIEW_CLEARANCE = 290;
 function getSpanMeters(stores: NearbyStore[]): number {
   const radiusMeters = stores.slice(0, FRAMED_STORE_COUNT).at(-1)?.distanceMeters ?? 0;
   return Math.max(MIN_SPAN_METERS, radiusMeters * 2.4);
+}
+
+/** Pins stand above their positions, so a map of `height` is centred half a pin north of `position`. */
+function getFramingCenter({ lat, lng }: Position, spanMeters: number, height: number): Position {
+  return { lat: lat + toDegreeSpan((spanMeters * MARKER_HEIGHT) / 2 / height, lat).lat, lng };
+}
+
+export function useCollapsedMapHeight(): number {
+  return useWindowDimensions().height * 0.27;
 }
 
 interface NearbyMapProps {
@@ -46,12 +56,13 @@ export function NearbyMap({
 }: NearbyMapProps) {
   const { t } = useTranslation('nearby');
   const { MapView } = useDevice().maps;
-  const windowHeight = useWindowDimensions().height;
+  const height = useCollapsedMapHeight();
   // The enlarged map moves a pressed pin clear of its preview, and stays there when the preview closes.
   const [pressedPosition, setPressedPosition] = useState<Position>();
   useHardwareBack(isExpanded && !selectedId ? () => onExpandedChange(false) : undefined);
   if (!MapView) return null;
 
+  const spanMeters = getSpanMeters(listedStores);
   const markers = stores.map(({ id, lat, lng, brandName, category, liveCampaignCount }) => ({
     id,
     lat,
@@ -63,11 +74,11 @@ export function NearbyMap({
     ),
   }));
   return (
-    <View style={[styles.frame, isExpanded ? styles.expanded : { height: windowHeight * 0.27 }]}>
+    <View style={[styles.frame, isExpanded ? styles.expanded : { height }]}>
       <MapView
-        center={pressedPosition ?? area}
+        center={isExpanded ? (pressedPosition ?? area) : getFramingCenter(area, spanMeters, height)}
         bottomInset={isExpanded ? PREVIEW_CLEARANCE : 0}
-        spanMeters={getSpanMeters(listedStores)}
+        spanMeters={spanMeters}
         markers={markers}
         isPannable={isExpanded}
         userPosition={area.source === 'device' ? area : undefined}

@@ -8,7 +8,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/api';
-import { EMPTY_NEARBY_FILTER, useMapStores, useNearbyStores } from '../../services/stores';
+import { EMPTY_NEARBY_FILTER, useMapStores, useNearbyStores, type NearbyFilter } from '../../services/stores';
 import { categoryStyles, spacing } from '../../themes';
 import {
   Banner,
@@ -22,15 +22,16 @@ import {
   SkeletonRows,
 } from '../ui';
 import { NearbyFilters } from './NearbyFilters';
-import { NearbyMap } from './NearbyMap';
+import { NearbyMap, useCollapsedMapHeight } from './NearbyMap';
 import { ScanButton } from './ScanButton';
 import { StorePreviewSheet } from './StorePreviewSheet';
 import { StoreSummaryView } from './StoreSummaryView';
 
 export function NearbySkeleton() {
+  const mapHeight = useCollapsedMapHeight();
   return (
     <>
-      <Skeleton height={200} />
+      <Skeleton kind="cut" height={mapHeight} />
       <SkeletonRows count={3} height={96} />
     </>
   );
@@ -57,18 +58,23 @@ export function NearbyStores({ area, title }: { area: SearchArea; title: ReactNo
   // On a short screen the preview would otherwise cover the whole enlarged map.
   const hidesFilters = useIsCompactHeight() && isMapExpanded && selectedStore !== undefined;
 
+  function changeFilter(newFilter: NearbyFilter) {
+    setFilter(newFilter);
+    closePreview();
+  }
+
   const filters = (
     <>
       <View style={styles.searchRow}>
         <SearchField
           label={t('search')}
           value={filter.query}
-          onChangeText={(text) => setFilter({ ...filter, query: text })}
+          onChangeText={(text) => changeFilter({ ...filter, query: text })}
           style={styles.fill}
         />
         <ScanButton />
       </View>
-      <NearbyFilters filter={filter} onChange={setFilter} />
+      <NearbyFilters filter={filter} onChange={changeFilter} />
     </>
   );
   const empty =

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { StoreSummary } from '../../services/stores';
-import { formatMinuteOfDay, formatWeekday, MINUTES_PER_DAY } from '../../utils/hours';
+import { formatInlineWeekday, formatMinuteOfDay, MINUTES_PER_DAY } from '../../utils/hours';
 import { AppText } from '../ui';
 
 interface OpenStatusProps {
@@ -23,7 +23,8 @@ export function OpenStatus({
     // A closing time in the small hours still belongs to the evening before.
     const isTonight = isOpenNow && weekday === (localWeekday % 7) + 1 && minute <= 6 * 60;
     const time = formatMinuteOfDay(minute);
-    const dayAndTime = weekday === localWeekday || isTonight ? time : `${formatWeekday(weekday)} ${time}`;
+    const dayAndTime =
+      weekday === localWeekday || isTonight ? time : `${formatInlineWeekday(weekday)} ${time}`;
     return t(isOpenNow ? 'hours.openUntil' : 'hours.closedUntil', { time: dayAndTime });
   }
 

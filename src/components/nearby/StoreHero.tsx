@@ -34,7 +34,7 @@ export function StoreHero({ store }: { store: StoreDetail }) {
 }
 
 const styles = StyleSheet.create({
-  category: { position: 'absolute', top: spacing.md, start: spacing.md },
+  category: { position: 'absolute', top: spacing.md, end: spacing.md },
   panel: { gap: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   names: { flex: 1 },

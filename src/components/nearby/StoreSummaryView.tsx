@@ -1,17 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { NearbyStore } from '../../services/stores';
 import { spacing } from '../../themes';
+import { joinDetails } from '../../utils/details';
 import { formatDistance } from '../../utils/distance';
+import { formatNumber } from '../../utils/numbers';
 import { AppText, Artwork, Badge } from '../ui';
 import { OpenStatus } from './OpenStatus';
 
 /** The content of a store's row and of its preview. */
 export function StoreSummaryView({ store }: { store: NearbyStore }) {
   const { t } = useTranslation(['nearby', 'common']);
+  const isNarrow = useIsNarrowWidth();
+  const offerCountText = t('offerCount', { count: store.liveCampaignCount });
   return (
     <View style={styles.summary}>
-      <Artwork category={store.category} imageUrl={store.logoUrl} height={60} />
+      <Artwork category={store.category} imageUrl={store.logoUrl} height={isNarrow ? 48 : 60} />
       <View style={styles.text}>
         <View style={styles.heading}>
           <AppText variant="heading" numberOfLines={2} style={styles.text}>
@@ -21,15 +26,20 @@ export function StoreSummaryView({ store }: { store: NearbyStore }) {
             {formatDistance(store.distanceMeters)}
           </AppText>
         </View>
-        <AppText size={13} color="textMuted" numberOfLines={1}>
-          {t(`common:categories.${store.category}`)} · {store.name}
-        </AppText>
-        <View style={styles.statuses}>
-          <OpenStatus store={store} />
+        <View style={styles.line}>
+          <AppText size={13} color="textMuted" numberOfLines={2} style={styles.text}>
+            {joinDetails([t(`common:categories.${store.category}`), store.name])}
+          </AppText>
           {store.liveCampaignCount > 0 && (
-            <Badge icon="lightning-bolt" label={t('offerCount', { count: store.liveCampaignCount })} />
+            <View accessible role="img" aria-label={offerCountText}>
+              <Badge
+                icon="lightning-bolt"
+                label={isNarrow ? formatNumber(store.liveCampaignCount) : offerCountText}
+              />
+            </View>
           )}
         </View>
+        <OpenStatus store={store} />
       </View>
     </View>
   );
@@ -39,12 +49,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  statuses: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-    marginTop: spacing.xs,
-  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: 2 },
 });

@@ -2,7 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { StoreDetail } from '../../services/stores';
 import { spacing } from '../../themes';
-import { formatMinuteOfDay, formatWeekday, groupWeekdays, type OpeningRange } from '../../utils/hours';
+import { joinDetails } from '../../utils/details';
+import {
+  formatInlineWeekday,
+  formatMinuteOfDay,
+  formatWeekday,
+  groupWeekdays,
+  type OpeningRange,
+} from '../../utils/hours';
 import { isolateLeftToRight } from '../../utils/text';
 import { AppText, Panel } from '../ui';
 import { OpenStatus } from './OpenStatus';
@@ -13,7 +20,7 @@ export function WeeklyHours({ store }: { store: StoreDetail }) {
 
   function formatRange({ opensAtMinute, closesAtMinute }: OpeningRange): string {
     if (opensAtMinute === 0 && closesAtMinute === 0) return t('hours.allDay');
-    return isolateLeftToRight(`${formatMinuteOfDay(opensAtMinute)} – ${formatMinuteOfDay(closesAtMinute)}`);
+    return joinDetails([opensAtMinute, closesAtMinute].map(formatMinuteOfDay), ' – ');
   }
 
   return (
@@ -27,7 +34,7 @@ export function WeeklyHours({ store }: { store: StoreDetail }) {
             <AppText {...textProps} style={styles.days}>
               {firstWeekday === lastWeekday
                 ? formatWeekday(firstWeekday, 'long')
-                : `${formatWeekday(firstWeekday)} – ${formatWeekday(lastWeekday)}`}
+                : `${formatInlineWeekday(firstWeekday)} – ${formatInlineWeekday(lastWeekday)}`}
             </AppText>
             <AppText {...textProps} align="end">
               {ranges.map(formatRange).join('\n') || t('hours.closed')}
@@ -46,6 +53,6 @@ export function WeeklyHours({ store }: { store: StoreDetail }) {
 
 const styles = StyleSheet.create({
   panel: { gap: 6 },
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   days: { flex: 1 },
 });

@@ -11,7 +11,12 @@ export function NearbyScreen() {
   const { area, isLocating } = useSearchArea();
   if (area)
     return (
-      <NearbyStores area={area} title={<ScreenHeader title={t('tabs.Nearby')} trailing={<AreaButton />} />} />
+      <NearbyStores
+        // Another city resets the map, which would otherwise stay on the last pressed pin.
+        key={area.source === 'city' ? `${area.lat},${area.lng}` : area.source}
+        area={area}
+        title={<ScreenHeader title={t('tabs.Nearby')} trailing={<AreaButton />} />}
+      />
     );
   return (
     <Screen layout="list" header={<ScreenHeader title={t('tabs.Nearby')} trailing={<ScanButton />} />}>

@@ -11,6 +11,7 @@ import {
   QueryBoundary,
   Screen,
   ScreenHeader,
+  SectionBoundary,
   SectionLabel,
   Skeleton,
   SkeletonRows,
@@ -37,10 +38,9 @@ export function StoreScreen({ route, navigation }: ScreenProps<'Store'>) {
     );
   }
 
-  const noOffers = <InfoLine icon="lightning-bolt-outline" text={t('store.noOffers')} />;
   const skeleton = (
     <>
-      <Skeleton height={230} />
+      <Skeleton kind="cut" height={230} />
       <SkeletonRows count={3} height={90} />
     </>
   );
@@ -61,13 +61,9 @@ export function StoreScreen({ route, navigation }: ScreenProps<'Store'>) {
               </>
             }
             empty={
-              offers.data ? (
-                noOffers
-              ) : (
-                <QueryBoundary query={offers} skeleton={<OfferCardSkeleton />}>
-                  {() => noOffers}
-                </QueryBoundary>
-              )
+              <SectionBoundary query={offers} skeleton={<OfferCardSkeleton />}>
+                {() => <InfoLine icon="lightning-bolt-outline" text={t('store.noOffers')} />}
+              </SectionBoundary>
             }
             renderItem={({ brand, ...card }) => (
               <OfferCard
