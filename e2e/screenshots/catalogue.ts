@@ -1,4 +1,4 @@
-import { createBrand, getDemoUser } from '../support/api';
+import { createBrand, createUser, getDemoUser, type TestUser } from '../support/api';
 import {
   createRequestScenes,
   failRequests,
@@ -24,7 +24,10 @@ async function openCatalogue({ start, page }: SceneContext) {
 
 const openLink = async ({ start }: SceneContext) => start(`/c/${(await getDemoCatalogue()).store.qrSlug}`);
 
-const openScanner = ({ t, pressButton }: SceneContext) => pressButton(t('catalogue:link.scanAgain'));
+async function openScanner({ t, openTab, pressButton }: SceneContext) {
+  await openTab('Nearby');
+  await pressButton(t('nearby:scan'));
+}
 
 async function pressPartnerButtons({ t, openTab, pressButton }: SceneContext, ...keys: string[]) {
   await openTab('PartnerCatalogue');
@@ -47,6 +50,41 @@ async function openCategory(context: SceneContext) {
   await context.page.getByText(items[0].categoryName, { exact: true }).last().click();
 }
 
+/** Names in both directions that end in a digit or a bracket, which an unisolated name would misplace. */
+const MIXED_ITEMS = [
+  { name: 'Coca-Cola (33 cl)', categoryName: 'مشروبات باردة', priceMinor: 3500 },
+  {
+    name: 'عصير برتقال (كبير)',
+    description: 'Pressé minute, 100%',
+    categoryName: 'مشروبات باردة',
+    priceMinor: 6000,
+    isSoldOut: true,
+  },
+  { name: '7 Up', categoryName: 'Erfrischungsgetränke', priceMinor: 125_000 },
+];
+
+async function createCatalogue(owner: TestUser, items: object[]) {
+  const { storeId } = await createBrand(owner, { name: '21 Café & Co.' });
+  for (const item of items) await owner.post(`/stores/${storeId}/items`, item);
+  return owner.get(`/stores/${storeId}/catalogue`);
+}
+
+/** Opens the catalogue of a new brand that has `items`, as a buyer. */
+async function openNewCatalogue({ start }: SceneContext, items: object[]) {
+  const { store } = await createCatalogue(await createUser(), items);
+  await start(`/c/${store.qrSlug}`);
+}
+
+function createMixedOwnerScene(name: string, run: (context: SceneContext) => Promise<unknown>): Scene {
+  return {
+    name,
+    account: 'new',
+    mode: 'partner',
+    prepare: async ({ user }) => user && createCatalogue(user, MIXED_ITEMS),
+    run,
+  };
+}
+
 const itemEditorScene: Scene = { name: 'edit-item', account: 'owner', run: openItemEditor };
 
 export const scenes: Scene[] = [
@@ -56,6 +94,9 @@ export const scenes: Scene[] = [
     async run(context) {
       const [item] = await openCatalogue(context);
       await context.pressButton(context.t('catalogue:item.addNamed', { name: item.name }));
+      const toast = context.page.getByText(context.t('catalogue:item.added', { name: item.name }));
+      await context.page.getByText(context.t('catalogue:item.onList', { quantity: 1 })).waitFor();
+      await toast.first().waitFor({ state: 'hidden' });
     },
   },
   {
@@ -73,12 +114,33 @@ export const scenes: Scene[] = [
       await context.page.getByText(context.t('catalogue:browser.noMatchesTitle')).waitFor();
     },
   },
+  {
+    name: 'mixed-names',
+    account: 'new',
+    async run(context) {
+      await openNewCatalogue(context, MIXED_ITEMS);
+      await context.page.getByText('Coca-Cola').waitFor();
+    },
+  },
+  {
+    name: 'empty',
+    account: 'new',
+    async run(context) {
+      await openNewCatalogue(context, []);
+      await context.page.getByText(context.t('catalogue:buyer.emptyTitle')).waitFor();
+    },
+  },
+  {
+    name: 'closed-link',
+    path: '/c/000000000000',
+    prepare: ({ page }) => failRequests(page, '/visits', { status: 410, code: 'store_closed' }),
+  },
   { name: 'loading', prepare: ({ page }) => stallRequests(page, /\/catalogue$/), run: openLink },
   { name: 'error', prepare: ({ page }) => failRequests(page, /\/catalogue$/), run: openLink },
   { name: 'offline', run: (context) => openCatalogue(context).then(context.goOffline) },
   { name: 'unknown-link', path: '/c/000000000000' },
-  { name: 'scanner', path: '/c/000000000000', run: openScanner },
-  { name: 'scanner-denied', path: '/c/000000000000', permissions: { camera: 'blocked' }, run: openScanner },
+  { name: 'scanner', run: openScanner },
+  { name: 'scanner-denied', permissions: { camera: 'blocked' }, run: openScanner },
   createPartnerScene('partner'),
   ...createRequestScenes(createPartnerScene('partner'), /\/catalogue$/),
   {
@@ -98,6 +160,14 @@ export const scenes: Scene[] = [
   },
   createPartnerScene('new-item', 'catalogue:partner.addItem', 'save'),
   itemEditorScene,
+  createMixedOwnerScene('remove-item', async (context) => {
+    await context.openTab('PartnerCatalogue');
+    await context.page.getByText('Coca-Cola').click();
+    await context.pressButton(context.t('catalogue:editor.remove'));
+  }),
+  createMixedOwnerScene('order-mixed-names', (context) =>
+    pressPartnerButtons(context, 'catalogue:tools.CatalogueOrder'),
+  ),
   ...createRequestScenes(itemEditorScene, /\/items\/[^/]+$/),
   createPartnerScene('new-item-barcode', 'catalogue:partner.addItem', 'catalogue:editor.scanBarcode'),
   { name: 'order-items', account: 'owner', run: openCategory },
@@ -110,4 +180,8 @@ export const scenes: Scene[] = [
   createPartnerScene('order', 'catalogue:tools.CatalogueOrder'),
   createPartnerScene('copy', 'catalogue:tools.CatalogueCopy'),
   createPartnerScene('qr-sheet', 'catalogue:tools.QrSheet'),
+  createMixedOwnerScene('qr-poster', async (context) => {
+    await pressPartnerButtons(context, 'catalogue:tools.QrSheet');
+    await context.page.getByRole('radio', { name: context.t('catalogue:sheet.poster') }).click();
+  }),
 ];

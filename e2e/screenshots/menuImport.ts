@@ -87,6 +87,9 @@ export const scenes: Scene[] = [
   ),
   createImportScene('review', REVIEW, waitForText('review.hint')),
   createImportScene('editor', REVIEW, ({ page }) => page.getByText('Almond Tee').click()),
+  createImportScene('review-photos', REVIEW, ({ pressButton, t }) =>
+    pressButton(t('menuImport:review.showPhotos')),
+  ),
   createImportScene('stores', REVIEW, ({ pressButton, t }) =>
     pressButton(new RegExp(`^${t('menuImport:stores.single', { name: '.*' })}`)),
   ),

@@ -4,8 +4,6 @@ import { normalizeInput, normalizeSearchText } from './text';
 
 export const ITEM_TEXT_LIMITS = { name: 120, description: 500, categoryName: 60 };
 
-export const MAX_PRICE_MINOR = 1_000_000_000;
-
 const MAX_SUGGESTION_COUNT = 20;
 
 export function createItemFormValues(item: Schemas['CatalogueItem'] | null) {

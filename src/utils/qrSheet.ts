@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import { create as createQrCode } from 'qrcode';
-import type { Language } from '../i18n/languages';
+import { getDirection, type Language } from '../i18n/languages';
 import { createHtmlDocument } from './html';
 import { formatStoreCode } from './storeCode';
 
@@ -31,11 +31,22 @@ export function createQrSvg(text: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${width}"><rect width="${width}" height="${width}" fill="#fff"/><path d="${path}" fill="#000"/></svg>`;
 }
 
+/** -1 mirrors the banner. It follows the language of the sheet, which can differ from that of the app. */
+export function getDirectionSign(language: Language): number {
+  return getDirection(language) === 'rtl' ? -1 : 1;
+}
+
+/** Empty when it would repeat the brand. */
+export function getBranchName({ name, brandName }: QrSheet['store']): string {
+  return name === brandName ? '' : name;
+}
+
 /**
  * Lengths are relative to the page width, because iOS and Android print CSS pixels at different sizes.
  * The height also fits US Letter, which is shorter than A4.
  */
-function createStyle({ layout, fontUrl, bannerColor }: QrSheet): string {
+function createStyle({ layout, language, fontUrl, bannerColor }: QrSheet): string {
+  const sign = getDirectionSign(language);
   return `
     @font-face { font-family: Anton; font-weight: 800; font-display: swap; src: url("${encodeURI(fontUrl)}"); }
     @page { size: A4; margin: 0; }
@@ -45,12 +56,13 @@ function createStyle({ layout, fontUrl, bannerColor }: QrSheet): string {
     .card { display: flex; flex-direction: column; align-items: center; justify-content: space-between;
       width: 24.9rem; height: 32rem; padding: 1.6rem 1.8rem; overflow: hidden; text-align: center; overflow-wrap: anywhere;
       border: ${layout === 'cards' ? '1px dashed #a3b4cf' : 0}; }
+    h1, h2, p { text-wrap: balance; word-break: keep-all; }
     h1, h2, .wordmark { font-family: Anton, system-ui, sans-serif; font-weight: 800; line-height: 1.2;
       text-transform: uppercase; }
     h1 { font-size: 2.2rem; }
     h1.long { font-size: 1.15rem; }
-    h2 { align-self: stretch; margin: 0.5rem 0.4rem; padding: 0.6rem; background: ${bannerColor};
-      box-shadow: 0.3rem 0.3rem #081426; font-size: 1.6rem; transform: rotate(-2deg) skewX(-6deg); }
+    h2 { align-self: stretch; margin: 0.9rem 0.4rem 0.5rem; padding: 0.6rem; background: ${bannerColor};
+      box-shadow: ${0.3 * sign}rem 0.3rem #081426; font-size: 1.6rem; transform: rotate(${-2 * sign}deg) skewX(${-6 * sign}deg); }
     svg { flex: 0 1 17rem; width: 17rem; min-height: 0; }
     p { margin-bottom: 0.5rem; font-size: 0.85rem; line-height: 1.35; }
     small { display: block; color: #3d4b63; font-size: 0.72rem; }
@@ -63,7 +75,7 @@ export function createQrSheetHtml(sheet: QrSheet): string {
   const card = `<section class="card">
     <header>
       <h1 dir="auto" class="${store.brandName.length > LONG_BRAND_NAME_LENGTH ? 'long' : ''}">${escapeHtml(store.brandName)}</h1>
-      <small dir="auto">${store.name === store.brandName ? '' : escapeHtml(store.name)}</small>
+      <small dir="auto">${escapeHtml(getBranchName(store))}</small>
     </header>
     <h2>${escapeHtml(texts.headline)}</h2>
     ${createQrSvg(sheet.url)}

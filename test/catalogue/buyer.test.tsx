@@ -47,3 +47,18 @@ test('explains the link of a removed store', async () => {
   await renderScreen(StoreLinkScreen, { params: linkAction.params, routes });
   expect(await screen.findByText('This store has left Perkade')).toBeOnTheScreen();
 });
+
+test('hands an unknown code back to the scanner', async () => {
+  const routes = { 'POST /visits': createProblem(404, 'not_found') };
+  const { navigationActions } = await renderScreen(StoreLinkScreen, {
+    params: { qrSlug: '3fa90c1277b5' },
+    routes,
+  });
+  await userEvent.press(await screen.findByRole('button', { name: 'Scan a code' }));
+  expect(navigationActions).toMatchObject([{ name: 'CatalogueScanner', params: { code: '3FA9 0C12 77B5' } }]);
+});
+
+test('fills the form with the code to correct', async () => {
+  await renderScreen(CatalogueScannerScreen, { params: { code: '3FA9 0C12 77B5' } });
+  expect(screen.getByLabelText('Store code')).toHaveDisplayValue('3FA9 0C12 77B5');
+});

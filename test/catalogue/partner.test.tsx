@@ -101,6 +101,13 @@ test('does not copy to a store with another currency', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Marseille' })).toBeDisabled();
 });
 
+test('selects the only store that can take a copy', async () => {
+  const [source] = PARTNER.stores;
+  const partner = { ...PARTNER, stores: [source, { ...source, id: 'other', name: 'Lac 2' }] };
+  await renderScreen(CatalogueCopyScreen, { partner, params: { storeId: source.id } });
+  expect(await screen.findByRole('checkbox', { name: 'Lac 2' })).toBeChecked();
+});
+
 test('prints the sheet in the chosen language, with the brand name escaped', async () => {
   const routes = {
     'GET /stores/{storeId}/catalogue': { ...CATALOGUE, store: { ...STORE, brandName: '<i>A&B' } },

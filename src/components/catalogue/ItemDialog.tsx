@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { CatalogueItem, CatalogueStore } from '../../services/catalogue';
 import { MAX_LIST_QUANTITY, useCatalogueList } from '../../services/list';
 import { spacing } from '../../themes';
@@ -16,6 +17,7 @@ interface ItemDialogProps {
 export function ItemDialog({ item, store, onClose }: ItemDialogProps) {
   const { t } = useTranslation('catalogue');
   const { getQuantity, setQuantity } = useCatalogueList();
+  const isCompact = useIsCompactHeight();
   const quantity = getQuantity(item.id);
   const changeQuantity = (value: number) => setQuantity(item, store, value);
 
@@ -39,7 +41,7 @@ export function ItemDialog({ item, store, onClose }: ItemDialogProps) {
         category={store.category}
         imageUrl={item.imageUrl}
         width="100%"
-        height={item.imageUrl ? 220 : 120}
+        height={item.imageUrl && !isCompact ? 220 : 120}
       />
       <View style={styles.line}>
         <Price money={item.price} color={item.isSoldOut ? 'textMuted' : 'primary'} size={44} />

@@ -2,43 +2,23 @@ import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getFieldErrorMessage } from '../../services/api';
 import type { Catalogue } from '../../services/catalogue';
-import {
-  ITEM_TEXT_LIMITS,
-  MAX_PRICE_MINOR,
-  suggestCategories,
-  type ItemFormValues,
-} from '../../utils/catalogueItem';
-import { formatMoney, formatMoneyInput, getCurrencySymbol, parseMoneyInput } from '../../utils/money';
+import { ITEM_TEXT_LIMITS, suggestCategories, type ItemFormValues } from '../../utils/catalogueItem';
 import { MediaField } from '../media/MediaField';
 import { ChipGroup, FormTextField, Toggle } from '../ui';
 import { BarcodeScanButton } from './BarcodeScanButton';
+import { PriceField } from './PriceField';
 
 interface ItemFieldsProps {
   form: UseFormReturn<ItemFormValues>;
   catalogue: Catalogue;
-  onUploadingChange: (isUploading: boolean) => void;
 }
 
-export function ItemFields({ form, catalogue, onUploadingChange }: ItemFieldsProps) {
+export function ItemFields({ form, catalogue }: ItemFieldsProps) {
   const { t } = useTranslation('catalogue');
   const { control } = form;
   const { exponent, store, categories } = catalogue;
   const categoryName = useWatch({ control, name: 'categoryName' });
   const suggestions = suggestCategories(categories, categoryName);
-
-  function validatePrice(text: string) {
-    const priceMinor = parseMoneyInput(text, exponent);
-    if (priceMinor === null) {
-      return t('editor.invalidPrice', {
-        example: formatMoneyInput(Math.round(4.5 * 10 ** exponent), exponent),
-      });
-    }
-    const maxPrice = { amountMinor: MAX_PRICE_MINOR, currency: store.currency, exponent };
-    return (
-      priceMinor <= MAX_PRICE_MINOR ||
-      t('editor.priceTooHigh', { price: formatMoney(maxPrice, { isCompact: true }) })
-    );
-  }
 
   return (
     <>
@@ -52,15 +32,7 @@ export function ItemFields({ form, catalogue, onUploadingChange }: ItemFieldsPro
         onSubmitEditing={() => form.setFocus('price')}
         rules={{ validate: (name) => name.trim() !== '' || getFieldErrorMessage('required') }}
       />
-      <FormTextField
-        control={control}
-        name="price"
-        label={t('editor.price')}
-        inputMode="decimal"
-        placeholder={formatMoneyInput(0, exponent)}
-        suffix={getCurrencySymbol(store.currency)}
-        rules={{ validate: validatePrice }}
-      />
+      <PriceField control={control} name="price" currency={store.currency} exponent={exponent} />
       <FormTextField
         control={control}
         name="categoryName"
@@ -94,7 +66,6 @@ export function ItemFields({ form, catalogue, onUploadingChange }: ItemFieldsPro
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}
-            onUploadingChange={onUploadingChange}
           />
         )}
       />

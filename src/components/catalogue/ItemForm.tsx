@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,6 +6,7 @@ import { toast } from 'sonner-native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { isApiError, setFormErrors } from '../../services/api';
 import { useSaveItem, type Catalogue, type CatalogueItem } from '../../services/catalogue';
+import { useIsUploadingMedia } from '../../services/media';
 import { createItemFormValues, createItemRequest } from '../../utils/catalogueItem';
 import { Banner, Button, Screen, ScreenHeader } from '../ui';
 import { ItemFields } from './ItemFields';
@@ -30,7 +30,7 @@ export function ItemForm({ title, catalogue, item }: ItemFormProps) {
   const saveItem = useSaveItem(catalogue.store.id, item?.id);
   const form = useForm({ defaultValues: createItemFormValues(item) });
   const { errors, isDirty, isSubmitting } = form.formState;
-  const [isUploading, setIsUploading] = useState(false);
+  const isUploading = useIsUploadingMedia();
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty || isUploading);
 
   function closeEditor() {
@@ -82,7 +82,7 @@ export function ItemForm({ title, catalogue, item }: ItemFormProps) {
         </>
       }
     >
-      <ItemFields form={form} catalogue={catalogue} onUploadingChange={setIsUploading} />
+      <ItemFields form={form} catalogue={catalogue} />
       {item ? (
         <RemoveItemButton item={item} onRemoved={closeEditor} />
       ) : (

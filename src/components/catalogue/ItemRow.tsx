@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { CatalogueItem } from '../../services/catalogue';
 import { spacing, type CategoryName, type ThemeColor } from '../../themes';
 import { Price } from '../deals/Price';
 import { AppText, Artwork, Panel, Touchable } from '../ui';
 
 export const ITEM_ROW_HEIGHT = 96;
-const ARTWORK_SIZE = 68;
 
 interface ItemRowProps {
   item: CatalogueItem;
@@ -19,13 +19,14 @@ interface ItemRowProps {
 }
 
 export function ItemRow({ item, storeCategory, accent, badge, trailing, onPress }: ItemRowProps) {
+  const artworkSize = useIsNarrowWidth() ? 48 : 68;
   return (
     <Panel accent={accent} style={styles.row}>
       <Touchable onPress={() => onPress()} pressedScale={0.98} style={styles.summary}>
         <Artwork
           category={storeCategory}
           imageUrl={item.imageUrl}
-          height={ARTWORK_SIZE}
+          height={artworkSize}
           style={item.isSoldOut && styles.soldOut}
         />
         <View style={styles.text}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../themes';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
+import { MIN_TOUCH_SIZE, spacing } from '../../themes';
 import { AppText, IconButton, Numeral, Panel, Touchable } from '../ui';
 
 interface OrderRowProps {
@@ -14,6 +15,7 @@ interface OrderRowProps {
 
 export function OrderRow({ name, index, movableCount, link, onMove }: OrderRowProps) {
   const { t } = useTranslation('catalogue');
+  const showsPosition = !useIsNarrowWidth();
   const title = (
     <AppText variant="heading" size={20} numberOfLines={2}>
       {name}
@@ -30,17 +32,19 @@ export function OrderRow({ name, index, movableCount, link, onMove }: OrderRowPr
   ] as const;
   return (
     <Panel style={styles.row}>
-      <Numeral value={index + 1} digitCount={2} size={24} color="primary" />
-      {link ? (
-        <Touchable onPress={() => link.onPress()} style={styles.text}>
-          {title}
-          <AppText size={13} color="primary" style={styles.link}>
-            {link.label}
-          </AppText>
-        </Touchable>
-      ) : (
-        <View style={styles.text}>{title}</View>
-      )}
+      <View style={styles.identity}>
+        {showsPosition && <Numeral value={index + 1} digitCount={2} size={24} color="primary" />}
+        {link ? (
+          <Touchable onPress={() => link.onPress()} style={styles.text}>
+            {title}
+            <AppText size={13} color="primary" style={styles.link}>
+              {link.label}
+            </AppText>
+          </Touchable>
+        ) : (
+          <View style={styles.text}>{title}</View>
+        )}
+      </View>
       {index < movableCount && (
         <View style={styles.moves}>
           {moves.map(({ icon, label, targetIndex }) => (
@@ -62,13 +66,23 @@ export function OrderRow({ name, index, movableCount, link, onMove }: OrderRowPr
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    // The buttons move below a name that does not fit beside them.
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: spacing.sm,
     paddingVertical: spacing.sm,
     paddingStart: spacing.md,
     paddingEnd: 0,
   },
-  text: { flex: 1, minHeight: 44, justifyContent: 'center' },
+  identity: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingEnd: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
   moves: { flexDirection: 'row' },
 });

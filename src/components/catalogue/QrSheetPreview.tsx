@@ -3,26 +3,33 @@ import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../themes';
-import { createQrSvg, type QrSheet } from '../../utils/qrSheet';
+import { createQrSvg, getBranchName, getDirectionSign, type QrSheet } from '../../utils/qrSheet';
+import { formatStoreCode } from '../../utils/storeCode';
 import { AppText } from '../ui';
 
 const A4_ASPECT_RATIO = 210 / 297;
 const PAGE_WIDTH = 240;
 /** A card is laid out at this width and then scaled down, because AppText has a minimum font size. */
 const CARD_WIDTH = 360;
-const QR_SIZE = 230;
+const QR_SIZE = 200;
 
 const TEXT_PROPS = { align: 'center', allowFontScaling: false, color: 'ink' } as const;
 
 function CardPreview({ sheet, width }: { sheet: QrSheet; width: number }) {
   const { colors } = useTheme();
+  const transform = [{ rotate: `${-2 * getDirectionSign(sheet.language)}deg` }];
   return (
     <View style={[styles.cell, { width, height: width / A4_ASPECT_RATIO, borderColor: colors.outline }]}>
       <View style={[styles.card, { transform: [{ scale: width / CARD_WIDTH }] }]}>
-        <AppText {...TEXT_PROPS} variant="title" size={32} numberOfLines={1}>
-          {sheet.store.brandName}
-        </AppText>
-        <View style={[styles.banner, { backgroundColor: sheet.bannerColor }]}>
+        <View>
+          <AppText {...TEXT_PROPS} variant="title" size={32} numberOfLines={1}>
+            {sheet.store.brandName}
+          </AppText>
+          <AppText {...TEXT_PROPS} size={12} numberOfLines={1}>
+            {getBranchName(sheet.store)}
+          </AppText>
+        </View>
+        <View style={[styles.banner, { backgroundColor: sheet.bannerColor, transform }]}>
           <AppText {...TEXT_PROPS} variant="title" size={23} numberOfLines={2}>
             {sheet.texts.headline}
           </AppText>
@@ -31,6 +38,14 @@ function CardPreview({ sheet, width }: { sheet: QrSheet; width: number }) {
         <AppText {...TEXT_PROPS} size={13}>
           {sheet.texts.pitch}
         </AppText>
+        <View>
+          <AppText {...TEXT_PROPS} variant="title" size={16}>
+            Perkade
+          </AppText>
+          <AppText {...TEXT_PROPS} size={12}>
+            {formatStoreCode(sheet.store.qrSlug)}
+          </AppText>
+        </View>
       </View>
     </View>
   );
@@ -77,5 +92,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: spacing.xl,
   },
-  banner: { alignSelf: 'stretch', padding: spacing.sm, transform: [{ rotate: '-2deg' }] },
+  banner: { alignSelf: 'stretch', padding: spacing.sm },
 });

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import type { PhotoOptions } from '../../device/types';
 import { getErrorMessage } from '../../services/api';
-import { spacing } from '../../themes';
-import { AppText, Banner, Button, FieldError, IconButton, InfoLine, Panel } from '../ui';
+import { MIN_TOUCH_SIZE, spacing } from '../../themes';
+import { AppText, Banner, Button, FieldError, Icon, InfoLine, Panel, Shape, Touchable } from '../ui';
 import type { SourceValues } from './sourceValues';
 
 const MAX_PHOTO_COUNT = 10;
@@ -49,19 +49,21 @@ export function PhotoField({ control }: { control: Control<SourceValues> }) {
         ) : (
           <View style={styles.thumbnails}>
             {photos.map((photo, index) => (
-              <View key={`${index}:${photo.uri}`}>
+              <View key={`${index}:${photo.uri}`} style={styles.photo}>
                 <Image
                   source={photo.uri}
                   accessibilityLabel={t('photos.name', { number: index + 1 })}
                   style={styles.thumbnail}
                 />
-                <View style={styles.removeButton}>
-                  <IconButton
-                    icon="close"
-                    label={t('photos.remove', { number: index + 1 })}
-                    onPress={() => field.onChange(photos.filter((other) => other !== photo))}
-                  />
-                </View>
+                <Touchable
+                  aria-label={t('photos.remove', { number: index + 1 })}
+                  onPress={() => field.onChange(photos.filter((other) => other !== photo))}
+                  style={styles.removeButton}
+                >
+                  <Shape fill="error" edgeSize={5} style={styles.removeBadge}>
+                    <Icon name="close" size={18} color="textOnAccent" />
+                  </Shape>
+                </Touchable>
               </View>
             ))}
           </View>
@@ -98,6 +100,15 @@ const styles = StyleSheet.create({
   panel: { gap: spacing.md },
   tips: { gap: spacing.sm },
   thumbnails: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  thumbnail: { width: 98, height: 130 },
-  removeButton: { position: 'absolute', top: 0, end: 0 },
+  photo: { paddingTop: spacing.sm, paddingEnd: spacing.sm },
+  thumbnail: { width: 88, height: 116 },
+  removeButton: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+  },
+  removeBadge: { width: 30, height: 26, alignItems: 'center', justifyContent: 'center' },
 });

@@ -6,7 +6,7 @@ import { useTheme } from '../../context/ThemeContext';
 import type { PickedFile } from '../../device/types';
 import { spacing } from '../../themes';
 import { formatPercent } from '../../utils/numbers';
-import { AppText, Button, ProgressBar, Screen, Shape, useAnnouncement } from '../ui';
+import { AppText, Button, ProgressBar, Screen, Shape, useAnnouncement, useTiltStyle } from '../ui';
 import { StepHeader } from './StepHeader';
 
 /** The part of the bar that the upload fills. */
@@ -37,6 +37,7 @@ function DrawnMenu() {
 export function ProgressStep({ phase, progress, photo, onCancel }: ProgressStepProps) {
   const { t } = useTranslation(['menuImport', 'common']);
   const { colors } = useTheme();
+  const tiltStyle = useTiltStyle(-4);
   const pageHeight = Math.min(280, useWindowDimensions().height * 0.28);
   const totalProgress =
     phase === 'uploading' ? progress * UPLOAD_SHARE : UPLOAD_SHARE + progress * (1 - UPLOAD_SHARE);
@@ -52,7 +53,7 @@ export function ProgressStep({ phase, progress, photo, onCancel }: ProgressStepP
       footer={<Button variant="secondary" label={t('common:cancel')} onPress={onCancel} />}
       contentStyle={styles.content}
     >
-      <View aria-hidden style={styles.page}>
+      <View aria-hidden style={[styles.page, tiltStyle]}>
         <Shape
           kind="cut"
           fill="surfaceRaised"
@@ -80,7 +81,7 @@ export function ProgressStep({ phase, progress, photo, onCancel }: ProgressStepP
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', gap: spacing.sm },
-  page: { alignSelf: 'center', marginBottom: spacing.md, transform: [{ rotate: '-4deg' }] },
+  page: { alignSelf: 'center', marginBottom: spacing.md },
   photo: { flex: 1, margin: spacing.md },
   scanLine: { position: 'absolute', top: 0, start: -spacing.lg, end: -spacing.lg, height: 4 },
   drawing: { flex: 1, justifyContent: 'space-evenly', padding: spacing.lg },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../themes';
 import type { ReviewRow } from '../../utils/menuReview';
 import { formatMoney } from '../../utils/money';
+import { Price } from '../deals/Price';
 import { AppText, Badge, Checkbox, Icon, Panel, Touchable } from '../ui';
 
 interface ReviewRowViewProps {
@@ -13,7 +14,6 @@ interface ReviewRowViewProps {
 
 export function ReviewRowView({ row, onToggle, onEdit }: ReviewRowViewProps) {
   const { t } = useTranslation('menuImport');
-  const price = formatMoney(row.price);
   const { existingPrice } = row;
   const existingLabel =
     existingPrice &&
@@ -22,7 +22,7 @@ export function ReviewRowView({ row, onToggle, onEdit }: ReviewRowViewProps) {
       : t('review.previousPrice', { price: formatMoney(existingPrice) }));
   const editLabel = [
     t('review.edit', { name: row.name }),
-    price,
+    formatMoney(row.price),
     row.isDoubtful && t('review.doubtful'),
     existingLabel,
   ];
@@ -50,9 +50,7 @@ export function ReviewRowView({ row, onToggle, onEdit }: ReviewRowViewProps) {
           >
             {row.name}
           </AppText>
-          <AppText variant="heading" size={21} color={row.isIncluded ? 'primary' : 'textMuted'}>
-            {price}
-          </AppText>
+          <Price money={row.price} size={22} color={row.isIncluded ? 'primary' : 'textMuted'} />
           <Icon name="pencil" size={16} color="textMuted" />
         </View>
         {row.description !== '' && (

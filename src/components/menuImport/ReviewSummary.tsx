@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { spacing } from '../../themes';
 import { filterRows, REVIEW_FILTERS, type ReviewFilter, type ReviewRow } from '../../utils/menuReview';
 import { formatNumber } from '../../utils/numbers';
@@ -15,6 +16,8 @@ interface ReviewSummaryProps {
 
 export function ReviewSummary({ rows, filter, onFilterChange }: ReviewSummaryProps) {
   const { t } = useTranslation('menuImport');
+  // On a short phone the counts would leave room for one row.
+  const showsMetrics = !useIsCompactHeight();
   const groups = REVIEW_FILTERS.map((value) => ({
     value,
     label: t(`review.filters.${value}`),
@@ -23,17 +26,19 @@ export function ReviewSummary({ rows, filter, onFilterChange }: ReviewSummaryPro
   const options = groups.filter((group) => group.rowCount > 0);
   return (
     <>
-      <View style={styles.metrics}>
-        {groups.map(({ value, rowCount }) => (
-          <Metric
-            key={value}
-            value={formatNumber(rowCount)}
-            label={t(`review.metrics.${value}`)}
-            color={FILTER_COLORS[value]}
-            style={styles.metric}
-          />
-        ))}
-      </View>
+      {showsMetrics && (
+        <View style={styles.metrics}>
+          {groups.map(({ value, rowCount }) => (
+            <Metric
+              key={value}
+              value={formatNumber(rowCount)}
+              label={t(`review.metrics.${value}`)}
+              color={FILTER_COLORS[value]}
+              style={styles.metric}
+            />
+          ))}
+        </View>
+      )}
       <AppText color="textMuted">{t('review.hint')}</AppText>
       {options.length > 1 && (
         <ChipGroup label={t('review.filter')} options={options} value={filter} onChange={onFilterChange} />

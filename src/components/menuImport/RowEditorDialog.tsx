@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getFieldErrorMessage } from '../../services/api';
+import { ITEM_TEXT_LIMITS } from '../../utils/catalogueItem';
 import type { ReviewRow, RowEdit } from '../../utils/menuReview';
-import { formatMoneyInput, getCurrencySymbol, parseMoneyInput, type Money } from '../../utils/money';
+import { formatMoneyInput, parseMoneyInput, type Money } from '../../utils/money';
+import { PriceField } from '../catalogue/PriceField';
 import { Banner, Button, Dialog, FormTextField } from '../ui';
-
-const MAX_PRICE_MINOR = 1_000_000_000;
 
 interface RowEditorDialogProps {
   /** Undefined for a new row. */
@@ -22,7 +22,7 @@ export function RowEditorDialog({
   onSave,
   onClose,
 }: RowEditorDialogProps) {
-  const { t } = useTranslation(['menuImport', 'common']);
+  const { t } = useTranslation(['menuImport', 'catalogue', 'common']);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const {
     control,
@@ -44,13 +44,11 @@ export function RowEditorDialog({
       price: { amountMinor: parseMoneyInput(price, exponent) ?? 0, currency, exponent },
     }),
   );
-  const validatePrice = (text: string) =>
-    (parseMoneyInput(text, exponent) ?? Infinity) <= MAX_PRICE_MINOR || t('editor.invalidPrice');
 
   return (
     <Dialog
       visible
-      title={t(row ? 'editor.title' : 'review.add')}
+      title={t(row ? 'catalogue:editor.editTitle' : 'review.add')}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
       actions={
         <>
@@ -69,23 +67,21 @@ export function RowEditorDialog({
         control={control}
         name="name"
         rules={{ validate: (name) => name.trim() !== '' || getFieldErrorMessage('required') }}
-        label={t('editor.name')}
-        maxLength={120}
+        label={t('catalogue:editor.name')}
+        maxLength={ITEM_TEXT_LIMITS.name}
       />
+      <PriceField control={control} name="price" currency={currency} exponent={exponent} />
       <FormTextField
         control={control}
-        name="price"
-        rules={{ validate: validatePrice }}
-        label={t('editor.price')}
-        suffix={getCurrencySymbol(currency)}
-        keyboardType="decimal-pad"
+        name="categoryName"
+        label={t('catalogue:editor.category')}
+        maxLength={ITEM_TEXT_LIMITS.categoryName}
       />
-      <FormTextField control={control} name="categoryName" label={t('editor.category')} maxLength={60} />
       <FormTextField
         control={control}
         name="description"
-        label={t('editor.description')}
-        maxLength={500}
+        label={t('catalogue:editor.description')}
+        maxLength={ITEM_TEXT_LIMITS.description}
         multiline
       />
     </Dialog>

@@ -10,7 +10,7 @@ import { Stack } from '../stack';
 export type CatalogueRoutes = {
   Catalogue: { storeId: string };
   StoreLink: { qrSlug: string };
-  CatalogueScanner: undefined;
+  CatalogueScanner: { code?: string } | undefined;
   CatalogueOrder: { storeId: string; category?: string };
   CatalogueCopy: { storeId: string };
   QrSheet: { storeId: string };

@@ -22,12 +22,11 @@ export function CatalogueCopyScreen({ route, navigation }: ScreenProps<'Catalogu
   const { t } = useTranslation(['catalogue', 'common']);
   const stores = useOwnedStores();
   const copyCatalogue = useCopyCatalogue(route.params.storeId);
-  const [storeIds, setStoreIds] = useState<string[]>([]);
-  const [updatesExistingItems, setUpdatesExistingItems] = useState(false);
-
   const source = stores.find(({ id }) => id === route.params.storeId);
   const otherStores = stores.filter((store) => store !== source);
   const eligibleIds = otherStores.filter(({ currency }) => currency === source?.currency).map(({ id }) => id);
+  const [storeIds, setStoreIds] = useState(eligibleIds.length === 1 ? eligibleIds : []);
+  const [updatesExistingItems, setUpdatesExistingItems] = useState(false);
 
   function finishCopy({ createdCount, updatedCount }: { createdCount: number; updatedCount: number }) {
     toast.success(t('copy.done', { createdCount, updatedCount }));

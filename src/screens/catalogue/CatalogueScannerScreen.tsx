@@ -8,9 +8,10 @@ import { AppText, Banner, EmptyState, IconButton, Screen, ScreenHeader } from '.
 import { useDevice } from '../../context/DeviceContext';
 import { usePermission } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../themes';
 import { parseStoreCode } from '../../utils/storeCode';
 
-export function CatalogueScannerScreen({ navigation }: ScreenProps<'CatalogueScanner'>) {
+export function CatalogueScannerScreen({ route, navigation }: ScreenProps<'CatalogueScanner'>) {
   const { t } = useTranslation(['catalogue', 'common', 'counter']);
   const { camera } = useDevice();
   const permission = usePermission(camera);
@@ -41,6 +42,7 @@ export function CatalogueScannerScreen({ navigation }: ScreenProps<'CatalogueSca
   return (
     <Screen
       header={<ScreenHeader title={t('scanner.title')} onClose={navigation.goBack} trailing={torchButton} />}
+      contentStyle={styles.content}
     >
       {isGranted && (
         <>
@@ -67,11 +69,12 @@ export function CatalogueScannerScreen({ navigation }: ScreenProps<'CatalogueSca
           }}
         />
       )}
-      <StoreCodeForm onSubmit={openStore} />
+      <StoreCodeForm defaultCode={route.params?.code} onSubmit={openStore} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { flexGrow: 1, minHeight: 220 },
+  content: { justifyContent: 'center', gap: spacing.lg },
+  viewfinder: { flexGrow: 1, minHeight: 220, maxHeight: 320 },
 });

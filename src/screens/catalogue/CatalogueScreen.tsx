@@ -7,6 +7,7 @@ import { BrandLogo, EmptyState, IconButton, ListRow, Screen, ScreenHeader } from
 import { useAppMode } from '../../context/AppModeContext';
 import type { ScreenProps } from '../../navigation/types';
 import { useCatalogue, type CatalogueItem } from '../../services/catalogue';
+import { joinDetails } from '../../utils/details';
 
 export function CatalogueScreen({ route, navigation }: ScreenProps<'Catalogue'>) {
   const { storeId } = route.params;
@@ -41,7 +42,7 @@ export function CatalogueScreen({ route, navigation }: ScreenProps<'Catalogue'>)
             accent="primary"
             leading={<BrandLogo name={brandName} logoUrl={logoUrl} />}
             title={brandName}
-            subtitle={`${t('itemCount', { count: itemCount })} · ${name}`}
+            subtitle={joinDetails([t('itemCount', { count: itemCount }), name])}
             onPress={openStore}
           />
         )}

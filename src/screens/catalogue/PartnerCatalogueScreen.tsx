@@ -83,9 +83,10 @@ export function PartnerCatalogueScreen() {
               onPress: () => navigation.navigate('MenuImport', { storeId }),
             }}
           >
-            <Button variant="ghost" icon="plus" {...addItem} />
+            <Button variant="ghost" size="small" icon="plus" {...addItem} />
             <Button
               variant="ghost"
+              size="small"
               icon="qrcode"
               label={t('tools.QrSheet')}
               onPress={() => navigation.navigate('QrSheet', { storeId })}

@@ -22,6 +22,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { getApiUrl } from '../../services/api';
 import { useCatalogue, type Catalogue } from '../../services/catalogue';
 import { categoryStyles, spacing } from '../../themes';
+import { joinDetails } from '../../utils/details';
 import { createQrSheetHtml, type QrSheet, type SheetLayout } from '../../utils/qrSheet';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
@@ -89,7 +90,7 @@ export function QrSheetScreen({ route, navigation }: ScreenProps<'QrSheet'>) {
           <>
             <QrSheetPreview sheet={createSheet(catalogue)} />
             <AppText variant="label" color="textMuted" align="center">
-              {`${t(`sheet.${layout}Hint`)}\n${catalogue.store.name}`}
+              {joinDetails([catalogue.store.name, t(`sheet.${layout}Hint`)])}
             </AppText>
             <Select
               label={t('sheet.language')}

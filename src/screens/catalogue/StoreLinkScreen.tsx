@@ -5,6 +5,7 @@ import { EmptyState, ErrorState, Screen, ScreenHeader, SkeletonRows } from '../.
 import type { ScreenProps } from '../../navigation/types';
 import { getErrorMessage, isApiError } from '../../services/api';
 import { useRecordVisit } from '../../services/catalogue';
+import { formatStoreCode } from '../../utils/storeCode';
 
 /** Records the visit that a store's QR code stands for, then gives way to the catalogue. */
 export function StoreLinkScreen({ route, navigation }: ScreenProps<'StoreLink'>) {
@@ -41,7 +42,8 @@ export function StoreLinkScreen({ route, navigation }: ScreenProps<'StoreLink'>)
         action={{
           label: t('link.scanAgain'),
           icon: 'qrcode-scan',
-          onPress: () => navigation.replace('CatalogueScanner'),
+          onPress: () =>
+            navigation.replace('CatalogueScanner', { code: isClosed ? undefined : formatStoreCode(qrSlug) }),
         }}
       />
     );
