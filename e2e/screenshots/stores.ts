@@ -23,6 +23,11 @@ async function openEditor(context: SceneContext) {
   await pressFirstButton(context, context.t('stores:list.edit', { store: stores[0].name }));
 }
 
+async function openRemoval(context: SceneContext) {
+  await openEditor(context);
+  await context.pressButton(context.t('stores:removal.action'));
+}
+
 const openStaff = (context: SceneContext) =>
   pressFirstButton(context, context.t('stores:list.staff', { value: '\\d+' }));
 
@@ -69,18 +74,50 @@ export const scenes: Scene[] = [
     account: 'owner',
     async run(context) {
       await openEditor(context);
+      await context.pressButton(context.t('stores:hours.add'));
+      const closingTimes = context.page.getByRole('textbox', { name: context.t('stores:hours.closesAt') });
+      await closingTimes.first().fill('14:00');
+      await closingTimes.last().fill('02:00');
+      await closingTimes.last().blur();
+      await context.page.getByRole('checkbox').nth(7).click();
       await context.page
-        .getByRole('checkbox')
-        .first()
-        .evaluate((weekday) => weekday.scrollIntoView());
+        .getByText(context.t('stores:hours.title'), { exact: true })
+        .evaluate((title) => title.scrollIntoView({ block: 'start' }));
     },
   },
   {
-    name: 'removal',
+    name: 'new-store',
+    account: 'owner',
+    run: (context) => pressFirstButton(context, context.t('stores:list.add')),
+  },
+  {
+    name: 'pin-city',
     account: 'owner',
     async run(context) {
       await openEditor(context);
-      await context.pressButton(context.t('stores:removal.action'));
+      await context.pressButton(context.t('stores:pin.chooseCity'));
+      const response = context.page.waitForResponse(/\/cities\?/);
+      await context.page.getByRole('textbox', { name: context.t('nearby:city.search') }).fill('Sousse');
+      await response;
+    },
+  },
+  { name: 'removal', account: 'owner', run: openRemoval },
+  {
+    name: 'removal-refused',
+    account: 'owner',
+    prepare: ({ page }) =>
+      stubResponse(page, /\/removal$/, {
+        refusal: 'store_has_coupons',
+        lastCouponExpiresAt: '2027-03-08T12:00:00Z',
+      }),
+    run: openRemoval,
+  },
+  {
+    name: 'staff-removal',
+    account: 'owner',
+    async run(context) {
+      await openStaff(context);
+      await context.pressButton(new RegExp(context.t('staff:remove', { email: '.+@.+' })));
     },
   },
   { name: 'staff', account: 'owner', run: openStaff },

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BrandSetupScreen } from '../../src/screens/stores/BrandSetupScreen';
 import { StaffScreen } from '../../src/screens/stores/StaffScreen';
 import { StoreEditorScreen } from '../../src/screens/stores/StoreEditorScreen';
+import { StoresScreen } from '../../src/screens/stores/StoresScreen';
 import { CITY, createPage, STORE } from '../nearby/fixtures';
 import { createFakeLocation, createProblem, renderScreen } from '../support';
 
@@ -117,4 +118,15 @@ it('tells the owner when an invitation mail was not sent', async () => {
   fireEvent.changeText(screen.getByLabelText('Email address'), 'sami@example.com');
   await pressButton('Send invitation');
   expect(await screen.findByText(/Access is granted, but the email was not sent/)).toBeOnTheScreen();
+});
+
+describe('Store list', () => {
+  it('offers Buyer mode when the stores fail to load', async () => {
+    await renderScreen(StoresScreen, {
+      partner: { brand: { id: 'b1', name: 'Café Jasmin', category: 'cafe', logoUrl: null }, stores: [] },
+      routes: { 'GET /brands/{id}/stores': createProblem(400, 'internal_error') },
+    });
+    await screen.findByText(/went wrong/i);
+    expect(screen.getByRole('button', { name: /Switch to Buyer mode/i })).toBeOnTheScreen();
+  });
 });

@@ -20,7 +20,7 @@ export function BrandNameField() {
 }
 
 /** The `logoUrl` field of the enclosing FormProvider. */
-export function LogoField({ onUploadingChange }: { onUploadingChange: (isUploading: boolean) => void }) {
+export function LogoField() {
   const { t } = useTranslation('stores');
   const { field, fieldState } = useController<{ logoUrl: string | null }>({ name: 'logoUrl' });
   return (
@@ -30,7 +30,6 @@ export function LogoField({ onUploadingChange }: { onUploadingChange: (isUploadi
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}
-      onUploadingChange={onUploadingChange}
     />
   );
 }

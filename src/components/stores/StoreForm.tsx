@@ -94,7 +94,10 @@ export function StoreForm({ store, header }: { store?: StoreDetail; header: Reac
           <RemoveStoreDialog
             store={store}
             onClose={() => setIsRemoving(false)}
-            onRemoved={() => closeWithMessage(t('removal.done'))}
+            onRemoved={() => {
+              setIsRemoving(false);
+              closeWithMessage(t('removal.done'));
+            }}
           />
         )}
         {discardDialog}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import { MIN_TOUCH_SIZE } from '../../themes';
 import { formatWeekday, WEEKDAYS } from '../../utils/hours';
 import { AppText, Shape, Touchable } from '../ui';
@@ -10,6 +11,8 @@ export function WeekdayPicker({
   value: number[];
   onChange: (weekdays: number[]) => void;
 }) {
+  // Seven touch targets do not fit one line of a narrow phone.
+  const dayStyle = useIsNarrowWidth() ? styles.quarter : styles.fill;
   return (
     <View style={styles.row}>
       {WEEKDAYS.map((weekday) => {
@@ -20,6 +23,7 @@ export function WeekdayPicker({
             role="checkbox"
             aria-label={formatWeekday(weekday, 'long')}
             aria-checked={isSelected}
+            style={dayStyle}
             onPress={() =>
               onChange(WEEKDAYS.filter((day) => (day === weekday ? !isSelected : value.includes(day))))
             }
@@ -38,6 +42,8 @@ export function WeekdayPicker({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
+  fill: { flexGrow: 1 },
+  quarter: { minWidth: '25%' },
   day: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
@@ -10,13 +9,14 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { setFormErrors } from '../../services/api';
 import { useUpdateBrand } from '../../services/brands';
+import { useIsUploadingMedia } from '../../services/media';
 import { useBrand } from '../../services/partner';
 
 export function BrandEditorScreen({ navigation }: ScreenProps<'BrandEditor'>) {
   const { t } = useTranslation(['stores', 'common']);
   const { id, name, category, logoUrl } = useBrand();
   const form = useForm({ defaultValues: { name, category, logoUrl } });
-  const [isUploading, setIsUploading] = useState(false);
+  const isUploading = useIsUploadingMedia();
   const update = useUpdateBrand(id);
   const { discardDialog, allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
@@ -39,7 +39,7 @@ export function BrandEditorScreen({ navigation }: ScreenProps<'BrandEditor'>) {
       >
         <BrandNameField />
         <CategoryField />
-        <LogoField onUploadingChange={setIsUploading} />
+        <LogoField />
         {discardDialog}
       </Screen>
     </FormProvider>

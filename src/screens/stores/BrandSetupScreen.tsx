@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BrandNameField, LogoField } from '../../components/stores/BrandFields';
@@ -13,6 +13,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { setFormErrors } from '../../services/api';
 import { useCreateBrand } from '../../services/brands';
 import { useNearestCity } from '../../services/cities';
+import { useIsUploadingMedia } from '../../services/media';
 
 interface SetupValues extends LocationValues {
   name: string;
@@ -35,7 +36,7 @@ export function BrandSetupScreen() {
       country: null,
     },
   });
-  const [isUploading, setIsUploading] = useState(false);
+  const isUploading = useIsUploadingMedia();
   const creation = useCreateBrand();
   const nearestCity = useNearestCity(useWatch({ control: form.control, name: 'position' })).data;
   const { discardDialog, allowLeaving, confirmLeaving } = useDiscardGuard(form.formState.isDirty);
@@ -72,7 +73,7 @@ export function BrandSetupScreen() {
         <CategoryField />
         <SectionLabel title={t('setup.firstStore')} />
         <LocationFields />
-        <LogoField onUploadingChange={setIsUploading} />
+        <LogoField />
         {discardDialog}
       </Screen>
     </FormProvider>

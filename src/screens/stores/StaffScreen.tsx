@@ -3,11 +3,11 @@ import { StaffInvitationForm } from '../../components/stores/StaffInvitationForm
 import { StaffRow } from '../../components/stores/StaffRow';
 import {
   AppText,
-  EmptyState,
   InfoLine,
-  QueryBoundary,
+  ListRow,
   Screen,
   ScreenHeader,
+  SectionBoundary,
   SectionLabel,
   SkeletonRows,
 } from '../../components/ui';
@@ -26,15 +26,20 @@ export function StaffScreen({ route, navigation }: ScreenProps<'Staff'>) {
       <InfoLine icon="shield-account" text={t('intro')} />
       <StaffInvitationForm storeId={storeId} />
       <SectionLabel title={t('members')} />
-      <QueryBoundary query={staff} skeleton={<SkeletonRows count={2} height={60} />}>
+      <SectionBoundary query={staff} skeleton={<SkeletonRows count={2} height={60} />}>
         {(members) =>
           members.length === 0 ? (
-            <EmptyState icon="account-group" title={t('emptyTitle')} message={t('emptyMessage')} />
+            <ListRow
+              accent="secondary"
+              icon="account-group"
+              title={t('emptyTitle')}
+              subtitle={t('emptyMessage')}
+            />
           ) : (
             members.map((member) => <StaffRow key={member.id} storeId={storeId} member={member} />)
           )
         }
-      </QueryBoundary>
+      </SectionBoundary>
     </Screen>
   );
 }

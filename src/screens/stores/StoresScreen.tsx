@@ -19,6 +19,7 @@ import { useAppMode } from '../../context/AppModeContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useBrand, useOwnedStores } from '../../services/partner';
 import { useBrandStores } from '../../services/stores';
+import { joinDetails } from '../../utils/details';
 
 const MIN_SEARCHABLE_STORE_COUNT = 8;
 
@@ -43,8 +44,19 @@ export function StoresScreen() {
       )}
     </>
   );
+  const buyerModeButton = (
+    <Button
+      variant="ghost"
+      size="small"
+      icon="swap-horizontal"
+      label={t('common:switchToBuyer')}
+      onPress={() => setMode('buyer')}
+    />
+  );
   return (
     <Screen layout="list" header={header}>
+      {/* The way back to Buyer mode must not depend on the list. */}
+      {stores.isLoadingError && buyerModeButton}
       <QueryBoundary query={stores} skeleton={<SkeletonRows count={3} height={150} />}>
         {(items) => (
           <PagedList
@@ -57,16 +69,10 @@ export function StoresScreen() {
                 <ListRow
                   leading={<BrandLogo name={brand.name} logoUrl={brand.logoUrl} size={52} />}
                   title={brand.name}
-                  subtitle={`${t(`common:categories.${brand.category}`)} · ${t('brand.edit')}`}
+                  subtitle={joinDetails([t(`common:categories.${brand.category}`), t('brand.edit')])}
                   onPress={() => navigation.navigate('BrandEditor')}
                 />
-                <Button
-                  variant="ghost"
-                  size="small"
-                  icon="swap-horizontal"
-                  label={t('common:switchToBuyer')}
-                  onPress={() => setMode('buyer')}
-                />
+                {buyerModeButton}
               </>
             }
             empty={<AppText color="textMuted">{t('ui:noMatches')}</AppText>}
