@@ -38,7 +38,7 @@ export function IconButton({
       pressedScale={0.9}
       testID={testID}
     >
-      <Shape fill={colors.fill} edgeSize={7} style={styles.shape}>
+      <Shape fill={colors.fill} edgeSize={7} style={[styles.shape, disabled && styles.disabled]}>
         <Icon name={icon} color={disabled ? 'outline' : (color ?? colors.content)} />
       </Shape>
     </Touchable>
@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  disabled: { opacity: 0.5 },
 });
