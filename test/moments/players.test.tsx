@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { createOffer } from '../feed/fixtures';
 import { createProblem } from '../support';
 import { fakePlayer } from '../support/fakeVideo';
@@ -90,6 +91,14 @@ describe('players, operated as a screen reader does', () => {
     pressButton('Unlock');
     expect(await screen.findByText('2 tries left')).toBeOnTheScreen();
     expect(screen.getByLabelText('Secret code')).toHaveDisplayValue('FIG');
+  });
+
+  it('Social drops the banner above its hint while the keyboard is open', async () => {
+    await startMoment({ format: 'social', hint: 'It grows on a tree', linkUrl: null });
+    expect(screen.getByText('Hint', { includeHiddenElements: true })).toBeOnTheScreen();
+    const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+    expect(screen.queryByText('Hint', { includeHiddenElements: true })).toBeNull();
   });
 
   it('Market counts an item once, however often it is opened', async () => {

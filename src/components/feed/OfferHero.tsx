@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import { categoryStyles, formatStyles, spacing, type CategoryName, type FormatName } from '../../themes';
 import { getRewardSubject, type Reward } from '../../utils/rewards';
 import { RewardValue } from '../rewards/RewardValue';
@@ -18,6 +19,7 @@ export interface OfferHeroProps {
 export function OfferHero({ format, durationSec, reward, category, mediaUrl }: OfferHeroProps) {
   const { t } = useTranslation(['feed', 'ui']);
   const { width } = useWindowDimensions();
+  const subjectSize = useIsNarrowWidth() ? 20 : 22;
   const { color, icon } = formatStyles[format];
   return (
     <FormatBanner
@@ -33,7 +35,13 @@ export function OfferHero({ format, durationSec, reward, category, mediaUrl }: O
           label={t('formatAndDuration', { format: t(`ui:formats.${format}`), seconds: durationSec })}
         />
         <RewardValue reward={reward} color="textOnAccent" size={60} maxWidth={width * 0.56 - 66} />
-        <AppText variant="heading" size={23} color="textOnAccent" numberOfLines={2} style={styles.subject}>
+        <AppText
+          variant="heading"
+          size={subjectSize}
+          color="textOnAccent"
+          numberOfLines={2}
+          style={styles.subject}
+        >
           {getRewardSubject(reward)}
         </AppText>
       </View>
@@ -49,5 +57,5 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingVertical: spacing.md,
   },
-  subject: { marginEnd: 30 },
+  subject: { marginEnd: 34 },
 });

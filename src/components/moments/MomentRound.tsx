@@ -80,5 +80,5 @@ export function MomentRound({ offer: currentOffer, round, isPreview, onResult }:
 }
 
 const styles = StyleSheet.create({
-  badge: { alignSelf: 'center', marginStart: 24 },
+  badge: { alignSelf: 'center' },
 });

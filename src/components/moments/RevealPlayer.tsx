@@ -28,7 +28,7 @@ function HiddenFace({ outcome, reward, width }: { outcome: Outcome; reward: Rewa
       {isWon ? (
         <RewardValue
           reward={reward}
-          color={formatStyles.reveal.color}
+          color={formatStyles.fortune.color}
           size={width * 0.36}
           maxWidth={width * 0.9}
         />

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView, StyleSheet } from 'react-native';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { getErrorMessage, getFieldErrorMessage, isApiError } from '../../services/api';
 import { estimateTextWidth, spacing } from '../../themes';
 import { normalizeInput } from '../../utils/text';
@@ -17,6 +18,7 @@ export function SocialPlayer({ challenge: { hint, linkUrl }, round, controls }: 
   const { t } = useTranslation('moments');
   const { control, handleSubmit, setError } = useForm({ defaultValues: { code: '' } });
   const [attemptCount, setAttemptCount] = useState(round.remainingAttemptCount);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const refusal = isApiError(controls.error, 'wrong_code') ? controls.error : null;
   const reportedAttemptCount = refusal?.problem.remainingAttemptCount;
   if (typeof reportedAttemptCount === 'number' && reportedAttemptCount !== attemptCount)
@@ -29,7 +31,8 @@ export function SocialPlayer({ challenge: { hint, linkUrl }, round, controls }: 
   }, [refusal, setError]);
 
   const submitCode = handleSubmit(({ code }) => controls.finishRound({ code }));
-  const bannerContent = (
+  // The banner would push the hint out of the space that the keyboard leaves.
+  const bannerContent = isKeyboardVisible ? undefined : (
     <AppText
       variant="title"
       size={Math.min(64, 140 / estimateTextWidth(t('social.hint')))}

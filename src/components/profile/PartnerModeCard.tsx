@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppMode } from '../../context/AppModeContext';
 import { ThemeProvider } from '../../context/ThemeContext';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import { usePartner } from '../../services/partner';
 import { spacing } from '../../themes';
 import { AppText, Icon, Panel } from '../ui';
@@ -10,6 +11,7 @@ import { AppText, Icon, Panel } from '../ui';
 export function PartnerModeCard() {
   const { t } = useTranslation('profile');
   const { setMode } = useAppMode();
+  const isNarrow = useIsNarrowWidth();
   const partner = usePartner().data;
   const staffBrandName = partner?.stores[0]?.brandName;
 
@@ -27,16 +29,16 @@ export function PartnerModeCard() {
         onPress={() => setMode('partner')}
         style={styles.card}
       >
-        <Icon name="storefront" size={36} color="textOnAccent" />
+        <Icon name="storefront" size={isNarrow ? 28 : 36} color="textOnAccent" />
         <View style={styles.text}>
-          <AppText variant="heading" size={24} color="textOnAccent">
+          <AppText variant="heading" size={isNarrow ? 20 : 24} color="textOnAccent">
             {t('partner.switch')}
           </AppText>
           <AppText size={13} color="textOnAccent">
             {getDescription()}
           </AppText>
         </View>
-        <Icon name="chevron-right" color="textOnAccent" />
+        {!isNarrow && <Icon name="chevron-right" color="textOnAccent" />}
       </Panel>
     </ThemeProvider>
   );

@@ -13,7 +13,7 @@ import Animated, {
 import { formatStyles } from '../../themes';
 
 const COLORS = Object.values(formatStyles).map((style) => style.color);
-const PIECE_COUNT = 40;
+const PIECE_COUNT = 56;
 // The pieces fade out before they reach the text under the coupon.
 const FADE_HEIGHT_RATIOS = [0.35, 0.5];
 const FALL_TIMING = { duration: 4200, easing: Easing.linear };
@@ -22,7 +22,7 @@ function createPiece(index: number) {
   return {
     color: COLORS[index % COLORS.length],
     offsetPercent: (index * 100) / PIECE_COUNT,
-    startHeightRatio: -Math.random() * 0.7,
+    startHeightRatio: 0.1 - Math.random() * 0.8,
     fallHeightRatio: 1.25 + Math.random() * 0.5,
     turnCount: 2 + Math.random() * 4,
     length: 8 + Math.random() * 10,

@@ -19,9 +19,10 @@ export function ResultBanner({ title, isWon }: { title: string; isWon: boolean }
     transform: [{ rotate: `${-7 * sign}deg` }, { translateX: offset.get() * width * sign }],
   }));
   const bannerHeight = Math.min(136, height * 0.16);
-  const size = isWon
-    ? Math.min(bannerHeight * 0.7, (width - 72) / estimateTextWidth(title))
-    : bannerHeight * 0.3;
+  const size = Math.min(
+    bannerHeight * (isWon ? 0.7 : 0.36),
+    (width - (isWon ? 72 : 32)) / estimateTextWidth(title),
+  );
   const bannerColors = {
     backgroundColor: isWon ? colors.primary : colors.surfaceRaised,
     borderBottomColor: colors.secondary,

@@ -4,8 +4,10 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { resolveMediaUrl } from '../../../services/api';
-import { Banner, Spinner } from '../../ui';
+import { spacing } from '../../../themes';
+import { Banner, Icon, Spinner } from '../../ui';
 import { useHardShadow } from './useHardShadow';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.2;
@@ -38,6 +40,7 @@ export function MomentVideoProvider({ url, children }: { url: string; children: 
 export function VideoFrame({ video, children }: { video: MomentVideo; children?: ReactNode }) {
   const { t } = useTranslation(['moments', 'common']);
   const { colors } = useTheme();
+  const isCompact = useIsCompactHeight();
   const boxShadow = useHardShadow('secondary');
   return (
     <View style={[styles.frame, { backgroundColor: colors.surface, boxShadow }]}>
@@ -54,6 +57,11 @@ export function VideoFrame({ video, children }: { video: MomentVideo; children?:
       {video.status === 'loading' && <Spinner size="large" />}
       {video.status === 'error' && (
         <View style={styles.error}>
+          {!isCompact && (
+            <View style={styles.errorIcon}>
+              <Icon name="video-off" size={96} color="outline" />
+            </View>
+          )}
           <Banner
             color="error"
             message={t('watch.failed')}
@@ -70,4 +78,5 @@ const styles = StyleSheet.create({
   frame: { flex: 1, minHeight: 110, alignItems: 'center', justifyContent: 'center' },
   video: { position: 'absolute', width: '100%', height: '100%' },
   error: { width: '92%' },
+  errorIcon: { alignItems: 'center', marginBottom: spacing.lg },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { formatStyles, spacing, type FormatName } from '../../../themes';
 import { FormatBanner } from '../../feed/FormatBanner';
-import { AppText, EnterView, Panel, Shape } from '../../ui';
+import { AppText, EnterView, Icon, Shape } from '../../ui';
 
 const MAX_SHORT_TEXT_LENGTH = 60;
 
@@ -17,9 +17,9 @@ interface PromptCardProps {
 
 /** A question or a hint. It grows into the free space, which moves the controls within reach of the thumb. */
 export function PromptCard({ format, text, bannerContent, children }: PromptCardProps) {
-  const { color, shade, icon } = formatStyles[format];
+  const { color, icon } = formatStyles[format];
   const hasBanner = !useIsCompactHeight() && bannerContent !== undefined;
-  const largeSize = text.length <= MAX_SHORT_TEXT_LENGTH ? 24 : 20;
+  const largeSize = text.length <= MAX_SHORT_TEXT_LENGTH ? 26 : 20;
   const content = (
     <>
       <AppText role="heading" variant="bodyBold" size={hasBanner ? largeSize : 17} color="textOnAccent">
@@ -31,7 +31,7 @@ export function PromptCard({ format, text, bannerContent, children }: PromptCard
   return (
     <EnterView style={styles.card}>
       {hasBanner ? (
-        <Shape kind="cut" fill="paper" shadow={shade} shadowOffset={6} style={styles.grow}>
+        <Shape kind="cut" fill="paper" shadow="secondary" shadowOffset={6} style={styles.grow}>
           <FormatBanner format={format} icon={icon} style={styles.banner}>
             <View aria-hidden style={styles.bannerContent}>
               {bannerContent}
@@ -40,9 +40,12 @@ export function PromptCard({ format, text, bannerContent, children }: PromptCard
           <View style={styles.text}>{content}</View>
         </Shape>
       ) : (
-        <Panel fill="paper" accent={color} shadow={shade} style={[styles.grow, styles.plain]}>
-          {content}
-        </Panel>
+        <Shape kind="cut" fill="paper" shadow="secondary" shadowOffset={6} style={[styles.grow, styles.row]}>
+          <Shape kind="wedge" fill={color} edgeSize={14} style={styles.emblem}>
+            <Icon name={icon} size={32} color="textOnAccent" />
+          </Shape>
+          <View style={styles.rowText}>{content}</View>
+        </Shape>
       )}
     </EnterView>
   );
@@ -55,5 +58,13 @@ const styles = StyleSheet.create({
   banner: { flexGrow: 2, minHeight: 112, justifyContent: 'center' },
   bannerContent: { width: '52%', alignItems: 'flex-start', paddingStart: spacing.screen },
   text: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.screen },
-  plain: { justifyContent: 'center', gap: spacing.sm, paddingVertical: 10 },
+  row: { flexDirection: 'row' },
+  emblem: { width: 62, alignItems: 'center', justifyContent: 'center', paddingEnd: spacing.sm },
+  rowText: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
 });

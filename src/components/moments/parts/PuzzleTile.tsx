@@ -82,7 +82,7 @@ export function PuzzleTile({
     { translateY: -Math.floor(tile / GRID_SIZE) * size },
   ];
   const frameStyle = isSelected
-    ? { borderColor: colors.paper, borderWidth: 4 }
+    ? { borderColor: formatStyles.fortune.color, borderWidth: 5 }
     : { borderColor: colors.background };
   const isInOwnSlot = tile === slotIndex;
 
