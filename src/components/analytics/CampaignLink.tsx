@@ -12,7 +12,10 @@ export function CampaignLink({ campaign, onPress }: { campaign: Campaign; onPres
   return (
     <ListRow
       title={campaign.title || t('untitled')}
-      subtitle={joinDetails([t(`statuses.${campaign.status}`), getStatusCaption(campaign)])}
+      subtitle={joinDetails([
+        campaign.status !== 'ended' && t(`statuses.${campaign.status}`),
+        getStatusCaption(campaign),
+      ])}
       icon={icon}
       color={color}
       accent={STATUS_COLORS[campaign.status]}

@@ -46,7 +46,7 @@ export function InvoiceSummary({ invoice }: { invoice: Invoice }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingBottom: spacing.screen },
+  panel: { paddingBottom: spacing.screen, marginBottom: spacing.xs },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
 });

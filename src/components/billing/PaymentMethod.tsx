@@ -17,7 +17,7 @@ function SavedCard({ card, onReplace }: { card: NonNullable<Billing['card']>; on
       icon="credit-card"
       accent={isExpired ? 'error' : 'secondary'}
       title={isolateLeftToRight(`${card.network} •••• ${card.lastDigits}`)}
-      subtitle={joinDetails([expiryText, onReplace && t('card.replace')])}
+      subtitle={joinDetails([expiryText, onReplace && t('card.replace')], '\n')}
       onPress={onReplace}
     />
   );

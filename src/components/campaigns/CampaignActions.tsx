@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { RootNavigation } from '../../navigation/types';
 import { getErrorMessage, isApiError } from '../../services/api';
 import { useCampaignAction, validateDraft, type Campaign } from '../../services/campaigns';
@@ -19,6 +20,7 @@ interface ActionTileProps {
 }
 
 function ActionTile({ icon, label, isLoading = false, onPress }: ActionTileProps) {
+  const labelSize = useIsNarrowWidth() ? 13 : 14;
   return (
     <Touchable
       aria-label={label}
@@ -29,7 +31,7 @@ function ActionTile({ icon, label, isLoading = false, onPress }: ActionTileProps
     >
       <Shape fill="surfaceRaised" edgeSize={8} style={styles.tile}>
         {isLoading ? <Spinner /> : <Icon name={icon} size={24} color="primary" />}
-        <AppText variant="label" size={14} align="center">
+        <AppText variant="label" size={labelSize} align="center">
           {label}
         </AppText>
       </Shape>

@@ -54,7 +54,7 @@ export function CampaignRow({ campaign, onPress }: { campaign: Campaign; onPress
 const styles = StyleSheet.create({
   panel: { paddingVertical: spacing.md, gap: 6 },
   row: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  text: { flex: 1, alignItems: 'flex-start', justifyContent: 'space-between', gap: 2 },
   stock: { alignItems: 'flex-end', justifyContent: 'center' },
   fraction: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   caption: { marginTop: -spacing.xs },

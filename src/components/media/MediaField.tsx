@@ -17,7 +17,7 @@ interface MediaFieldProps {
   value: string | null;
   onChange: (url: string | null) => void;
   kind?: MediaKind;
-  /** Shows a small square preview, for a logo or an item photo. */
+  /** Shows a small square preview, for a logo, an item photo or a puzzle. */
   isSquare?: boolean;
   hint?: string;
   error?: string;

@@ -2,9 +2,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { CardFields } from '../../components/billing/CardFields';
+import { CardPreview } from '../../components/billing/CardPreview';
 import { Banner, Button, InfoLine, Screen, ScreenHeader } from '../../components/ui';
 import { useDevice } from '../../context/DeviceContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../navigation/types';
 import { setFormErrors } from '../../services/api';
 import { useSaveCard } from '../../services/billing';
@@ -13,6 +15,7 @@ import { parseCardDetails, type CardFormValues } from '../../utils/cards';
 export function PaymentCardScreen({ navigation }: ScreenProps<'PaymentCard'>) {
   const { t } = useTranslation('billing');
   const { cardTokenizer } = useDevice();
+  const isCompact = useIsCompactHeight();
   const saveCard = useSaveCard();
   const form = useForm<CardFormValues>({
     mode: 'onTouched',
@@ -51,6 +54,7 @@ export function PaymentCardScreen({ navigation }: ScreenProps<'PaymentCard'>) {
         </>
       }
     >
+      {!isCompact && <CardPreview control={form.control} />}
       <CardFields form={form} />
       <InfoLine icon="receipt-text" text={t('card.chargeNote')} />
       <InfoLine icon="shield-check" text={t('card.privacyNote')} />

@@ -7,7 +7,7 @@ export function PuzzleEditor() {
   return (
     <>
       <FormatNote format="puzzle" />
-      <PictureField hint={t('puzzle.pictureHint')} />
+      <PictureField isSquare hint={t('puzzle.pictureHint')} />
     </>
   );
 }

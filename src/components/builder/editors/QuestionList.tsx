@@ -32,6 +32,8 @@ export function QuestionList({ name, maxCount = 10, createQuestion, renderFields
                 control={control}
                 name={`${name}.${index}.text`}
                 label={t('questions.label', { number })}
+                multiline
+                submitBehavior="blurAndSubmit"
                 maxLength={160}
                 trailing={
                   fields.length > 1 && (

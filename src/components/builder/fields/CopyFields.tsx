@@ -5,13 +5,14 @@ import { isolateDirection } from '../../../utils/text';
 import { MediaField } from '../../media/MediaField';
 import { FormTextField } from '../../ui';
 
-export function PictureField({ hint }: { hint?: string }) {
+export function PictureField({ hint, isSquare }: { hint?: string; isSquare?: boolean }) {
   const { t } = useTranslation('builder');
   const { field, fieldState } = useController<CopyValues, 'mediaUrl'>({ name: 'mediaUrl' });
   return (
     <MediaField
       label={t('copy.picture')}
       hint={hint}
+      isSquare={isSquare}
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

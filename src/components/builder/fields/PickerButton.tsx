@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { IconName } from '../../../themes';
+import { spacing, type IconName } from '../../../themes';
 import { AppText, Icon, Touchable, useInputFrameStyle } from '../../ui';
 
 interface PickerButtonProps {
@@ -24,4 +24,4 @@ export function PickerButton({ label, text, icon, hasError, onPress }: PickerBut
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({ text: { flex: 1, paddingVertical: spacing.sm } });
