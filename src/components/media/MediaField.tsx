@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
@@ -21,8 +20,6 @@ interface MediaFieldProps {
   isSquare?: boolean;
   hint?: string;
   error?: string;
-  /** Lets a form hold back its submission until the upload has finished. */
-  onUploadingChange?: (isUploading: boolean) => void;
   /** Called with the length of the video once its preview has loaded. */
   onDurationLoad?: (durationSec: number) => void;
 }
@@ -35,7 +32,6 @@ export function MediaField({
   isSquare = false,
   hint,
   error,
-  onUploadingChange,
   onDurationLoad,
 }: MediaFieldProps) {
   const { t } = useTranslation(['builder', 'common']);
@@ -51,12 +47,6 @@ export function MediaField({
     },
   });
 
-  const isUploading = upload.isPending;
-  useEffect(() => {
-    onUploadingChange?.(isUploading);
-    return () => onUploadingChange?.(false);
-  }, [isUploading, onUploadingChange]);
-
   const isCameraDenied = picker.error && 'code' in picker.error && picker.error.code === 'camera_denied';
   const progressText = t('media.uploading', { percent: formatPercent(Math.round(progress * 100)) });
   const limitText = t(`media.limit.${kind}`, { limit: MAX_MEDIA_MEGABYTES[kind] });
@@ -65,7 +55,7 @@ export function MediaField({
     <Field label={label} hint={hint ?? limitText} error={error}>
       <View role="group" aria-label={label} style={value && !isSquare ? styles.column : styles.row}>
         <MediaPreview kind={kind} url={value} isSquare={isSquare} onDurationLoad={onDurationLoad} />
-        {isUploading ? (
+        {upload.isPending ? (
           <View style={styles.controls}>
             <View style={styles.progress}>
               <AppText variant="label">{progressText}</AppText>
