@@ -13,7 +13,9 @@ export function BalancePanel({ balance }: { balance: Billing['balances'][number]
       <View accessible style={styles.count}>
         <Numeral value={balance.billableRedemptionCount} size={76} color="primary" />
         <View style={styles.column}>
-          <AppText variant="heading">{t('balance.redemptions')}</AppText>
+          <AppText variant="heading">
+            {t('balance.redemptions', { count: balance.billableRedemptionCount })}
+          </AppText>
           <AppText variant="label" size={14} color="textMuted">
             {t('balance.fee', { fee: formatMoney(balance.fee) })}
           </AppText>
