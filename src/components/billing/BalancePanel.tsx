@@ -11,7 +11,11 @@ export function BalancePanel({ balance }: { balance: Billing['balances'][number]
   return (
     <Panel shadow="secondary" style={styles.panel}>
       <View accessible style={styles.count}>
-        <Numeral value={balance.billableRedemptionCount} size={76} color="primary" />
+        <Numeral
+          value={balance.billableRedemptionCount}
+          size={balance.billableRedemptionCount >= 1000 ? 48 : 76}
+          color="primary"
+        />
         <View style={styles.column}>
           <AppText variant="heading">
             {t('balance.redemptions', { count: balance.billableRedemptionCount })}

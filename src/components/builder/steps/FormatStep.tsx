@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBuilderForm } from '../../../hooks/builder/useBuilderForm';
 import type { DraftGeneration } from '../../../hooks/builder/useDraftGeneration';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { useIsNarrowWidth } from '../../../hooks/useIsNarrowWidth';
 import { formatStyles, spacing, type FormatName } from '../../../themes';
 import { FORMAT_DEFAULTS, FORMATS } from '../../../utils/campaigns/formats';
@@ -19,6 +20,7 @@ function FormatTile({ format, isSelected, ...touchableProps }: FormatTileProps) 
   const { t } = useTranslation('ui');
   const { color, icon } = formatStyles[format];
   const label = t(`formats.${format}`);
+  const minHeight = useIsCompactHeight() ? 70 : 82;
   const labelSize = useIsNarrowWidth() ? 16 : 20;
   return (
     <Touchable
@@ -28,7 +30,7 @@ function FormatTile({ format, isSelected, ...touchableProps }: FormatTileProps) 
       style={styles.cell}
       {...touchableProps}
     >
-      <Shape fill={isSelected ? color : 'surface'} edgeSize={9} style={styles.tile}>
+      <Shape fill={isSelected ? color : 'surface'} edgeSize={9} style={[styles.tile, { minHeight }]}>
         <Icon name={icon} size={32} color={isSelected ? 'textOnAccent' : color} />
         <AppText variant="heading" size={labelSize} color={isSelected ? 'textOnAccent' : 'text'} shrinksToFit>
           {label}
@@ -87,7 +89,6 @@ const styles = StyleSheet.create({
   cell: { width: '33.33%' },
   tile: {
     flexGrow: 1,
-    minHeight: 82,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
