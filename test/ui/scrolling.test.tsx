@@ -3,15 +3,15 @@ import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { AppText, Screen, TabBar } from '../../src/components/ui';
-import { getCenteringOffset } from '../../src/components/ui/ChipScroller';
+import { getRevealingOffset } from '../../src/components/ui/ChipScroller';
 import { renderInProviders } from '../support';
 
 it.each([
-  ['first', 20, 0],
-  ['middle', 260, 140],
-  ['last', 500, 280],
-])('scrolls the %s chip of a 600 px line into a 320 px viewport', (_position, x, expectedOffset) => {
-  expect(getCenteringOffset({ x, width: 80 }, 320, 280)).toBe(expectedOffset);
+  ['a chip cut off at the left', 80, 60],
+  ['a visible chip', 300, 100],
+  ['a chip cut off at the right', 400, 180],
+])('scrolls no further than needed to show %s', (_description, x, expectedOffset) => {
+  expect(getRevealingOffset({ x, width: 80 }, 320, 100)).toBe(expectedOffset);
 });
 
 it('scrolls a screen to the top when its active tab is pressed', async () => {

@@ -4,13 +4,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useDirection } from '../../hooks/useDirection';
 import { spacing } from '../../themes';
 
-/** Returns the offset from the content's left edge that centres the chip as far as the content allows. */
-export function getCenteringOffset(
+/** Returns the offset nearest to `offset` at which the chip and a screen margin on each side are in view. */
+export function getRevealingOffset(
   chip: { x: number; width: number },
   viewportWidth: number,
-  maxOffset: number,
+  offset: number,
 ): number {
-  return Math.max(0, Math.min(maxOffset, chip.x + (chip.width - viewportWidth) / 2));
+  const minOffset = chip.x + chip.width + spacing.screen - viewportWidth;
+  return Math.min(Math.max(offset, minOffset), chip.x - spacing.screen);
 }
 
 interface ChipScrollerProps {
@@ -26,17 +27,20 @@ export function ChipScroller({ selectedChipRef, selectedValue, children }: ChipS
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const isAnimated = !useReducedMotion();
+  const isRightToLeft = useDirection() === 'rtl';
+  const maxOffset = contentWidth - viewportWidth;
   // A phone always counts offsets from the left edge; a right-to-left browser counts down from the right edge.
-  const countsFromRight = useDirection() === 'rtl' && Platform.OS === 'web';
+  const origin = isRightToLeft && Platform.OS === 'web' ? maxOffset : 0;
+  const scrolledOffset = useRef<number>(undefined);
 
   useEffect(() => {
-    const maxOffset = contentWidth - viewportWidth;
     if (!contentRef.current || viewportWidth === 0 || maxOffset <= 0) return;
     selectedChipRef.current?.measureLayout(contentRef.current, (x, _y, width) => {
-      const offset = getCenteringOffset({ x, width }, viewportWidth, maxOffset);
-      scrollRef.current?.scrollTo({ x: countsFromRight ? offset - maxOffset : offset, animated: isAnimated });
+      const offset = scrolledOffset.current ?? (isRightToLeft ? maxOffset : 0);
+      const nextOffset = getRevealingOffset({ x, width }, viewportWidth, offset);
+      scrollRef.current?.scrollTo({ x: nextOffset - origin, animated: isAnimated });
     });
-  }, [selectedChipRef, selectedValue, viewportWidth, contentWidth, countsFromRight, isAnimated]);
+  }, [selectedChipRef, selectedValue, viewportWidth, maxOffset, origin, isRightToLeft, isAnimated]);
 
   return (
     <ScrollView
@@ -45,6 +49,10 @@ export function ChipScroller({ selectedChipRef, selectedValue, children }: ChipS
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+      onScroll={(event) => {
+        scrolledOffset.current = origin + event.nativeEvent.contentOffset.x;
+      }}
+      scrollEventThrottle={16}
       onContentSizeChange={setContentWidth}
       style={styles.scroller}
     >
