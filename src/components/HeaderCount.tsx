@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsNarrowWidth } from '../hooks/useIsNarrowWidth';
+import { spacing } from '../themes';
 import { AppText, Numeral } from './ui';
 
 /** The number at the end of a tab's header, such as "04 ready to use". */
@@ -16,5 +17,6 @@ export function HeaderCount({ value, label }: { value: number; label: string }) 
 }
 
 const styles = StyleSheet.create({
-  count: { alignItems: 'flex-end', maxWidth: 104 },
+  // The negative margin keeps the header at its height when a taller Arabic label appears.
+  count: { alignItems: 'flex-end', maxWidth: 104, marginVertical: -spacing.xs },
 });

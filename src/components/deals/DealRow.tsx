@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   price: { alignItems: 'flex-end' },
-  coupon: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  coupon: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   struck: { textDecorationLine: 'line-through' },
   shrinking: { flexShrink: 1 },
   bar: { marginTop: spacing.xs, marginEnd: spacing.sm },

@@ -14,6 +14,7 @@ import {
 import { CouponTerms } from '../../components/wallet/CouponTerms';
 import { CouponTicket } from '../../components/wallet/CouponTicket';
 import { useAppMode } from '../../context/AppModeContext';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMaximumBrightness } from '../../hooks/useMaximumBrightness';
 import { useNow } from '../../hooks/useNow';
@@ -41,6 +42,7 @@ export function CouponScreen({ route, navigation }: ScreenProps<'Coupon'>) {
   const { t } = useTranslation(['wallet', 'common']);
   const { couponId } = route.params;
   const { mode } = useAppMode();
+  const isCompact = useIsCompactHeight();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const query = useCoupon(couponId, { isPolling: isFocused && isOnline });
@@ -59,6 +61,7 @@ export function CouponScreen({ route, navigation }: ScreenProps<'Coupon'>) {
   const transferButton = isActive && !coupon?.isGift && (
     <Button
       variant="secondary"
+      size={isCompact ? 'small' : undefined}
       icon="gift-outline"
       label={t('transfer.title')}
       onPress={() => navigation.navigate('CouponTransfer', { couponId })}
@@ -74,10 +77,18 @@ export function CouponScreen({ route, navigation }: ScreenProps<'Coupon'>) {
     />
   );
 
+  // On a short phone a footer would cover the terms, so Transfer replaces the badge in the header.
+  const isTransferInHeader = isCompact && Boolean(transferButton);
+
   return (
     <Screen
-      header={<ScreenHeader onBack={navigation.goBack} trailing={offlineBadge} />}
-      footer={transferButton || findOffersButton}
+      header={
+        <ScreenHeader
+          onBack={navigation.goBack}
+          trailing={isTransferInHeader ? transferButton : offlineBadge}
+        />
+      }
+      footer={!isTransferInHeader && (transferButton || findOffersButton)}
     >
       {isMissing && (
         <EmptyState
