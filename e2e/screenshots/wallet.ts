@@ -26,7 +26,13 @@ function stubEmptyGroup({ page }: SceneContext, status: string) {
 
 async function openCoupon(context: SceneContext, status = 'active', isGift = false) {
   const { items } = await context.user?.get(`/wallet?status=${status}`);
-  await context.start(`/coupons/${items.find((coupon) => coupon.isGift === isGift).id}`);
+  const { id } = items.find((coupon) => coupon.isGift === isGift);
+  await context.start(`/coupons/${id}`);
+  const statusKey = status === 'active' ? 'coupon.showAtCounter' : `status.${status}`;
+  await context.page
+    .getByText(context.t(`wallet:${statusKey}`), { exact: true })
+    .last()
+    .waitFor();
 }
 
 async function submitRecipient(context: SceneContext, recipient: string) {
@@ -145,7 +151,6 @@ export const scenes: Scene[] = [
     name: 'coupon-offline',
     async run(context) {
       await openCoupon(context);
-      await context.page.getByText(context.t('wallet:coupon.showAtCounter')).waitFor();
       await context.goOffline();
     },
   },

@@ -23,7 +23,7 @@ export function IdlePanel({ storeId, isTitleHidden, onUndo }: IdlePanelProps) {
   const latestRedemption = useTodayRedemptions(storeId).data?.[0];
   return (
     <>
-      {!isTitleHidden && (
+      {isOnline && !isTitleHidden && (
         <AppText role="heading" variant="title" size={24}>
           {t('ready')}
         </AppText>

@@ -28,11 +28,7 @@ export function PlanCard({ title, icon, plan, isSelected, onSelect }: PlanCardPr
       pressedScale={0.98}
       style={styles.fill}
     >
-      <Panel
-        fill={isSelected ? 'surfaceRaised' : 'surface'}
-        shadow={isSelected ? 'primary' : undefined}
-        style={styles.panel}
-      >
+      <Panel shadow={isSelected ? 'primary' : undefined} style={styles.panel}>
         <View style={styles.icons}>
           <Icon name={icon} size={26} color={isSelected ? 'primary' : 'textMuted'} />
           <Icon

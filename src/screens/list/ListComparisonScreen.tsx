@@ -39,7 +39,7 @@ function PlanDifference({ singleStore, perItem }: Record<PlanKind, PurchasePlan>
   const amountMinor = singleStore.total.amountMinor - perItem.total.amountMinor;
   const amount = formatMoney({ ...perItem.total, amountMinor });
   const text = amountMinor > 0 ? t('comparison.splitSaves', { amount }) : t('comparison.oneStoreIsEnough');
-  return <InfoLine icon="piggy-bank" color="success" text={text} />;
+  return <InfoLine icon="cash-check" color="success" text={text} />;
 }
 
 function MissingItems({ plan, kind }: { plan: PurchasePlan; kind: PlanKind }) {

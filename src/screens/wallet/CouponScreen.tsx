@@ -58,10 +58,10 @@ export function CouponScreen({ route, navigation }: ScreenProps<'Coupon'>) {
       <Badge icon="check" color="success" label={t('coupon.worksOffline')} />
     </View>
   );
+  const buttonProps = { variant: 'secondary', size: isCompact ? 'small' : undefined } as const;
   const transferButton = isActive && !coupon?.isGift && (
     <Button
-      variant="secondary"
-      size={isCompact ? 'small' : undefined}
+      {...buttonProps}
       icon="gift-outline"
       label={t('transfer.title')}
       onPress={() => navigation.navigate('CouponTransfer', { couponId })}
@@ -70,25 +70,19 @@ export function CouponScreen({ route, navigation }: ScreenProps<'Coupon'>) {
   // A reminder opens this screen in Partner mode too, which has no feed.
   const findOffersButton = coupon && !isActive && mode === 'buyer' && (
     <Button
-      variant="secondary"
+      {...buttonProps}
       icon="lightning-bolt"
       label={t('empty.findOffers')}
       onPress={() => navigation.popTo('BuyerTabs', { screen: 'Feed' })}
     />
   );
+  const button = transferButton || findOffersButton;
 
-  // On a short phone a footer would cover the terms, so Transfer replaces the badge in the header.
-  const isTransferInHeader = isCompact && Boolean(transferButton);
-
+  // On a short phone a footer would cover the terms, so the button replaces the badge in the header.
   return (
     <Screen
-      header={
-        <ScreenHeader
-          onBack={navigation.goBack}
-          trailing={isTransferInHeader ? transferButton : offlineBadge}
-        />
-      }
-      footer={!isTransferInHeader && (transferButton || findOffersButton)}
+      header={<ScreenHeader onBack={navigation.goBack} trailing={(isCompact && button) || offlineBadge} />}
+      footer={!isCompact && button}
     >
       {isMissing && (
         <EmptyState
