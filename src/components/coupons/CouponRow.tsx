@@ -62,7 +62,12 @@ export function CouponRow({
         ))}
       </View>
       <View style={[styles.value, { width: valueWidth + 6 }]}>
-        <RewardValue reward={reward} color={color} size={42} maxWidth={valueWidth} />
+        <RewardValue
+          reward={reward}
+          color={isInactive ? 'textMuted' : color}
+          size={42}
+          maxWidth={valueWidth}
+        />
       </View>
     </Panel>
   );

@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Coupon } from '../../services/wallet';
 import { formatHandle, getCouponStatus } from '../../utils/coupons';
-import { formatDate, formatRecentTime, formatRelativeTime } from '../../utils/dates';
+import { formatDate, formatRelativeTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/details';
 import { CouponRow } from '../coupons/CouponRow';
 import { PagedList } from '../ui';
@@ -20,7 +20,7 @@ function WalletRow({ coupon, now }: { coupon: Coupon; now: number }) {
   function getCaption(): string {
     if (status === 'active') return t('row.until', { date: formatDate(expiresAt) });
     if (status === 'expired') return t('row.expired', { date: formatDate(expiresAt) });
-    if (redeemedAt) return t('row.redeemed', { time: formatRecentTime(redeemedAt) });
+    if (redeemedAt) return t('row.redeemed', { date: formatDate(redeemedAt) });
     return recipientHandle
       ? t('sentTo', { recipient: formatHandle(recipientHandle) })
       : t(`status.${status}`);
