@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 export type FontRole = 'title' | 'heading' | 'label' | 'body' | 'bodyBold' | 'numeral';
-type Script = 'latin' | 'cyrillic' | 'arabic' | 'han';
+type Script = 'latin' | 'cyrillic' | 'arabic' | 'han' | 'mixed';
 
 interface Typeface {
   /** Absent for the system font. */
@@ -43,8 +43,16 @@ const cyrillicDisplay: Typeface = {
 };
 const arabicDisplay: Typeface = { family: 'Cairo_800ExtraBold', lineHeightRatio: 1.7, sizeRatio: 0.8 };
 const arabicText: Typeface = { family: 'Cairo_500Medium', lineHeightRatio: 1.7 };
-const hanDisplay: Typeface = { weight: '700', lineHeightRatio: 1.4, sizeRatio: 0.82 };
-const hanText: Typeface = { lineHeightRatio: 1.45 };
+const systemDisplay: Typeface = { weight: '700', lineHeightRatio: 1.4, sizeRatio: 0.82 };
+const systemText: Typeface = { lineHeightRatio: 1.45 };
+const systemTypefaces: Record<FontRole, Typeface> = {
+  title: systemDisplay,
+  heading: systemDisplay,
+  label: systemText,
+  body: systemText,
+  bodyBold: { ...systemDisplay, sizeRatio: 1 },
+  numeral: { ...systemDisplay, sizeRatio: 0.72 },
+};
 
 const typefaces: Record<Script, Record<FontRole, Typeface>> = {
   latin: latinTypefaces,
@@ -69,14 +77,8 @@ const typefaces: Record<Script, Record<FontRole, Typeface>> = {
     bodyBold: { ...arabicDisplay, sizeRatio: 1 },
     numeral: { ...arabicDisplay, sizeRatio: 0.74 },
   },
-  han: {
-    title: hanDisplay,
-    heading: hanDisplay,
-    label: hanText,
-    body: hanText,
-    bodyBold: { ...hanDisplay, sizeRatio: 1 },
-    numeral: { ...hanDisplay, sizeRatio: 0.72 },
-  },
+  han: systemTypefaces,
+  mixed: systemTypefaces,
 };
 
 const defaultFontSizes: Record<FontRole, number> = {
@@ -88,12 +90,13 @@ const defaultFontSizes: Record<FontRole, number> = {
   numeral: 40,
 };
 
-/** The fonts of the non-Latin scripts also hold Latin glyphs, so one non-Latin letter decides. */
+/** The fonts of the non-Latin scripts also hold Latin glyphs. Only the system font holds Arabic and Cyrillic. */
 function detectScript(text: string): Script {
-  if (/[\u0600-\u06ff\u0750-\u077f\ufb50-\ufdff\ufe70-\ufefc]/.test(text)) return 'arabic';
   if (/[\u3000-\u303f\u3400-\u9fff]/.test(text)) return 'han';
-  if (/[\u0400-\u04ff]/.test(text)) return 'cyrillic';
-  return 'latin';
+  const hasCyrillic = /[\u0400-\u04ff]/.test(text);
+  if (/[\u0600-\u06ff\u0750-\u077f\ufb50-\ufdff\ufe70-\ufefc]/.test(text))
+    return hasCyrillic ? 'mixed' : 'arabic';
+  return hasCyrillic ? 'cyrillic' : 'latin';
 }
 
 /** Returns the font properties that display `text` in `role` at the nominal (Latin) `size`. */
@@ -137,7 +140,13 @@ export function getLineOverflow({
   return heightRatio ? (fontSize * heightRatio - lineHeight) / 2 : 0;
 }
 
-const DISPLAY_GLYPH_WIDTHS: Record<Script, number> = { latin: 0.5, cyrillic: 0.55, arabic: 0.5, han: 0.84 };
+const DISPLAY_GLYPH_WIDTHS: Record<Script, number> = {
+  latin: 0.5,
+  cyrillic: 0.55,
+  arabic: 0.5,
+  han: 0.84,
+  mixed: 0.6,
+};
 /** These letters are half as wide again as the others. */
 const WIDE_GLYPH_PATTERN = /[mwжмшщыю]/gi;
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import {
   AppText,
   Banner,
@@ -25,6 +25,14 @@ describe('AppText', () => {
     await renderInProviders(<AppText variant="heading">{text}</AppText>);
     expect(screen.getByText(text)).toHaveStyle({ fontFamily });
   });
+
+  it.each(['Подарок от ليلى', 'ليلى 送你一张优惠券'])(
+    'sets "%s" in the system font, which holds both scripts',
+    async (text) => {
+      await renderInProviders(<AppText>{text}</AppText>);
+      expect(StyleSheet.flatten(screen.getByText(text).props.style).fontFamily).toBeUndefined();
+    },
+  );
 
   it('balances the lines of centred text', async () => {
     await renderInProviders(<AppText align="center">Try again.</AppText>);
