@@ -78,7 +78,18 @@ const REVIEW = { status: 'succeeded', items: ITEMS };
 
 export const scenes: Scene[] = [
   ...['photos', 'pdf', 'url'].map(createSourceScene),
-  { name: 'offline', account: 'owner', run: (context) => choosePhoto(context).then(context.goOffline) },
+  {
+    name: 'offline',
+    account: 'owner',
+    async run(context) {
+      await choosePhoto(context);
+      // The browser's offline mode also blocks a blob URL that is still loading.
+      await context.page
+        .getByAltText(context.t('menuImport:photos.name', { number: 1 }))
+        .evaluate((image: HTMLImageElement) => image.decode());
+      await context.goOffline();
+    },
+  },
   createImportScene('progress', { status: 'running' }, waitForText('progress.running')),
   createImportScene(
     'failed',

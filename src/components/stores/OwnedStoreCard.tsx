@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import type { OwnedStore } from '../../services/stores';
 import { categoryStyles, spacing } from '../../themes';
 import { formatNumber } from '../../utils/numbers';
@@ -10,6 +11,7 @@ import { AppText, Badge, Button, IconButton, Panel } from '../ui';
 export function OwnedStoreCard({ store }: { store: OwnedStore }) {
   const { t } = useTranslation(['stores', 'nearby']);
   const navigation = useNavigation();
+  const showsIcons = !useIsNarrowWidth();
   const { id: storeId, name } = store;
   return (
     <Panel accent={categoryStyles[store.category].color} style={styles.card}>
@@ -48,7 +50,7 @@ export function OwnedStoreCard({ store }: { store: OwnedStore }) {
         <Button
           variant="secondary"
           size="small"
-          icon="account-group"
+          icon={showsIcons ? 'account-group' : undefined}
           label={t('list.staff', { value: formatNumber(store.staffCount) })}
           onPress={() => navigation.navigate('Staff', { storeId, storeName: name })}
           style={styles.action}
@@ -56,7 +58,7 @@ export function OwnedStoreCard({ store }: { store: OwnedStore }) {
         <Button
           variant="secondary"
           size="small"
-          icon="qrcode"
+          icon={showsIcons ? 'qrcode' : undefined}
           label={t('list.qrSheet')}
           onPress={() => navigation.navigate('QrSheet', { storeId })}
           style={styles.action}
