@@ -34,7 +34,7 @@ export function InvoiceNowButton({
       />
       <FieldError message={issueInvoices.error ? getErrorMessage(issueInvoices.error) : undefined} />
       <AppText size={13} color="textMuted">
-        {`${t(billing.canInvoiceNow ? 'invoiceNow.hint' : 'invoiceNow.nothing')} ${t('invoiceNow.delay')}`}
+        {`${t(billing.canInvoiceNow ? 'invoiceNow.hint' : 'invoiceNow.nothing')}\n${t('invoiceNow.delay')}`}
       </AppText>
     </>
   );
