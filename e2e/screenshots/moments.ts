@@ -38,7 +38,8 @@ const FINISH_PATH = /\/finish$/;
 
 function stubOutcome({ page }: SceneContext, lossReason: string | null) {
   const result = lossReason ? 'lost' : 'won';
-  return stubResponse(page, FINISH_PATH, { result, lossReason, coupon: null, nextPlayAt: null });
+  const nextPlayAt = new Date(Date.now() + 24 * 3_600_000).toISOString();
+  return stubResponse(page, FINISH_PATH, { result, lossReason, coupon: null, nextPlayAt });
 }
 
 /** A play of `format` that starts with only `remainingMs` on its countdown. */

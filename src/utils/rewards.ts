@@ -1,5 +1,5 @@
 import { getLanguage, i18n } from '../i18n';
-import { formatMoney, type Money } from './money';
+import { formatMoney, getMoneyParts, type Money } from './money';
 import { formatPercent } from './numbers';
 import { isolateLeftToRight } from './text';
 
@@ -20,12 +20,23 @@ function formatDiscount(reward: Reward): string {
   return reward.amount ? formatMoney(reward.amount, { isCompact: true }) : '0';
 }
 
-/** The large line of a card: "−25%", "−10 DT", "Free", "Perk". */
+/** Null unless the reward is an amount whose currency symbol follows the number. */
+function findSuffixedAmount({ type, amount }: Reward) {
+  const parts = type === 'amount' && amount ? getMoneyParts(amount, { isCompact: true }) : null;
+  return parts?.isSymbolFirst ? null : parts;
+}
+
+/** The "DT" of "−10 DT"; empty for any other headline. */
+export function getRewardHeadlineUnit(reward: Reward): string {
+  return findSuffixedAmount(reward)?.symbol ?? '';
+}
+
+/** The large line of a card, without its unit: "−25%", "−10", "−$5", "Free", "Perk". */
 export function getRewardHeadline(reward: Reward): string {
   if (reward.type === 'freeItem' || reward.type === 'perk') return t(`headline.${reward.type}`);
-  const headline = `−${formatDiscount(reward)}`;
+  const headline = `−${findSuffixedAmount(reward)?.amount ?? formatDiscount(reward)}`;
   // Without isolation, a right-to-left line moves the minus sign to the other side of the number.
-  return getLanguage() === 'ar' ? headline.replace(/^\S+/, isolateLeftToRight) : headline;
+  return getLanguage() === 'ar' ? isolateLeftToRight(headline) : headline;
 }
 
 /** What the reward applies to: "Any coffee", "Whole order", or the perk's description. */

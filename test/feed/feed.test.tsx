@@ -28,6 +28,20 @@ describe('feed', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['TND', 3, ['−10', 'DT']],
+    ['USD', 2, ['−$10']],
+  ])(
+    'sets an amount in %s with its symbol apart only when the symbol follows',
+    async (currency, exponent, texts) => {
+      const amount = { amountMinor: 10 * 10 ** exponent, currency, exponent };
+      await renderFeed(
+        createFeed({ reward: { ...createOffer().reward, type: 'amount', percent: null, amount } }),
+      );
+      for (const text of texts) expect(await screen.findByText(text)).toBeOnTheScreen();
+    },
+  );
+
   it('shows the time until the next play on a played card', async () => {
     await renderFeed(createFeed({ nextPlayAt: getTimeFromNow(5) }));
     expect(await screen.findByText('Play again in 5 hours')).toBeOnTheScreen();

@@ -75,7 +75,7 @@ export function OfferDetails({ offer }: { offer: Offer }) {
         />
         <Metric
           value={offer.durationSec}
-          label={t('offer.seconds')}
+          label={t('offer.seconds', { count: offer.durationSec })}
           color="secondary"
           style={styles.outerMetric}
         />

@@ -86,6 +86,9 @@ export function MomentResult({
           <Panel accent="outline" style={styles.loss}>
             <Icon name={loss.icon} size={40} color="primary" />
             <View style={styles.shrink}>
+              <AppText variant="label" color="textMuted" numberOfLines={1}>
+                {offer.brand.name}
+              </AppText>
               <AppText variant="heading">{t(`loss.${loss.key}.title`)}</AppText>
               <AppText color="textMuted">{t(`loss.${loss.key}.message`)}</AppText>
             </View>

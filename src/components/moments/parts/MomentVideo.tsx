@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
 import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { resolveMediaUrl } from '../../../services/api';
-import { spacing } from '../../../themes';
+import { formatStyles, spacing } from '../../../themes';
 import { Banner, Icon, Spinner } from '../../ui';
 import { useHardShadow } from './useHardShadow';
 
@@ -41,9 +41,10 @@ export function VideoFrame({ video, children }: { video: MomentVideo; children?:
   const { t } = useTranslation(['moments', 'common']);
   const { colors } = useTheme();
   const isCompact = useIsCompactHeight();
+  const backgroundColor = video.status === 'error' ? colors.surface : formatStyles.watch.shade;
   const boxShadow = useHardShadow('secondary');
   return (
-    <View style={[styles.frame, { backgroundColor: colors.surface, boxShadow }]}>
+    <View style={[styles.frame, { backgroundColor, boxShadow }]}>
       <VideoView
         aria-label={t('watch.video')}
         player={video.player}

@@ -17,7 +17,9 @@ interface PromptCardProps {
 
 /** A question or a hint. It grows into the free space, which moves the controls within reach of the thumb. */
 export function PromptCard({ format, text, bannerContent, children }: PromptCardProps) {
-  const { color, icon } = formatStyles[format];
+  const { color } = formatStyles[format];
+  // The play symbol of Watch would be taken for a button.
+  const icon = format === 'watch' ? 'chat-question' : formatStyles[format].icon;
   const hasBanner = !useIsCompactHeight() && bannerContent !== undefined;
   const largeSize = text.length <= MAX_SHORT_TEXT_LENGTH ? 26 : 20;
   const content = (
