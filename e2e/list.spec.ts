@@ -46,7 +46,7 @@ test('a won coupon changes the order of Best deal for a catalogue item', async (
   await app.pressButton('Back');
   await winCoupon(buyer, await createLiveCampaign(jasmin.owner, jasmin.brand));
   await app.pressButton('Best deal for cappucino');
-  await expect(deals.filter({ hasText: 'Best price' })).toHaveText(/Jasmin.*25% off.*4\.500.*Save 0\.700/);
+  await expect(deals.filter({ hasText: 'Best price' })).toHaveText(/Jasmin.*4\.500.*Save 0\.700.*25% off/);
   expect(await findAccessibilityViolations(app.page)).toEqual([]);
 
   await app.pressButton('Buy at Jasmin');
