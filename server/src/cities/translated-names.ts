@@ -33,6 +33,7 @@ const TRANSLATED_NAMES: Record<string, string> = {
   'KW Kuwait City': 'Kuwait City|Koweït|مدينة الكويت|Ciudad de Kuwait|Kuwait-Stadt|Эль-Кувейт|科威特城',
   'LY Tripoli': 'Tripoli|Tripoli|طرابلس|Trípoli|Tripolis|Триполи|的黎波里',
   'MA Casablanca': 'Casablanca|Casablanca|الدار البيضاء|Casablanca|Casablanca|Касабланка|卡萨布兰卡',
+  'MA Marrakesh': 'Marrakesh|Marrakech|مراكش|Marrakech|Marrakesch|Марракеш|马拉喀什',
   'MA Rabat': 'Rabat|Rabat|الرباط|Rabat|Rabat|Рабат|拉巴特',
   'MX Mexico City': 'Mexico City|Mexico|مدينة مكسيكو|Ciudad de México|Mexiko-Stadt|Мехико|墨西哥城',
   'OM Muscat': 'Muscat|Mascate|مسقط|Mascate|Maskat|Маскат|马斯喀特',

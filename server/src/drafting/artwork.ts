@@ -92,11 +92,8 @@ export async function composeArtwork(source: ArtworkSource, random: RandomSource
   const shadowFill = formatColor(hue, 70, 12);
   const { subjectPhotoPath } = source;
   const cornerPhotoPaths = source.otherPhotoPaths.slice(0, 4);
-  const [subjectIconPath = ''] = shuffleItems(random, motif.iconPaths.slice(0, 3));
-  const otherIconPaths = shuffleItems(
-    random,
-    motif.iconPaths.filter((path) => path !== subjectIconPath),
-  );
+  const [subjectIconPath = ''] = motif.iconPaths;
+  const otherIconPaths = shuffleItems(random, motif.iconPaths.slice(1));
 
   const subject = subjectPhotoPath
     ? await drawPhoto(subjectPhotoPath, 380, shadowFill)

@@ -4,7 +4,7 @@ import type { Category } from '../http/schemas.js';
 interface Motif {
   /** Used when the brand has no coloured logo. */
   hue: number;
-  /** SVG paths on a 24 × 24 grid. The first three can be the main subject. */
+  /** SVG paths on a 24 × 24 grid. The first stands for the whole category, so it can be the subject of any reward. */
   iconPaths: string[];
 }
 
@@ -13,7 +13,7 @@ export const CATEGORY_MOTIFS: Record<Category, Motif> = {
     hue: 28,
     iconPaths: [
       icons.mdiCoffee,
-      icons.mdiCoffeeToGo,
+      icons.mdiKettleSteam,
       icons.mdiFoodCroissant,
       icons.mdiCupcake,
       icons.mdiCookie,
