@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 import type { TestUser } from './api';
 import type { App, AppOptions } from './app';
 import { getServerUrls } from './servers';
@@ -30,6 +30,14 @@ export function createOfflineRun(open: (context: SceneContext) => Promise<unknow
     await context.goOffline();
     await open(context);
   };
+}
+
+/** Repeats the scroll, because the runner resizes the window after the scene has run. */
+export function keepScrolledIntoView(locator: Locator, block: ScrollLogicalPosition = 'start') {
+  return locator.evaluate(
+    (element, position) => void setInterval(() => element.scrollIntoView({ block: position }), 100),
+    block,
+  );
 }
 
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };

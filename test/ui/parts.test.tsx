@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { Dimensions, StyleSheet } from 'react-native';
 import {
   AppText,
   Banner,
+  BrandLogo,
   Button,
   Chip,
   CodeInput,
@@ -85,6 +87,12 @@ it('an unselected Chip differs in fill from the Panel behind it', async () => {
     'surface',
     'surfaceRaised',
   ]);
+});
+
+it('BrandLogo shows the initials when its image cannot load', async () => {
+  await renderInProviders(<BrandLogo name="Café Jasmin" logoUrl="/media/logo.webp" />);
+  fireEvent(screen.UNSAFE_getByType(Image), 'error');
+  expect(screen.getByText('CJ', { includeHiddenElements: true })).toBeTruthy();
 });
 
 it('Button ignores presses while it is loading', async () => {

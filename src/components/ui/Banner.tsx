@@ -25,9 +25,9 @@ interface BannerProps {
 function useFitsBesideAction(message: string, actionLabel = ''): boolean {
   const { width, fontScale } = useWindowDimensions();
   const estimateWidth = (text: string) => estimateTextWidth(text) * FONT_SIZE * fontScale;
-  const contentWidth = width - 2 * (spacing.screen + HORIZONTAL_PADDING + GAP) - ICON_SIZE;
+  const contentWidth = width - 2 * (spacing.screen + HORIZONTAL_PADDING) - ICON_SIZE - GAP;
   const countLines = (lineWidth: number) => Math.ceil(estimateWidth(message) / Math.max(1, lineWidth));
-  return countLines(contentWidth - estimateWidth(actionLabel)) <= countLines(contentWidth) + 1;
+  return countLines(contentWidth - spacing.md - estimateWidth(actionLabel)) <= countLines(contentWidth) + 1;
 }
 
 /** A bright inline message with an optional action, which moves below a long message. */
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: HORIZONTAL_PADDING,
   },
   content: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   message: { paddingVertical: spacing.sm },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   // The touch target overlaps the message's last line, which keeps the banner low.

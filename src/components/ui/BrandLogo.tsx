@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getInitials } from '../../utils/initials';
 import { AppText } from './AppText';
@@ -6,12 +7,13 @@ import { Shape } from './Shape';
 
 interface BrandLogoProps {
   name: string;
-  /** A media path from the API; the initials show without one. */
+  /** A media path from the API; the initials show without one, or when it cannot load. */
   logoUrl?: string | null;
   size?: number;
 }
 
 export function BrandLogo({ name, logoUrl, size = 40 }: BrandLogoProps) {
+  const [failedUrl, setFailedUrl] = useState<string>();
   const edgeSize = size / 7;
   return (
     <Shape
@@ -20,9 +22,9 @@ export function BrandLogo({ name, logoUrl, size = 40 }: BrandLogoProps) {
       edgeSize={edgeSize}
       style={[styles.logo, { width: size + edgeSize, height: size }]}
     >
-      {logoUrl ? (
+      {logoUrl && logoUrl !== failedUrl ? (
         <View style={{ width: size - edgeSize, height: size - edgeSize }}>
-          <MediaImage url={logoUrl} size="thumbnail" />
+          <MediaImage url={logoUrl} size="thumbnail" onError={() => setFailedUrl(logoUrl)} />
         </View>
       ) : (
         <AppText variant="title" size={size * 0.48} color="textOnAccent" allowFontScaling={false}>

@@ -2,8 +2,15 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { resolveMediaUrl, type ImageSize } from '../../services/api/mediaUrl';
 
-/** An uploaded image that covers its parent. `url` is a media path from the API. */
-export function MediaImage({ url, size }: { url: string; size?: ImageSize }) {
+interface MediaImageProps {
+  /** A media path from the API. */
+  url: string;
+  size?: ImageSize;
+  onError?: () => void;
+}
+
+/** An uploaded image that covers its parent. */
+export function MediaImage({ url, size, onError }: MediaImageProps) {
   const uri = resolveMediaUrl(url, size);
   return (
     <Image
@@ -12,6 +19,7 @@ export function MediaImage({ url, size }: { url: string; size?: ImageSize }) {
       recyclingKey={uri}
       contentFit="cover"
       transition={150}
+      onError={onError}
       style={StyleSheet.absoluteFill}
     />
   );
