@@ -47,6 +47,7 @@ const TRANSLATED_NAMES: Record<string, string> = {
   'SA Riyadh': 'Riyadh|Riyad|الرياض|Riad|Riad|Эр-Рияд|利雅得',
   'TN Al Marsá': 'La Marsa|La Marsa|المرسى|La Marsa|La Marsa|Ла-Марса|拉马尔萨',
   'TN Carthage': 'Carthage|Carthage|قرطاج|Cartago|Karthago|Карфаген|迦太基',
+  'TN Sousse': 'Sousse|Sousse|سوسة|Susa|Sousse|Сус|苏塞',
   'TN Tunis': 'Tunis|Tunis|تونس|Túnez|Tunis|Тунис|突尼斯',
   'US New York City': 'New York|New York|نيويورك|Nueva York|New York|Нью-Йорк|纽约',
 };
