@@ -1,6 +1,12 @@
 import { createBrand } from '../support/api';
 import { createChargedBrand } from '../support/billing';
-import { failRequests, stallRequests, type Scene, type SceneContext } from '../support/scenes';
+import {
+  failRequests,
+  keepScrolledIntoView,
+  stallRequests,
+  type Scene,
+  type SceneContext,
+} from '../support/scenes';
 
 const ANALYTICS_PATH = /\/analytics$/;
 
@@ -13,11 +19,12 @@ async function openAnalytics(app: SceneContext) {
   await getChart(app).waitFor();
 }
 
-function scrollToHeading({ page, t }: SceneContext, key: string) {
-  return page
-    .getByRole('heading', { name: t(`analytics:${key}`), exact: true })
-    .last()
-    .evaluate((heading) => heading.scrollIntoView());
+function getHeading({ page, t }: SceneContext, key: string) {
+  return page.getByRole('heading', { name: t(`analytics:${key}`), exact: true }).last();
+}
+
+function scrollToHeading(app: SceneContext, key: string) {
+  return keepScrolledIntoView(getHeading(app, key));
 }
 
 async function openSurvey(app: SceneContext) {
@@ -25,7 +32,7 @@ async function openSurvey(app: SceneContext) {
   const { items } = await app.user?.get(`/brands/${brand.id}/campaigns`);
   const survey = items.find(({ format }: { format: string }) => format === 'survey');
   await openAnalytics(app);
-  await scrollToHeading(app, 'byCampaign');
+  await getHeading(app, 'byCampaign').evaluate((heading) => heading.scrollIntoView());
   await app.page.getByRole('button', { name: survey.title }).last().click();
   await app.page.getByText(app.t('analytics:survey.title')).waitFor();
 }

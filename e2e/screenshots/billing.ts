@@ -3,6 +3,7 @@ import { CARD_NUMBERS, createChargedBrand, openCardForm, submitCard } from '../s
 import {
   createRequestScenes,
   failRequests,
+  keepScrolledIntoView,
   stallRequests,
   stubResponse,
   type Scene,
@@ -59,10 +60,7 @@ const ownerScenes: Scene[] = [
     name: 'coming-soon',
     run: async (app) => {
       await openBilling(app);
-      // The tiles end the list, so a shorter window needs a longer scroll.
-      await app.page
-        .getByText(app.t('billing:comingSoon.booking'))
-        .evaluate((tile) => void setInterval(() => tile.scrollIntoView(), 100));
+      await keepScrolledIntoView(app.page.getByText(app.t('billing:comingSoon.booking')));
     },
   },
   { name: 'invoice', run: openInvoice },

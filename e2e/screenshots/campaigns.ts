@@ -1,7 +1,13 @@
 import type { FormatName } from '../../src/themes/formats';
 import { FORMATS } from '../../src/utils/campaigns/formats';
 import type { SceneContext, Scene } from '../support/scenes';
-import { createRequestScenes, failRequests, stallRequests, stubResponse } from '../support/scenes';
+import {
+  createRequestScenes,
+  failRequests,
+  keepScrolledIntoView,
+  stallRequests,
+  stubResponse,
+} from '../support/scenes';
 import { createBrand } from '../support/api';
 import {
   addCatalogueItems,
@@ -142,9 +148,17 @@ const newBrandScenes: Scene[] = [
     run: async (app) => {
       await openBuilder(app);
       await openBuilderStep(app, 'reward');
-      await app.page
-        .getByRole('heading', { name: app.t('builder:schedule.title') })
-        .evaluate((heading) => heading.scrollIntoView());
+      await keepScrolledIntoView(app.page.getByRole('heading', { name: app.t('builder:schedule.title') }));
+    },
+  },
+  {
+    name: 'builder-video',
+    run: async (app) => {
+      await openVideoUpload(app);
+      await keepScrolledIntoView(
+        app.page.getByRole('button', { name: app.t('builder:media.replace') }),
+        'end',
+      );
     },
   },
   {
@@ -153,10 +167,7 @@ const newBrandScenes: Scene[] = [
       await openVideoUpload(app);
       const pauseField = getBuilderField(app, 'watch.pauseAt');
       await pauseField.fill('50');
-      await app.page.getByRole('alert').waitFor();
-      await app.page
-        .getByRole('button', { name: app.t('builder:media.replace') })
-        .evaluate((button) => button.scrollIntoView());
+      await keepScrolledIntoView(app.page.getByRole('alert'), 'center');
     },
   },
   {
