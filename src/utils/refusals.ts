@@ -6,14 +6,20 @@ const MAX_LISTED_STORE_COUNT = 10;
 
 const t = i18n.getFixedT(null, 'counter');
 
-/** Starts each name on a new line, so that none is split. */
-function formatStoreNames(storeNames: string[]): string {
-  const stores = ['', ...storeNames.slice(0, MAX_LISTED_STORE_COUNT)].join('\n');
-  return storeNames.length > MAX_LISTED_STORE_COUNT ? `${stores} …` : stores;
+interface RefusalDescription {
+  title: string;
+  detail: string;
+  /** The stores that accept the coupon, listed below `detail`. */
+  storeNames?: string[];
+}
+
+function truncateStoreNames(storeNames: string[]): string[] {
+  if (storeNames.length <= MAX_LISTED_STORE_COUNT) return storeNames;
+  return [...storeNames.slice(0, MAX_LISTED_STORE_COUNT), '…'];
 }
 
 /** Why a code was not accepted, with the time, the store or the valid stores that the server gave. */
-export function describeRefusal(error: unknown): { title: string; detail: string } {
+export function describeRefusal(error: unknown): RefusalDescription {
   const problem = isApiError(error) ? (error.problem as Schemas['Problem']) : undefined;
   const { redeemedAt, storeName, expiresAt, validStoreNames = [], retryAfterSec = 0 } = problem ?? {};
   switch (problem?.code) {
@@ -35,9 +41,8 @@ export function describeRefusal(error: unknown): { title: string; detail: string
       return {
         title: t('refusals.wrongStore'),
         detail:
-          validStoreNames.length > 0
-            ? t('refusals.wrongStoreDetail', { stores: formatStoreNames(validStoreNames) })
-            : i18n.t('wallet:coupon.storesClosed'),
+          validStoreNames.length > 0 ? t('refusals.wrongStoreDetail') : i18n.t('wallet:coupon.storesClosed'),
+        storeNames: truncateStoreNames(validStoreNames),
       };
     case 'coupon_not_found':
     case 'validation_failed':

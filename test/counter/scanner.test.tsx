@@ -103,7 +103,7 @@ describe('a scan', () => {
     ],
     ['expired', { expiresAt: '2020-01-05T18:40:00' }, 'Expired', /5 Jan 2020, 18:40/],
     ['transferred', {}, 'Transferred', /has a new code/],
-    ['wrong_store', { validStoreNames: ['Lac 2', 'Sousse'] }, 'Not valid here', /Lac 2\sSousse/],
+    ['wrong_store', { validStoreNames: ['Lac 2', 'Sousse'] }, 'Not valid here', /can use it at/],
     ['coupon_not_found', {}, 'Unknown code', /No coupon of this brand/],
     ['typed_entry_paused', { retryAfterSec: 480 }, 'Typing paused', /in 8 minutes/],
   ])('that is refused with %s shows the precise reason', async (code, extras, title, detail) => {
@@ -113,6 +113,18 @@ describe('a scan', () => {
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
     expect(screen.getByText(detail)).toBeOnTheScreen();
+  });
+
+  test('that is valid at other stores shows each store name as its own text', async () => {
+    const validStoreNames = ['Lac 2', 'سيدي بوسعيد'];
+    await renderScanner({
+      routes: { [LOOKUP_ROUTE]: createProblem(409, 'wrong_store', { validStoreNames }) },
+    });
+
+    await scanCodes('perkade:first');
+
+    expect(await screen.findByText('Lac 2')).toBeOnTheScreen();
+    expect(screen.getByText('سيدي بوسعيد')).toBeOnTheScreen();
   });
 
   test('without a connection is reported as not checked and can be retried', async () => {

@@ -34,13 +34,14 @@ interface OverlayProps {
   icon: IconName;
   title: string;
   detail: string;
+  storeNames?: string[];
   action?: { label: string; icon: IconName; onPress: () => void };
   onClose: () => void;
   children?: ReactNode;
 }
 
 /** Not a modal, so that the camera below keeps running and the next coupon can be scanned at once. */
-function Overlay({ color, icon, title, detail, action, onClose, children }: OverlayProps) {
+function Overlay({ color, icon, title, detail, storeNames = [], action, onClose, children }: OverlayProps) {
   const { t } = useTranslation('counter');
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
@@ -48,7 +49,8 @@ function Overlay({ color, icon, title, detail, action, onClose, children }: Over
   const isCompact = useIsCompactHeight();
   const longestWordWidth = Math.max(...title.split(' ').map(estimateTextWidth));
   const titleSize = Math.min(56, height * 0.07, (width - TITLE_INSET) / longestWordWidth);
-  useAnnouncement(`${title}. ${detail}`);
+  const detailLines = [detail, ...storeNames];
+  useAnnouncement(`${title}. ${detailLines.join('\n')}`);
   useHardwareBack(onClose);
 
   return (
@@ -70,9 +72,14 @@ function Overlay({ color, icon, title, detail, action, onClose, children }: Over
               {title}
             </AppText>
           </Shape>
-          <AppText variant="bodyBold" size={19} color="textOnAccent" align="center">
-            {detail}
-          </AppText>
+          <View>
+            {/* One text per line, so that each store name gets the font of its own script. */}
+            {detailLines.map((line, index) => (
+              <AppText key={index} variant="bodyBold" size={19} color="textOnAccent" align="center">
+                {line}
+              </AppText>
+            ))}
+          </View>
         </EnterView>
         {children}
       </ScrollView>

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppMode } from '../../context/AppModeContext';
 import { usePartner, type PartnerStore } from '../../services/partner';
 import { getStoredValue, setStoredValue } from '../../services/storage';
-import { joinDetails } from '../../utils/details';
 import { getStoreTitle } from '../../utils/listRows';
-import { AppText, Button, Dialog } from '../ui';
+import { AppText, Button, Dialog, InfoLine } from '../ui';
 
 const STORAGE_KEY = 'account:staffStores';
 
@@ -33,10 +32,6 @@ export function StaffRemovalDialog() {
     if (hasNoRole) setMode('buyer');
   }
 
-  const stores = joinDetails(
-    removedStores.map(({ brandName, name }) => getStoreTitle({ brandName, storeName: name })),
-    ', ',
-  );
   return (
     <Dialog
       visible
@@ -50,7 +45,12 @@ export function StaffRemovalDialog() {
         />
       }
     >
-      <AppText>{t('removed.message', { stores })}</AppText>
+      <AppText>{t('removed.message')}</AppText>
+      {/* A Latin name that wraps inside an Arabic sentence reads out of order, so each has its own line. */}
+      {removedStores.map(({ id, brandName, name }) => (
+        <InfoLine key={id} icon="storefront" text={getStoreTitle({ brandName, storeName: name })} />
+      ))}
+      <AppText color="textMuted">{t('removed.hint')}</AppText>
     </Dialog>
   );
 }
