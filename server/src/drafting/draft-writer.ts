@@ -11,6 +11,7 @@ export interface DraftWriter {
   phrases: Phrases;
   random: RandomSource;
   formatPrice(amountMinor: number): string;
+  joinSentences(...sentences: string[]): string;
   /** Up to `count` random items whose values of `getKey` all differ. */
   pickDistinct<Item>(items: Item[], count: number, getKey: (item: Item) => unknown): Item[];
 }
@@ -21,6 +22,7 @@ export function createDraftWriter(brand: BrandFacts, locale: Locale, random: Ran
     random,
     phrases: PHRASES_BY_LOCALE[locale],
     formatPrice: (amountMinor) => formatMoney(createMoney(amountMinor, brand.firstStore.currency), locale),
+    joinSentences: (...sentences) => sentences.join(locale === 'zh' ? '' : ' '),
     pickDistinct: (items, count, getKey) =>
       [...new Map(shuffleItems(random, items).map((item) => [getKey(item), item])).values()].slice(0, count),
   };

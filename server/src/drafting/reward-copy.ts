@@ -46,5 +46,10 @@ export function writeRewardCopy(writer: DraftWriter, format: Format) {
   const { reward, summary, detail } = chooseReward(writer, item);
   const { hooks, instructions } = writer.phrases.formats[format];
   const hook = hooks[writer.brand.generatedDraftCount % hooks.length] ?? '';
-  return { item, reward, title: writer.phrases.title(hook, summary), body: `${instructions} ${detail}` };
+  return {
+    item,
+    reward,
+    title: writer.phrases.title(hook, summary),
+    body: writer.joinSentences(instructions, detail),
+  };
 }

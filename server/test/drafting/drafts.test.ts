@@ -167,6 +167,12 @@ test('the odds follow the play rate that the brand has recorded', async () => {
   expect(draft.winProbability).toBeCloseTo(280 / (14 * 100), 1);
 });
 
+test('a Chinese body has no space between its sentences', async () => {
+  const { draft } = await generateDraft(await createPartner(server), { locale: 'zh' });
+
+  expect(draft.body).toMatch(/。\S/);
+});
+
 test('the explanation states the expected wins, redemptions and cost', async () => {
   const { explanation } = await generateDraft(await createPartner(server, { category: 'boutique' }), {
     stockTotal: 56,
