@@ -26,9 +26,13 @@ const ITEMS = [
   createItem('Pastries', 'Lemon Tart', 6800, { existingPrice: createPrice(6800) }),
 ];
 
+// Concurrent scenes share one file, and Chromium cannot read a picked file that was rewritten.
+let photoPathPromise: Promise<string> | undefined;
+
 async function choosePhoto(context: SceneContext) {
   await openMenuImport(context);
-  await addMenuPhoto(context, await drawMenuPhoto(context));
+  photoPathPromise ??= drawMenuPhoto(context);
+  await addMenuPhoto(context, await photoPathPromise);
 }
 
 /** A scene after "Read the menu", with `fields` as the state of the import. */
