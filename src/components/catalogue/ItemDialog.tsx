@@ -17,7 +17,7 @@ interface ItemDialogProps {
 export function ItemDialog({ item, store, onClose }: ItemDialogProps) {
   const { t } = useTranslation('catalogue');
   const { getQuantity, setQuantity } = useCatalogueList();
-  const isCompact = useIsCompactHeight();
+  const photoHeight = useIsCompactHeight() ? 170 : 220;
   const quantity = getQuantity(item.id);
   const changeQuantity = (value: number) => setQuantity(item, store, value);
 
@@ -41,7 +41,7 @@ export function ItemDialog({ item, store, onClose }: ItemDialogProps) {
         category={store.category}
         imageUrl={item.imageUrl}
         width="100%"
-        height={item.imageUrl && !isCompact ? 220 : 120}
+        height={item.imageUrl ? photoHeight : 120}
       />
       <View style={styles.line}>
         <Price money={item.price} color={item.isSoldOut ? 'textMuted' : 'primary'} size={44} />

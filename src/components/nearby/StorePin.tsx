@@ -3,7 +3,7 @@ import Svg, { Circle, Polygon } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { MARKER_HEIGHT } from '../../device/maps';
 import { categoryStyles, MIN_TOUCH_SIZE, type CategoryName } from '../../themes';
-import { Icon } from '../ui';
+import { Icon, useMirrorStyle } from '../ui';
 
 const PIN_POINTS = '8,5 41,5 36,36 28,36 22,46 17,36 3,36';
 
@@ -15,10 +15,11 @@ interface StorePinProps {
 
 export function StorePin({ category, isSelected = false, hasOffers = false }: StorePinProps) {
   const { colors } = useTheme();
+  const mirrorStyle = useMirrorStyle();
   const { color, icon } = categoryStyles[category];
   return (
     <View style={styles.pin}>
-      <Svg width={MIN_TOUCH_SIZE} height={MARKER_HEIGHT} style={StyleSheet.absoluteFill}>
+      <Svg width={MIN_TOUCH_SIZE} height={MARKER_HEIGHT} style={[StyleSheet.absoluteFill, mirrorStyle]}>
         <Polygon
           points={PIN_POINTS}
           fill={isSelected ? colors.paper : color}
