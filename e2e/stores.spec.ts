@@ -60,7 +60,9 @@ test('removing a store explains where its coupons go', async ({ openApp }) => {
   await openTab('Stores');
   await pressButton(editLabel);
   await pressButton(t('stores:removal.action'));
-  await expect(page.getByText(t('stores:removal.movedCouponCount', { store: 'Lac 2' }))).toBeVisible();
+  await expect(
+    page.getByText(t('stores:removal.movedCouponCount', { count: 1, store: 'Lac 2' })),
+  ).toBeVisible();
   await pressButton(t('stores:removal.action'));
   await expect(page.getByRole('heading', { name: 'Lac 2' })).toBeVisible();
   await expect(page.getByRole('button', { name: editLabel })).toHaveCount(0);
@@ -82,7 +84,7 @@ test('invited staff land on the scanner until the owner removes them', async ({ 
   await expect(staffApp.page.getByRole('tab')).toHaveCount(0);
 
   await pressButton(t('staff:remove', { email }));
-  await pressButton(t('remove'));
+  await pressButton(t('staff:removeConfirm'));
   await expect(page.getByText(t('staff:emptyTitle'))).toBeVisible();
   await staffApp.restart();
   await expect(staffApp.page.getByText(t('counter:removed.title'))).toBeVisible();

@@ -105,6 +105,15 @@ describe('Store editor', () => {
     await pressButton('Remove store');
     expect(await screen.findByText(/This is your only store/)).toBeOnTheScreen();
   });
+
+  it.each([
+    [1, 'Staff member who loses access to this store'],
+    [2, 'Staff who lose access to this store'],
+  ])('uses the plural form for a removal with staffCount %i', async (staffCount, expectedText) => {
+    await renderEditor({ 'GET /stores/{id}/removal': { refusal: null, staffCount } });
+    await pressButton('Remove store');
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
 });
 
 it('tells the owner when an invitation mail was not sent', async () => {

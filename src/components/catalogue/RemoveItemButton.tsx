@@ -6,7 +6,7 @@ import { useRemoveItem, type CatalogueItem } from '../../services/catalogue';
 import { Button, ConfirmDialog } from '../ui';
 
 export function RemoveItemButton({ item, onRemoved }: { item: CatalogueItem; onRemoved: () => void }) {
-  const { t } = useTranslation(['catalogue', 'common']);
+  const { t } = useTranslation('catalogue');
   const [isConfirming, setIsConfirming] = useState(false);
   const removeItem = useRemoveItem(item);
 
@@ -29,7 +29,7 @@ export function RemoveItemButton({ item, onRemoved }: { item: CatalogueItem; onR
         isDestructive
         title={t('editor.removeTitle', { name: item.name })}
         message={t('editor.removeMessage')}
-        confirmLabel={t('common:remove')}
+        confirmLabel={t('editor.removeConfirm')}
         isLoading={removeItem.isPending}
         error={removeItem.error ? getErrorMessage(removeItem.error) : undefined}
         onConfirm={() => removeItem.mutate(undefined, { onSuccess: finishRemoval })}

@@ -39,7 +39,7 @@ function RemovalEffects({ removal }: { removal: StoreRemoval }) {
             <Numeral value={removal[name]} size={32} color={EFFECT_COLORS[name]} />
           </View>
           <AppText style={styles.effectText}>
-            {t(`removal.${name}`, { store: removal.successorName })}
+            {t(`removal.${name}`, { count: removal[name], store: removal.successorName })}
           </AppText>
         </View>
       ))}

@@ -10,7 +10,7 @@ import { isolateLeftToRight } from '../../utils/text';
 import { AppText, ConfirmDialog, IconButton, Panel } from '../ui';
 
 export function StaffRow({ storeId, member }: { storeId: string; member: StaffMember }) {
-  const { t } = useTranslation(['staff', 'common']);
+  const { t } = useTranslation('staff');
   const [isConfirming, setIsConfirming] = useState(false);
   const removal = useRemoveStaff(storeId);
 
@@ -39,7 +39,7 @@ export function StaffRow({ storeId, member }: { storeId: string; member: StaffMe
         isDestructive
         title={t('removeTitle')}
         message={t('removeMessage', { email: isolateLeftToRight(member.email) })}
-        confirmLabel={t('common:remove')}
+        confirmLabel={t('removeConfirm')}
         isLoading={removal.isPending}
         error={removal.error ? getErrorMessage(removal.error) : undefined}
         onCancel={() => setIsConfirming(false)}
