@@ -37,3 +37,21 @@ test('reports a card that was on screen as a view', async ({ openApp }) => {
   expect(response.ok()).toBe(true);
   expect(response.request().postDataJSON()).toEqual({ campaignIds: [campaign.id] });
 });
+
+test("ends the reward's subject before the card's diagonal at a width of 320 px", async ({ openApp }) => {
+  const { position } = await createOffer();
+  const viewport = { width: 320, height: 568 };
+  const { page, t } = await openApp({ user: await createUser(), position, viewport });
+  const card = page.getByRole('button', { name: /^Café Jasmin, / });
+
+  const subjectEnd = await card
+    .getByText(t('rewards:wholeOrder'))
+    .evaluate((subject) => subject.getBoundingClientRect().right);
+  // The banner's three wedges are the first SVG elements of the card, and the third is on top.
+  const diagonalStart = await card
+    .locator('svg')
+    .nth(2)
+    .evaluate((edge) => edge.getBoundingClientRect().left);
+
+  expect(Math.round(subjectEnd)).toBeLessThanOrEqual(Math.round(diagonalStart));
+});

@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle }
 import { formatStyles, spacing, type FormatName, type IconName } from '../../themes';
 import { Icon, MediaImage, Shape, useTiltStyle } from '../ui';
 
-const DIAGONAL_WIDTH = 62;
+// A wider diagonal would reach the reward's subject in OfferHero on a 320 px screen.
+const DIAGONAL_WIDTH = 48;
 
 interface FormatBannerProps {
   format: FormatName;
