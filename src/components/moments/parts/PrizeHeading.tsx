@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
+import { useLanguage } from '../../../hooks/useLanguage';
 import type { Offer } from '../../../services/offers';
 import { formatStyles, spacing } from '../../../themes';
 import { getRewardSubject, getRewardValueText } from '../../../utils/rewards';
@@ -10,16 +11,24 @@ import { AppText } from '../../ui';
 export function PrizeHeading({ offer }: { offer: Offer }) {
   const { t } = useTranslation('moments');
   const size = useIsCompactHeight() ? 21 : 34;
+  // Chinese word order puts the subject before the discount.
+  const isSubjectFirst = useLanguage() === 'zh';
   const subject = getRewardSubject(offer.reward);
   const value = t('prizeValue', { value: getRewardValueText(offer.reward) });
   const [highlight, rest] = offer.reward.type === 'perk' ? [subject, ''] : [value, subject];
+  // Separate texts, so that each gets the font of its own script.
+  const restText = rest !== '' && (
+    <AppText variant="title" size={size} numberOfLines={1} style={styles.text}>
+      {rest}
+    </AppText>
+  );
   return (
     <View>
       <AppText variant="label" color="textMuted" numberOfLines={1}>
         {offer.brand.name}
       </AppText>
-      {/* Separate texts, so that each gets the font of its own script. */}
       <View accessible role="heading" style={styles.prize}>
+        {isSubjectFirst && restText}
         <AppText
           variant="title"
           size={size}
@@ -29,11 +38,7 @@ export function PrizeHeading({ offer }: { offer: Offer }) {
         >
           {highlight}
         </AppText>
-        {rest !== '' && (
-          <AppText variant="title" size={size} numberOfLines={1} style={styles.text}>
-            {rest}
-          </AppText>
-        )}
+        {!isSubjectFirst && restText}
       </View>
     </View>
   );
