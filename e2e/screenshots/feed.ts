@@ -2,6 +2,7 @@ import { createIsolatedPosition, createUser, DEMO_POSITION, winCoupon } from '..
 import { createOffer, openOffer } from '../support/moments';
 import {
   failRequests,
+  keepScrolledIntoView,
   stallRequests,
   stubResponse,
   UNKNOWN_ID,
@@ -76,7 +77,7 @@ export const scenes: Scene[] = [
     name: 'offer-rules',
     async run(context) {
       await openFirstOffer(context);
-      await context.page.getByText(context.t('feed:offer.report')).scrollIntoViewIfNeeded();
+      await keepScrolledIntoView(context.page.getByText(context.t('feed:offer.report')));
     },
   },
   { name: 'offer-loading', prepare: ({ page }) => stallRequests(page, '/offers'), run: openFirstOffer },

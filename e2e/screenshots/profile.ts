@@ -2,6 +2,7 @@ import { createBrand, createLiveCampaign, createUser, DEMO_POSITION, winCoupon }
 import {
   createOfflineRun,
   failRequests,
+  keepScrolledIntoView,
   stallRequests,
   stubResponse,
   type Scene,
@@ -35,8 +36,7 @@ export const scenes: Scene[] = [
     name: 'bottom',
     async run({ page, t, openTab }) {
       await openTab('Profile');
-      await page.getByRole('button', { name: t('profile:language') }).hover();
-      await page.mouse.wheel(0, 2000);
+      await keepScrolledIntoView(page.getByRole('button', { name: t('profile:signOut.action') }));
     },
   },
   { name: 'sign-out', run: createRowOpener('profile:signOut.action') },
