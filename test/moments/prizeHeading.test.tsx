@@ -6,11 +6,11 @@ import { renderComponent } from '../support';
 describe('PrizeHeading', () => {
   it('puts the discount before the subject in English', async () => {
     await renderComponent(<PrizeHeading offer={createOffer()} />);
-    expect(screen.getByRole('heading')).toHaveTextContent(/^25% off.*Any coffee$/);
+    expect(await screen.findByRole('heading')).toHaveTextContent(/^25% off.*Any coffee$/);
   });
 
   it('puts the subject before the discount in Chinese', async () => {
     await renderComponent(<PrizeHeading offer={createOffer()} />, { language: 'zh' });
-    expect(screen.getByRole('heading')).toHaveTextContent(/^Any coffee.*立减 25%$/);
+    expect(await screen.findByRole('heading')).toHaveTextContent(/^Any coffee.*立减 25%$/);
   });
 });
