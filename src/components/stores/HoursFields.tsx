@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
   panel: { gap: spacing.md },
   times: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   time: { flex: 1 },
-  remove: { paddingTop: 26 },
+  remove: { alignSelf: 'flex-end', paddingBottom: spacing.xs },
 });
