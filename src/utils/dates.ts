@@ -61,6 +61,15 @@ export function formatDateTime(date: DateInput, language: Language = getLanguage
   return `${formatDate(date, language)}${DATE_FORMATS[language].separator}${formatTime(date)}`;
 }
 
+/** "19 Dec 2026" and "10 Apr 2027, 18:40". Both carry the year, since one year alone would seem to apply to both. */
+export function formatPeriod(start: DateInput, end: DateInput, language: Language = getLanguage()) {
+  const { dayWithYear, separator } = DATE_FORMATS[language];
+  return {
+    start: formatDatePattern(start, dayWithYear, language),
+    end: `${formatDatePattern(end, dayWithYear, language)}${separator}${formatTime(end)}`,
+  };
+}
+
 /** "09:12" today, otherwise "17 Jan, 09:12". */
 export function formatRecentTime(date: DateInput, language: Language = getLanguage()): string {
   return isToday(parseDate(date)) ? formatTime(date) : formatDateTime(date, language);

@@ -1,5 +1,5 @@
 import { i18n } from '../../src/i18n';
-import { formatDate, formatRelativeTime } from '../../src/utils/dates';
+import { formatDate, formatPeriod, formatRelativeTime } from '../../src/utils/dates';
 import { formatDistance } from '../../src/utils/distance';
 import { parseDecimalInput, parseIntegerInput } from '../../src/utils/numbers';
 import { getRewardHeadline, getRewardSummary, getRewardTerms } from '../../src/utils/rewards';
@@ -45,6 +45,14 @@ test.each([
   ['zh', '2001年3月9日'],
 ] as const)('formats a day in %s', (language, expected) => {
   expect(formatDate('2001-03-09', language)).toBe(expected);
+});
+
+test('a period names the current year too', () => {
+  const year = new Date().getFullYear();
+  expect(formatPeriod('2001-12-19', `${year}-04-10T18:40`, 'en')).toEqual({
+    start: '19 Dec 2001',
+    end: `10 Apr ${year}, 18:40`,
+  });
 });
 
 test('declines a Russian relative time', () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isDrawOnlyFormat, type Offer } from '../../services/offers';
 import { formatStyles, spacing } from '../../themes';
-import { formatDate, formatDateTime } from '../../utils/dates';
+import { formatPeriod } from '../../utils/dates';
 import { formatNumber, formatPercent } from '../../utils/numbers';
 import { getRewardTerms } from '../../utils/rewards';
 import { AppText, Button, InfoLine, ListRow, Metric, SectionLabel } from '../ui';
@@ -86,10 +86,7 @@ export function OfferDetails({ offer }: { offer: Offer }) {
         <InfoLine key={term} icon="file-document-outline" text={term} />
       ))}
       <InfoLine icon="clock-outline" text={t('offer.validDays', { count: offer.couponValidDays })} />
-      <InfoLine
-        icon="calendar-range"
-        text={t('offer.dates', { start: formatDate(offer.startAt), end: formatDateTime(offer.endAt) })}
-      />
+      <InfoLine icon="calendar-range" text={t('offer.dates', formatPeriod(offer.startAt, offer.endAt))} />
       <InfoLine icon="refresh" text={t('offer.cooldown')} />
       {offer.permitNumber ? (
         <InfoLine icon="certificate-outline" text={t('offer.permit', { number: offer.permitNumber })} />
