@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { useDraftAutosave } from '../../hooks/builder/useDraftAutosave';
 import { useDraftGeneration } from '../../hooks/builder/useDraftGeneration';
 import { useDraftSubmission } from '../../hooks/builder/useDraftSubmission';
@@ -10,6 +10,7 @@ import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { RootNavigation } from '../../navigation/types';
 import type { Campaign } from '../../services/campaigns';
 import { useIsUploadingMedia } from '../../services/media';
+import { spacing } from '../../themes';
 import { BUILDER_STEPS, getFieldStep, type BuilderStep } from '../../utils/campaigns/fieldProblems';
 import { ConfirmDialog, Screen, ScreenHeader } from '../ui';
 import { BuilderActions } from './BuilderActions';
@@ -41,7 +42,7 @@ export function BuilderSteps({ campaignId, onPublished }: BuilderStepsProps) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
-  const revealField = useRevealField(scrollRef);
+  const { revealField, contentRef, scrollToRevealedInput } = useRevealField(scrollRef);
   const autosave = useDraftAutosave(campaignId, isStarted);
   const generation = useDraftGeneration(() => showStep('review'));
   const submission = useDraftSubmission({
@@ -100,17 +101,19 @@ export function BuilderSteps({ campaignId, onPublished }: BuilderStepsProps) {
         </>
       }
     >
-      {step === 'format' && <FormatStep generation={generation} />}
-      {step === 'reward' && <RewardStep />}
-      {step === 'content' && <ContentStep />}
-      {step === 'review' && (
-        <ReviewStep
-          generation={generation}
-          isPreviewPending={pendingIntent === 'preview'}
-          onPreview={() => submission.mutate('preview')}
-          onEditContent={() => selectStep('content')}
-        />
-      )}
+      <View ref={contentRef} onFocus={scrollToRevealedInput} style={styles.content}>
+        {step === 'format' && <FormatStep generation={generation} />}
+        {step === 'reward' && <RewardStep />}
+        {step === 'content' && <ContentStep />}
+        {step === 'review' && (
+          <ReviewStep
+            generation={generation}
+            isPreviewPending={pendingIntent === 'preview'}
+            onPreview={() => submission.mutate('preview')}
+            onEditContent={() => selectStep('content')}
+          />
+        )}
+      </View>
       <SaveOnLeave autosave={autosave} />
       <ConfirmDialog
         visible={generation.isConfirming}
@@ -123,3 +126,5 @@ export function BuilderSteps({ campaignId, onPublished }: BuilderStepsProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.md } });
