@@ -22,10 +22,22 @@ export const test = baseTest.extend<{ openApp: (options?: AppOptions) => Promise
   },
 });
 
-/** axe's serious and critical findings on the current screen, each as "rule: element". */
-export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+/** Longer than the entrance animation of the last row of a list. */
+const FADE_IN_MS = 1500;
+
+async function runAxe(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+}
+
+/**
+ * axe's serious and critical findings on the current screen, each as "rule: element". Text that is still fading in
+ * has a lower contrast than at rest, so a screen with findings is measured again once the fade has ended.
+ */
+export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  if ((await runAxe(page)).length === 0) return [];
+  await page.waitForTimeout(FADE_IN_MS);
+  return runAxe(page);
 }
