@@ -179,6 +179,6 @@ test('the explanation states the expected wins, redemptions and cost', async () 
   });
 
   expect(explanation.replace(/\s/g, ' ')).toBe(
-    'Expected with a 50% chance to win. Plays: about 112, wins: 56, redemptions: 20, fees: 6.000 DT.',
+    'With a 50% chance to win, we expect about 112 plays (wins: 56, redemptions: 20, fees: 6.000 DT).',
   );
 });

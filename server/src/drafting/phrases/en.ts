@@ -83,5 +83,5 @@ export const englishPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `Expected with a ${percent}% chance to win. Plays: about ${plays}, wins: ${wins}, redemptions: ${redemptions}, fees: ${cost}.`,
+    `With a ${percent}% chance to win, we expect about ${plays} plays (wins: ${wins}, redemptions: ${redemptions}, fees: ${cost}).`,
 };

@@ -89,5 +89,5 @@ export const frenchPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `Prévision avec ${percent} % de chances de gain. Parties : environ ${plays}, gains : ${wins}, coupons utilisés : ${redemptions}, frais : ${cost}.`,
+    `Prévision avec ${percent} % de chances de gain (parties : environ ${plays}, gains : ${wins}, coupons utilisés : ${redemptions}, frais : ${cost}).`,
 };
