@@ -40,6 +40,11 @@ export function formatDatePattern(
   return format(parseDate(date), pattern, { locale: DATE_FORMATS[language].locale });
 }
 
+/** No-break spaces keep the day, month and year on one line. */
+function formatUnbrokenDate(date: DateInput, pattern: string, language: Language): string {
+  return formatDatePattern(date, pattern, language).replaceAll(' ', '\u00a0');
+}
+
 /** "17 Jan" in any year, for a chart's axis or a narrow column. */
 export function formatDayAndMonth(date: DateInput, language: Language = getLanguage()): string {
   return formatDatePattern(date, DATE_FORMATS[language].day, language);
@@ -48,7 +53,7 @@ export function formatDayAndMonth(date: DateInput, language: Language = getLangu
 /** "17 Jan", with the year when it is not the current one. */
 export function formatDate(date: DateInput, language: Language = getLanguage()): string {
   const { day, dayWithYear } = DATE_FORMATS[language];
-  return formatDatePattern(date, isThisYear(parseDate(date)) ? day : dayWithYear, language);
+  return formatUnbrokenDate(date, isThisYear(parseDate(date)) ? day : dayWithYear, language);
 }
 
 /** "18:40". */
@@ -65,8 +70,8 @@ export function formatDateTime(date: DateInput, language: Language = getLanguage
 export function formatPeriod(start: DateInput, end: DateInput, language: Language = getLanguage()) {
   const { dayWithYear, separator } = DATE_FORMATS[language];
   return {
-    start: formatDatePattern(start, dayWithYear, language),
-    end: `${formatDatePattern(end, dayWithYear, language)}${separator}${formatTime(end)}`,
+    start: formatUnbrokenDate(start, dayWithYear, language),
+    end: `${formatUnbrokenDate(end, dayWithYear, language)}${separator}${formatTime(end)}`,
   };
 }
 

@@ -40,8 +40,8 @@ test.each([
 });
 
 test.each([
-  ['en', '9 Mar 2001'],
-  ['de', '9. März 2001'],
+  ['en', '9\u00a0Mar\u00a02001'],
+  ['de', '9.\u00a0März\u00a02001'],
   ['zh', '2001年3月9日'],
 ] as const)('formats a day in %s', (language, expected) => {
   expect(formatDate('2001-03-09', language)).toBe(expected);
@@ -50,8 +50,8 @@ test.each([
 test('a period names the current year too', () => {
   const year = new Date().getFullYear();
   expect(formatPeriod('2001-12-19', `${year}-04-10T18:40`, 'en')).toEqual({
-    start: '19 Dec 2001',
-    end: `10 Apr ${year}, 18:40`,
+    start: '19\u00a0Dec\u00a02001',
+    end: `10\u00a0Apr\u00a0${year}, 18:40`,
   });
 });
 
