@@ -54,7 +54,11 @@ describe.each([
   ['fieldErrors', openApiDocument.components.schemas.FieldErrorCode.enum],
 ])("the server's %s", (section, codes) => {
   const countMessages = (code) =>
-    Object.values(resources.en).filter((namespace) => namespace[section]?.[code]).length;
+    Object.values(resources.en).filter((namespace) =>
+      Object.keys(namespace[section] ?? {})
+        .map(getBaseKey)
+        .includes(code),
+    ).length;
 
   test('each have a message', () => {
     expect(codes.filter((code) => countMessages(code) === 0)).toEqual([]);

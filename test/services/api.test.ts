@@ -1,5 +1,12 @@
 import { AxiosError } from 'axios';
-import { api, ApiError, getErrorMessage, resolveMediaUrl, uploadFiles } from '../../src/services/api';
+import {
+  api,
+  ApiError,
+  getErrorMessage,
+  getFieldErrorMessage,
+  resolveMediaUrl,
+  uploadFiles,
+} from '../../src/services/api';
 import { configureHttp } from '../../src/services/api/http';
 import { requireHttpsUrl } from '../../src/services/api/productionUrl';
 import { createFakeFile, installFakeApi } from '../support';
@@ -28,6 +35,10 @@ test('times out after 15 seconds', async () => {
 test('names the limit and the wait of a rate limit', () => {
   const error = new ApiError({ status: 429, code: 'rate_limited', detail: '', limit: 5, retryAfterSec: 601 });
   expect(getErrorMessage(error)).toBe('You reached the limit of 5 tries. Try again in 11 min.');
+});
+
+test('names the unit of a length limit', () => {
+  expect(getFieldErrorMessage('too_short', 3)).toBe('Use at least 3 characters');
 });
 
 test('never shows the technical detail of an unknown code', () => {

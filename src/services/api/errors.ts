@@ -34,14 +34,17 @@ export function isConnectionError(error: unknown): boolean {
 
 /** Each feature keeps the messages for its own codes, so `key` is looked up in every namespace. */
 function findMessage(key: string, values: Record<string, unknown>): string | undefined {
-  const namespace = NAMESPACES.find((ns) => i18n.exists(key, { ns }));
   const { limit, retryAfterSec } = values;
+  // The limit selects the plural form of a message that has one.
+  const count = typeof limit === 'number' ? limit : undefined;
+  const namespace = NAMESPACES.find((ns) => i18n.exists(key, { ns, count }));
   const replace = {
     ...values,
-    limit: typeof limit === 'number' ? formatNumber(limit) : undefined,
+    count,
+    limit: count === undefined ? undefined : formatNumber(count),
     retryAfterMin: typeof retryAfterSec === 'number' ? Math.ceil(retryAfterSec / 60) : undefined,
   };
-  return namespace && i18n.t(`${namespace}:${key}`, { defaultValue: key, replace });
+  return namespace && i18n.t(`${namespace}:${key}`, { defaultValue: key, count, replace });
 }
 
 /** The translation of `errors.<code>` for any error that has a `code`. A problem's extras fill its placeholders. */
