@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { chinesePhrases } from '../../src/drafting/phrases/zh.js';
 import { FormatSchema } from '../../src/formats/formats.js';
 import { getMediaPath } from '../../src/media/storage.js';
 import { LOCALES } from '../../src/text/locales.js';
@@ -171,6 +172,13 @@ test('a Chinese body has no space between its sentences', async () => {
   const { draft } = await generateDraft(await createPartner(server), { locale: 'zh' });
 
   expect(draft.body).toMatch(/。\S/);
+});
+
+test.each([
+  ['Café Jasmin', '请在 Café Jasmin 出示优惠券。'],
+  ['茉莉咖啡', '请在茉莉咖啡出示优惠券。'],
+])('a Chinese phrase spaces the name %s according to its script', (brandName, expected) => {
+  expect(chinesePhrases.validAt(brandName)).toBe(expected);
 });
 
 test('the explanation states the expected wins, redemptions and cost', async () => {

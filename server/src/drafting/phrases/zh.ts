@@ -1,5 +1,10 @@
 import type { Phrases } from './phrases.js';
 
+// Chinese typography puts a space between a Han character and a name in another script.
+const padNameStart = (name: string) => (/^\p{Script=Han}/u.test(name) ? name : ` ${name}`);
+const padNameEnd = (name: string) => (/\p{Script=Han}$/u.test(name) ? name : `${name} `);
+const padName = (name: string) => padNameStart(padNameEnd(name));
+
 export const chinesePhrases: Phrases = {
   formats: {
     fortune: {
@@ -35,22 +40,22 @@ export const chinesePhrases: Phrases = {
   },
   title: (hook, reward) => `${hook}：${reward}`,
   percentOffPurchase: (percent) => `全单立减 ${percent}%`,
-  percentOffItem: (percent, item) => `${item}立减 ${percent}%`,
-  freeItem: (item) => `免费送${item}`,
-  usualPrice: (brand, item, price) => `${brand}的“${item}”原价 ${price}。`,
-  validAt: (brand) => `请在${brand}出示优惠券。`,
+  percentOffItem: (percent, item) => `${padNameEnd(item)}立减 ${percent}%`,
+  freeItem: (item) => `免费送${padNameStart(item)}`,
+  usualPrice: (brand, item, price) => `${padNameEnd(brand)}的“${item}”原价 ${price}。`,
+  validAt: (brand) => `请在${padName(brand)}出示优惠券。`,
   secretCodeHint: '暗号就在我们最新的帖子里，收银台也能找到。',
   categoryNames: { restaurant: '餐厅', cafe: '咖啡馆', boutique: '精品店', beauty: '美容院', retail: '商店' },
   quiz: {
-    price: (store, item) => `${store}的“${item}”多少钱？`,
+    price: (store, item) => `${padNameEnd(store)}的“${item}”多少钱？`,
     section: (item) => `“${item}”在我们目录的哪个分类里？`,
-    cheapest: (store) => `在${store}，以下哪一样最便宜？`,
-    opening: (store) => `${store}周一几点开门？`,
-    storeCount: (brand) => `${brand}在 Perkade 上有几家门店？`,
-    category: (brand) => `${brand}是什么类型的店？`,
+    cheapest: (store) => `在${padNameStart(store)}，以下哪一样最便宜？`,
+    opening: (store) => `${padNameEnd(store)}周一几点开门？`,
+    storeCount: (brand) => `${padNameEnd(brand)}在 Perkade 上有几家门店？`,
+    category: (brand) => `${padNameEnd(brand)}是什么类型的店？`,
   },
   survey: {
-    rating: (brand) => `你给${brand}打几分？`,
+    rating: (brand) => `你给${padName(brand)}打几分？`,
     favourite: '以下哪一样最吸引你？',
     frequency: { text: '你多久来一次？', choices: ['每周', '每月', '偶尔', '还没来过'] },
     byCategory: {
