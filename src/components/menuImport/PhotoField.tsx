@@ -53,6 +53,7 @@ export function PhotoField({ control }: { control: Control<SourceValues> }) {
                 <Image
                   source={photo.uri}
                   accessibilityLabel={t('photos.name', { number: index + 1 })}
+                  contentFit="contain"
                   style={styles.thumbnail}
                 />
                 <Touchable
