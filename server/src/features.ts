@@ -22,6 +22,7 @@ import { feedRoutes } from './feed/routes.js';
 import { healthRoutes } from './http/health-routes.js';
 import type { Route } from './http/route.js';
 import type { Job } from './jobs/job.js';
+import { titleFontRoutes } from './http/title-fonts.js';
 import { legalRoutes } from './legal/routes.js';
 import { listRoutes } from './list/routes.js';
 import { deleteUnusedMediaJob } from './media/jobs.js';
@@ -53,6 +54,7 @@ export const ROUTES: readonly Route[] = [
   ...accountRoutes,
   ...appleRoutes,
   ...legalRoutes,
+  ...titleFontRoutes,
   ...moderationRoutes,
   ...menuImportRoutes,
   ...storeRoutes,

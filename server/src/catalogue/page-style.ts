@@ -1,11 +1,7 @@
-export const TITLE_FONT_PATH = '/fonts/anton.woff2';
-
-/** Anton has Latin letters only; other scripts use the system's bold face. */
 export const PAGE_STYLE = `
-  @font-face { font-family: Anton; font-weight: 800; font-display: swap; src: url(${TITLE_FONT_PATH}); }
   body { --skew: -12deg; }
   [dir='rtl'] body { --skew: 12deg; }
-  h1, h2, h3, .price, .slant, .wordmark { font-family: Anton, system-ui, sans-serif; font-weight: 800; }
+  h3, .price, .slant { font-family: var(--title-font); font-weight: 800; }
   h1, h2, .slant { position: relative; isolation: isolate; background: none; box-shadow: none; }
   h1::before, h2::before, .slant::before { content: ''; position: absolute; inset: 0; z-index: -1;
     background: var(--fill, var(--primary)); box-shadow: var(--shadow, none); transform: skewX(var(--skew)); }

@@ -1,19 +1,13 @@
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { z } from 'zod';
 import { ApiError } from '../http/api-error.js';
 import { negotiateLocale, sendPublicPage } from '../http/public-page.js';
 import { defineRoute } from '../http/route.js';
-import { PAGE_STYLE, TITLE_FONT_PATH } from './page-style.js';
+import { PAGE_STYLE } from './page-style.js';
 import { PAGE_TEXTS } from './page-texts.js';
 import { renderCatalogue, renderUnavailable } from './page.js';
 import { findStoreBySlug, listCategories } from './queries.js';
 import { getItemPage } from './read-items.js';
 import { ItemQuerySchema } from './schemas.js';
-
-const titleFont = await readFile(
-  createRequire(import.meta.url).resolve('@fontsource/anton/files/anton-latin-400-normal.woff2'),
-);
 
 export const publicCatalogueRoutes = [
   defineRoute({
@@ -42,18 +36,6 @@ export const publicCatalogueRoutes = [
       const body = renderCatalogue({ locale, store, categoryNames, query, ...page });
       response.setHeader('Cache-Control', 'no-cache');
       sendPublicPage(response, { locale, title: store.brandName, body, style: PAGE_STYLE });
-    },
-  }),
-  defineRoute({
-    method: 'get',
-    path: TITLE_FONT_PATH,
-    summary: 'Download the title font of the public page and the QR sheets',
-    access: 'public',
-    responseContentType: 'font/woff2',
-    async handle({ response }) {
-      // A QR sheet is rendered from a string on the phone, so it has no origin of its own.
-      response.set({ 'Access-Control-Allow-Origin': '*', 'Cache-Control': 'public, max-age=31536000' });
-      response.type('font/woff2').send(titleFont);
     },
   }),
   defineRoute({

@@ -1,6 +1,7 @@
 import type { Request, Response } from 'express';
 import { getTextDirection, LOCALES, type Locale } from '../text/locales.js';
 import { html, Html } from './html.js';
+import { TITLE_FONT_FACES, TITLE_FONT_STACK } from './title-fonts.js';
 
 interface PublicPage {
   locale: Locale;
@@ -11,18 +12,20 @@ interface PublicPage {
 }
 
 const SHARED_STYLE = `
+  ${TITLE_FONT_FACES}
   :root { color-scheme: dark; --background: #081426; --surface: #12243f; --raised: #1b3457; --primary: #1fd8ff;
-    --secondary: #0b6fd6; --muted: #a3b4cf; --on-accent: #04101f; }
+    --secondary: #0b6fd6; --muted: #a3b4cf; --on-accent: #04101f; --title-font: ${TITLE_FONT_STACK}; }
   * { box-sizing: border-box; }
   body { max-width: 680px; margin: 0 auto; padding: 24px 20px 48px; background: var(--background); color: #fff;
     font: 16px/1.55 system-ui, sans-serif; overflow-wrap: anywhere; }
-  h1, h2 { font-weight: 800; line-height: 1.25; text-transform: uppercase; }
+  h1, h2, .wordmark { font-family: var(--title-font); font-weight: 800; }
+  h1, h2 { line-height: 1.25; text-transform: uppercase; }
   h1 { width: fit-content; margin: 20px 0 28px; padding: 10px 22px; background: var(--primary);
     color: var(--on-accent); box-shadow: 6px 6px var(--secondary); font-size: 26px; rotate: -2deg; }
   h2 { margin: 28px 0 6px; font-size: 18px; }
   p { margin: 0; }
   a { color: var(--primary); }
-  .wordmark { color: var(--primary); font-weight: 800; letter-spacing: 2px; }
+  .wordmark { color: var(--primary); letter-spacing: 2px; }
   .muted { color: var(--muted); }
   .panel { padding: 16px 20px; border-inline-start: 6px solid var(--primary); background: var(--surface); }
   .languages { display: flex; flex-wrap: wrap; gap: 4px; margin-top: 40px; }
@@ -50,7 +53,7 @@ export function negotiateLocale(request: Request): Locale {
   );
 }
 
-/** Sends a page that needs no script, font or other request, with links to its other languages. */
+/** Sends a page that needs no script, with links to its other languages. */
 export function sendPublicPage(response: Response, { locale, title, body, style = '' }: PublicPage): void {
   const languageLinks = LOCALES.map(
     (language) =>

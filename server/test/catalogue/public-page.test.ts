@@ -25,6 +25,15 @@ const getTexts = ($, selector) =>
     .map((element) => $(element).text());
 
 describe('the public page', () => {
+  it('links to a title font for each of three scripts', async () => {
+    const $ = await loadPage(await createCatalogue(server, MENU));
+    const fontPaths = $('style')
+      .text()
+      .match(/\/fonts\/[\w.]+/g);
+    const responses = await Promise.all(fontPaths.map((path) => server.anonymous.get(path)));
+    expect(responses.map(({ type }) => type)).toEqual(['font/woff2', 'font/woff2', 'font/woff2']);
+  });
+
   it('lists the items under their categories', async () => {
     const $ = await loadPage(await createCatalogue(server, MENU));
     expect(getTexts($, 'h2, h3')).toEqual(['Coffee', 'Espresso', 'Latte', 'Mocha', 'Pastries', 'Croissant']);
