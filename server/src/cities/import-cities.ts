@@ -8,14 +8,14 @@ const MIN_POPULATION = 5000;
 const BATCH_SIZE = 2000;
 
 async function insertCities(client: pg.Client, cities: GeoNamesCity[]): Promise<void> {
-  const cityRows = cities.map((city) => ({
-    ...city,
-    alternateNames: undefined,
-    names: getNamesByLocale(city),
-  }));
-  const keyRows = cities.flatMap((city) =>
-    listSearchKeys(city).map((key) => ({ ...key, id: city.id, population: city.population })),
-  );
+  const cityRows: object[] = [];
+  const keyRows: object[] = [];
+  for (const city of cities) {
+    const { id, population } = city;
+    const names = getNamesByLocale(city);
+    cityRows.push({ ...city, alternateNames: undefined, names });
+    keyRows.push(...listSearchKeys(city, names).map((key) => ({ ...key, id, population })));
+  }
   await insertCityRows(client, cityRows, keyRows);
 }
 

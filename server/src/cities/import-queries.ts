@@ -20,9 +20,9 @@ export async function insertCityRows(
        SELECT * FROM json_to_recordset($1)
          AS (id integer, name text, names jsonb, country text, region text, lat float8, lng float8)
      )
-     INSERT INTO city_search_keys (search_key, city_id, population, min_query_length, alternate_name)
+     INSERT INTO city_search_keys (search_key, city_id, population, is_alternate)
      SELECT * FROM json_to_recordset($2)
-       AS ("searchKey" text, id integer, population integer, "minQueryLength" smallint, "alternateName" text)`,
+       AS ("searchKey" text, id integer, population integer, "isAlternate" boolean)`,
     [JSON.stringify(cityRows), JSON.stringify(keyRows)],
   );
 }

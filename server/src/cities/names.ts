@@ -1,67 +1,78 @@
-import { distance } from 'fastest-levenshtein';
-import { splitFoldedWords } from '../text/search.js';
+import { LOCALES, type Locale } from '../text/locales.js';
 import type { GeoNamesCity } from './geonames.js';
-import { findTranslatedNames, type NamesByLocale } from './translated-names.js';
+import {
+  ARABIC_NAME_PATTERN,
+  CHINESE_NAME_PATTERN,
+  guessArabicName,
+  guessChineseName,
+  guessRussianName,
+  RUSSIAN_NAME_PATTERN,
+} from './guess-names.js';
+import modelWrittenNames from './model-written-names.json' with { type: 'json' };
+import { createCitySearchKey } from './search-key.js';
 
-/** The alphabets exclude the additional letters of Persian, Urdu, Ukrainian and Serbian. */
-const ARABIC_NAME_PATTERN = /^[\u0621-\u0652 ]+$/u;
-const RUSSIAN_NAME_PATTERN = /^[А-ЯЁ][А-ЯЁа-яё -]+$/u;
-/** GeoNames lists the label "日本語" ("Japanese") as a name of Mariupol. */
-const CHINESE_NAME_PATTERN = /^(?!日本語$)\p{Script=Han}+$/u;
-/** Excludes machine transliterations, which are in lower case, and airport codes. */
-const LATIN_NAME_PATTERN = /^(?![A-Z]+$)(?=\p{Lu})[\p{Script=Latin} .'’-]+$/u;
-const LEADING_ARTICLE_PATTERN = /^(?:(?:al|el|la|le|les|the) |ال)/u;
+type NamesByLocale = Partial<Record<Locale, string>>;
 
-/** Latin alternate names come from every language: a shorter query would find London by "La", from "Lakana". */
-const MIN_LATIN_ALTERNATE_QUERY_LENGTH = 4;
+/**
+ * `latin` replaces the GeoNames name in every locale without a name of its own, and `alias` is searched but never
+ * shown. Null discards the guessed name of a locale.
+ */
+type NameCorrections = Partial<Record<Locale | 'latin' | 'alias', string | null>>;
 
 interface CitySearchKey {
   searchKey: string;
-  minQueryLength: number;
-  alternateName: string | null;
+  isAlternate: boolean;
 }
 
-export function createCitySearchKey(name: string): string {
-  return splitFoldedWords(name).join(' ');
+const CORRECTIONS_BY_CITY: Record<string, NameCorrections> = modelWrittenNames;
+
+/** Excludes machine transliterations, which are in lower case, airport codes and names of under four characters. */
+const LATIN_NAME_PATTERN = /^(?![A-Z]+$)(?=\p{Lu})[\p{Script=Latin} .'’-]{4,}$/u;
+const SEARCHED_NAME_PATTERNS = [
+  LATIN_NAME_PATTERN,
+  ARABIC_NAME_PATTERN,
+  RUSSIAN_NAME_PATTERN,
+  CHINESE_NAME_PATTERN,
+];
+const LEADING_ARTICLE_PATTERN = /^(?:(?:al|el|la|le|les|the|эль) |ال)/u;
+
+/** The key of `city` in `model-written-names.json`. The id separates cities with the same name. */
+export function createCorrectionKey({ country, name, id }: GeoNamesCity): string {
+  return `${country} ${name} ${id}`;
 }
 
-/** Of the spellings in one alphabet, the one closest to all others is usually the standard one. */
-function findMedoidName(names: string[], pattern: RegExp): string | undefined {
-  const candidates = names.filter((name) => pattern.test(name));
-  const sumDistances = (name: string) => candidates.reduce((sum, other) => sum + distance(name, other), 0);
-  return candidates.toSorted((first, second) => sumDistances(first) - sumDistances(second))[0];
+/** Omits the locales in which the city has its GeoNames name. */
+export function getNamesByLocale(city: GeoNamesCity): NamesByLocale {
+  const names: NameCorrections = {
+    ar: guessArabicName(city),
+    ru: guessRussianName(city),
+    zh: guessChineseName(city),
+    ...CORRECTIONS_BY_CITY[createCorrectionKey(city)],
+  };
+  const namesByLocale: NamesByLocale = {};
+  for (const locale of LOCALES) {
+    const name = names[locale] ?? names.latin;
+    if (name) namesByLocale[locale] = name;
+  }
+  return namesByLocale;
 }
 
-export function getNamesByLocale({ country, name, alternateNames }: GeoNamesCity): NamesByLocale {
-  return (
-    findTranslatedNames(country, name) ?? {
-      ar: findMedoidName(alternateNames, ARABIC_NAME_PATTERN),
-      ru: findMedoidName(alternateNames, RUSSIAN_NAME_PATTERN),
-      zh: findMedoidName(alternateNames, CHINESE_NAME_PATTERN),
-    }
-  );
-}
-
-export function listSearchKeys(city: GeoNamesCity): CitySearchKey[] {
-  const translatedNames = findTranslatedNames(city.country, city.name);
+export function listSearchKeys(city: GeoNamesCity, namesByLocale: NamesByLocale): CitySearchKey[] {
   const keys = new Map<string, CitySearchKey>();
 
-  function addName(name: string, minQueryLength: number, alternateName: string | null): void {
+  function addName(name: string, isAlternate: boolean): void {
     const fullKey = createCitySearchKey(name);
     for (const searchKey of [fullKey, fullKey.replace(LEADING_ARTICLE_PATTERN, '')]) {
-      if (!keys.has(searchKey)) keys.set(searchKey, { searchKey, minQueryLength, alternateName });
+      if (!keys.has(searchKey)) keys.set(searchKey, { searchKey, isAlternate });
     }
   }
 
-  for (const name of [city.name, ...Object.values(translatedNames ?? {})]) addName(name, 1, null);
+  const alias = CORRECTIONS_BY_CITY[createCorrectionKey(city)]?.alias;
+  for (const name of [city.name, ...Object.values(namesByLocale), alias]) {
+    if (name) addName(name, false);
+  }
   for (const name of city.alternateNames) {
-    const alternateName = translatedNames ? null : name;
-    if (LATIN_NAME_PATTERN.test(name)) addName(name, MIN_LATIN_ALTERNATE_QUERY_LENGTH, alternateName);
-    else if (
-      [ARABIC_NAME_PATTERN, RUSSIAN_NAME_PATTERN, CHINESE_NAME_PATTERN].some((pattern) => pattern.test(name))
-    ) {
-      addName(name, 1, alternateName);
-    }
+    if (SEARCHED_NAME_PATTERNS.some((pattern) => pattern.test(name))) addName(name, true);
   }
   return [...keys.values()];
 }

@@ -6,23 +6,22 @@ import type { CityRow } from './schemas.js';
 const MAX_CITY_COUNT = 12;
 const LOCALIZED_NAME = 'coalesce(names_by_locale ->> $1, name)';
 
-/** The prefix is a range and not a LIKE pattern, so that the prepared plan can use the index. */
+/**
+ * An alternate name matches only as a whole, and ranks after the cities with a matching proper name.
+ * The prefix is a range and not a LIKE pattern, so that the prepared plan can use the index.
+ */
 export function listCitiesByPrefix(database: Database, searchKey: string, locale: Locale) {
   return queryRows<CityRow>(
     database,
-    `SELECT id, country, region, lat, lng,
-       CASE WHEN has_primary_match OR ${LOCALIZED_NAME} = ANY (alternate_names) THEN ${LOCALIZED_NAME}
-         ELSE (SELECT candidate FROM unnest(alternate_names) AS candidate ORDER BY length(candidate), candidate LIMIT 1)
-       END AS name
+    `SELECT id, country, region, lat, lng, ${LOCALIZED_NAME} AS name
      FROM (
-       SELECT city_id, population, bool_or(alternate_name IS NULL) AS has_primary_match,
-         array_agg(alternate_name) AS alternate_names
+       SELECT city_id, population, bool_and(is_alternate) AS is_alternate_match
        FROM city_search_keys
-       WHERE search_key >= $2 AND search_key < $2 || chr(1114111) AND min_query_length <= length($2)
-       GROUP BY population, city_id ORDER BY population DESC, city_id LIMIT ${MAX_CITY_COUNT}
+       WHERE search_key >= $2 AND search_key < $2 || chr(1114111) AND (NOT is_alternate OR search_key = $2)
+       GROUP BY population, city_id ORDER BY is_alternate_match, population DESC, city_id LIMIT ${MAX_CITY_COUNT}
      ) AS matches
      JOIN cities ON id = city_id
-     ORDER BY population DESC, id`,
+     ORDER BY is_alternate_match, population DESC, id`,
     [locale, searchKey],
   );
 }

@@ -6,9 +6,9 @@ import { CURRENCY_EXPONENTS } from '../money/currencies.js';
 import { CURRENCY_BY_COUNTRY, STORE_COUNTRIES } from '../regions/countries.js';
 import { createCountryNameFormatter } from '../regions/country-names.js';
 import { StoreCountrySchema } from '../stores/schemas.js';
-import { createCitySearchKey } from './names.js';
 import { findNearestCity, listCitiesByPrefix } from './queries.js';
 import { CitySchema, CitySearchQuerySchema, LocaleQuerySchema, NearestCityQuerySchema } from './schemas.js';
+import { createCitySearchKey } from './search-key.js';
 
 const CountrySchema = z
   .object({ code: StoreCountrySchema, name: z.string(), currency: CurrencySchema, exponent: z.int() })

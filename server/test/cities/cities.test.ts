@@ -41,6 +41,36 @@ describe('city search', () => {
     expect(cities.map((city) => city.name)).not.toContain('London');
   });
 
+  it.each([
+    ['München', 'Munich'],
+    ['Firen', 'Florence'],
+    ['Nürn', 'Nuremberg'],
+  ])('finds a city by its local name %s and shows the English name', async (query, expectedName) => {
+    const [city] = await searchCities(query);
+    expect(city.name).toBe(expectedName);
+  });
+
+  it('shows the current name of a city that matches by a former name', async () => {
+    const [city] = await searchCities('Горький', 'ru');
+    expect(city.name).toBe('Нижний Новгород');
+  });
+
+  it('does not match the prefix of an alternate name', async () => {
+    expect(await searchCities('Tapar')).toEqual([]);
+  });
+
+  it('matches a whole alternate name', async () => {
+    expect(await searchCities('Taparura')).toMatchObject([{ name: 'Sfax' }]);
+  });
+
+  it('lists a match of an alternate name after a smaller city with that proper name', async () => {
+    const names = (await searchCities('Victoria')).map((city) => city.name);
+    expect(names.filter((name) => ['Hong Kong', 'Victoria de Durango'].includes(name))).toEqual([
+      'Victoria de Durango',
+      'Hong Kong',
+    ]);
+  });
+
   it.each(['', '%', "'_\\"])('finds nothing for the query %j', async (query) => {
     expect(await searchCities(query)).toEqual([]);
   });
@@ -48,6 +78,34 @@ describe('city search', () => {
   it('lists a city once after a second import', async () => {
     await importCitiesOnce(server.context.config.DATABASE_URL);
     expect(await searchCities('Sfax')).toHaveLength(1);
+  });
+});
+
+describe('city names', () => {
+  it.each([
+    ['ru', 'Naberezhnye Chelny', 'Набережные Челны'],
+    ['ru', 'Astana', 'Астана'],
+    ['ru', 'Guangzhou', 'Гуанчжоу'],
+    ['zh', 'Markham', '万锦'],
+    ['zh', 'Kobe', '神户'],
+    ['ar', 'Maracay', 'ماراكاي'],
+    ['ar', 'Oran', 'وهران'],
+    ['fr', 'Sevilla', 'Séville'],
+    ['de', 'Naples', 'Neapel'],
+    ['es', 'Bordeaux', 'Burdeos'],
+  ])('in %s names %s as %s', async (locale, query, expectedName) => {
+    const [city] = await searchCities(query, locale);
+    expect(city.name).toBe(expectedName);
+  });
+
+  it('names two cities with the same GeoNames name separately', async () => {
+    const cities = await searchCities('Suzhou', 'zh');
+    expect(cities.slice(0, 2).map((city) => city.name)).toEqual(['苏州', '宿州']);
+  });
+
+  it('shows the Latin name in place of a discarded guess', async () => {
+    const [city] = await searchCities('Jianshui', 'zh');
+    expect(city.name).toBe('Jianshui');
   });
 });
 
