@@ -89,5 +89,5 @@ export const germanPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `Prognose bei ${percent} % Gewinnchance (Spiele: etwa ${plays}, Gewinne: ${wins}, Einlösungen: ${redemptions}, Gebühren: ${cost}).`,
+    `Bei ${percent} % Gewinnchance erwarten wir etwa ${plays} Spiele (Gewinne: ${wins}, Einlösungen: ${redemptions}, Gebühren: ${cost}).`,
 };

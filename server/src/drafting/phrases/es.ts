@@ -92,5 +92,5 @@ export const spanishPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `Previsión con un ${percent} % de probabilidad de ganar (partidas: unas ${plays}, premios: ${wins}, canjes: ${redemptions}, comisiones: ${cost}).`,
+    `Con un ${percent} % de probabilidad de ganar, prevemos unas ${plays} partidas (premios: ${wins}, canjes: ${redemptions}, comisiones: ${cost}).`,
 };

@@ -89,5 +89,5 @@ export const frenchPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `Prévision avec ${percent} % de chances de gain (parties : environ ${plays}, gains : ${wins}, coupons utilisés : ${redemptions}, frais : ${cost}).`,
+    `Avec ${percent} % de chances de gain, nous prévoyons environ ${plays} parties (gains : ${wins}, coupons utilisés : ${redemptions}, frais : ${cost}).`,
 };
