@@ -8,7 +8,7 @@ export const de: LegalTexts = {
     sections: [
       {
         heading: 'Was wir speichern',
-        body: 'Deine E-Mail-Adresse, Name, Nutzername, Sprache und Land sowie Wohngegend und Altersgruppe, wenn du sie angibst. Deine Spiele, Umfrageantworten, Coupons, verschenkten Coupons, Einkaufsliste, Besuche, Meldungen und gesehenen Angebote. Bei Partnern auch Marke, Filialen, Katalog, Uploads und Rechnungen. Kartennummern erreichen uns nie.',
+        body: 'E-Mail-Adresse, Name, Nutzername, Sprache und Land sowie Wohngegend und Altersgruppe, wenn du sie angibst. Außerdem Spiele, Umfrageantworten, Coupons, verschenkte Coupons, Einkaufsliste, Besuche, Meldungen und gesehene Angebote. Bei Partnern auch Marke, Filialen, Katalog, Uploads und Rechnungen. Kartennummern erreichen uns nie.',
       },
       {
         heading: 'Wozu',
@@ -45,7 +45,7 @@ export const de: LegalTexts = {
         body: 'Alle ab 18 Jahren mit genau einem Perkade-Konto, wo solche Spiele erlaubt sind. Jedes Angebot kannst du einmal in 24 Stunden spielen.',
       },
       {
-        heading: 'Wer veranstaltet',
+        heading: 'Veranstalter',
         body: 'Die im Angebot genannte Marke ist Veranstalterin und bezahlt die Gewinne. Apple und Google sind keine Sponsoren und in keiner Weise beteiligt.',
       },
       {
