@@ -5,7 +5,7 @@ import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { SetupError } from '../config.js';
 
-const MIGRATIONS_DIRECTORY = resolve(import.meta.dirname, '../../migrations');
+export const MIGRATIONS_DIRECTORY = resolve(import.meta.dirname, '../../migrations');
 const CONNECTION_TIMEOUT_MS = 5000;
 
 /** Runs `run` on one connection, for work outside the pool. An unreachable server is a `SetupError`. */
