@@ -10,7 +10,7 @@ export interface QrSheet {
   layout: SheetLayout;
   language: Language;
   url: string;
-  fontUrl: string;
+  apiUrl: string;
   bannerColor: string;
   store: { name: string; brandName: string; qrSlug: string };
   texts: { headline: string; pitch: string; codeLabel: string };
@@ -18,6 +18,8 @@ export interface QrSheet {
 
 const QUIET_ZONE_MODULE_COUNT = 4;
 const LONG_BRAND_NAME_LENGTH = 22;
+/** The Latin, Cyrillic and Arabic title fonts that the server provides. */
+const TITLE_FONT_FAMILIES = ['anton', 'oswald', 'cairo'];
 
 /** Black on white with a four-module margin. Level Q still scans when a quarter of the code is stained. */
 export function createQrSvg(text: string): string {
@@ -41,14 +43,19 @@ export function getBranchName({ name, brandName }: QrSheet['store']): string {
   return name === brandName ? '' : name;
 }
 
+function createFontFace(apiUrl: string, family: string): string {
+  const fontUrl = encodeURI(`${apiUrl}/fonts/${family}.woff2`);
+  return `@font-face { font-family: ${family}; font-weight: 800; font-display: swap; src: url("${fontUrl}"); }`;
+}
+
 /**
  * Lengths are relative to the page width, because iOS and Android print CSS pixels at different sizes.
  * The height also fits US Letter, which is shorter than A4.
  */
-function createStyle({ layout, language, fontUrl, bannerColor }: QrSheet): string {
+function createStyle({ layout, language, apiUrl, bannerColor }: QrSheet): string {
   const sign = getDirectionSign(language);
   return `
-    @font-face { font-family: Anton; font-weight: 800; font-display: swap; src: url("${encodeURI(fontUrl)}"); }
+    ${TITLE_FONT_FAMILIES.map((family) => createFontFace(apiUrl, family)).join('\n')}
     @page { size: A4; margin: 0; }
     * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
     html { font-size: ${layout === 'cards' ? 2 : 4}vw; }
@@ -57,8 +64,8 @@ function createStyle({ layout, language, fontUrl, bannerColor }: QrSheet): strin
       width: 24.9rem; height: 32rem; padding: 1.6rem 1.8rem; overflow: hidden; text-align: center; overflow-wrap: anywhere;
       border: ${layout === 'cards' ? '1px dashed #a3b4cf' : 0}; }
     h1, h2, p { text-wrap: balance; word-break: keep-all; }
-    h1, h2, .wordmark { font-family: Anton, system-ui, sans-serif; font-weight: 800; line-height: 1.2;
-      text-transform: uppercase; }
+    h1, h2, .wordmark { font-family: ${TITLE_FONT_FAMILIES.join(', ')}, system-ui, sans-serif; font-weight: 800;
+      line-height: 1.2; text-transform: uppercase; }
     h1 { font-size: 2.2rem; }
     h1.long { font-size: 1.15rem; }
     h2 { align-self: stretch; margin: 0.9rem 0.4rem 0.5rem; padding: 0.6rem; background: ${bannerColor};

@@ -120,3 +120,11 @@ test('prints the sheet in the chosen language, with the brand name escaped', asy
     expect.stringMatching(/dir="rtl".*<h1[^>]*>&lt;i&gt;A&amp;B<.*امسح الرمز/s),
   );
 });
+
+test.each(['anton', 'oswald', 'cairo'])('loads the title font %s in the printed sheet', async (family) => {
+  const routes = { 'GET /stores/{storeId}/catalogue': CATALOGUE };
+  const { device } = await renderPartnerScreen(QrSheetScreen, routes);
+  await screen.findByRole('img', { name: 'Preview of the printed page' });
+  await pressButton('Print');
+  expect(device.documents.printHtml).toHaveBeenCalledWith(expect.stringContaining(`/fonts/${family}.woff2`));
+});

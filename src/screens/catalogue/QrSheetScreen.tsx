@@ -41,9 +41,8 @@ export function QrSheetScreen({ route, navigation }: ScreenProps<'QrSheet'>) {
       pitch: t('sheet.pitch', { lng: language }),
       codeLabel: t('scanner.code', { lng: language }),
     };
-    const fontUrl = `${getApiUrl()}/fonts/anton.woff2`;
     const bannerColor = categoryStyles[store.category].color;
-    return { layout, language, url: publicUrl, fontUrl, bannerColor, store, texts };
+    return { layout, language, url: publicUrl, apiUrl: getApiUrl(), bannerColor, store, texts };
   }
 
   const exportSheet = useMutation({
