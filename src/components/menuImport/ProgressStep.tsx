@@ -61,7 +61,11 @@ export function ProgressStep({ phase, progress, photo, onCancel }: ProgressStepP
           shadowOffset={8}
           style={{ width: pageHeight * 0.78, height: pageHeight }}
         >
-          {photo ? <Image source={photo.uri} accessibilityLabel="" style={styles.photo} /> : <DrawnMenu />}
+          {photo ? (
+            <Image source={photo.uri} accessibilityLabel="" contentFit="contain" style={styles.photo} />
+          ) : (
+            <DrawnMenu />
+          )}
         </Shape>
         <Animated.View style={[styles.scanLine, { backgroundColor: colors.primary }, scanLineStyle]} />
       </View>

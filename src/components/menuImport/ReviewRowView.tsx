@@ -42,19 +42,14 @@ export function ReviewRowView({ row, onToggle, onEdit }: ReviewRowViewProps) {
         style={styles.details}
       >
         <View style={styles.line}>
-          <AppText
-            variant="bodyBold"
-            color={row.isIncluded ? 'text' : 'textMuted'}
-            numberOfLines={3}
-            style={styles.name}
-          >
+          <AppText variant="bodyBold" color={row.isIncluded ? 'text' : 'textMuted'} style={styles.name}>
             {row.name}
           </AppText>
           <Price money={row.price} size={22} color={row.isIncluded ? 'primary' : 'textMuted'} />
           <Icon name="pencil" size={16} color="textMuted" />
         </View>
         {row.description !== '' && (
-          <AppText size={13} color="textMuted" numberOfLines={1}>
+          <AppText size={13} color="textMuted" numberOfLines={2}>
             {row.description}
           </AppText>
         )}
