@@ -33,7 +33,11 @@ export function OrderRow({ name, index, movableCount, link, onMove }: OrderRowPr
   return (
     <Panel style={styles.row}>
       <View style={styles.identity}>
-        {showsPosition && <Numeral value={index + 1} digitCount={2} size={24} color="primary" />}
+        {showsPosition && (
+          <View style={styles.position}>
+            <Numeral value={index + 1} digitCount={2} size={24} color="primary" />
+          </View>
+        )}
         {link ? (
           <Touchable onPress={() => link.onPress()} style={styles.text}>
             {title}
@@ -82,6 +86,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingEnd: spacing.xs,
   },
+  // The digits are proportional, so a shared width aligns the names.
+  position: { minWidth: spacing.xl },
   text: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
   moves: { flexDirection: 'row' },
