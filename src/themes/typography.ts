@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 export type FontRole = 'title' | 'heading' | 'label' | 'body' | 'bodyBold' | 'numeral';
-type Script = 'latin' | 'cyrillic' | 'arabic' | 'han' | 'mixed';
+type Script = 'latin' | 'cyrillic' | 'arabic' | 'han';
 
 interface Typeface {
   /** Absent for the system font. */
@@ -78,7 +78,6 @@ const typefaces: Record<Script, Record<FontRole, Typeface>> = {
     numeral: { ...arabicDisplay, sizeRatio: 0.74 },
   },
   han: systemTypefaces,
-  mixed: systemTypefaces,
 };
 
 const defaultFontSizes: Record<FontRole, number> = {
@@ -90,13 +89,24 @@ const defaultFontSizes: Record<FontRole, number> = {
   numeral: 40,
 };
 
-/** The fonts of the non-Latin scripts also hold Latin glyphs. Only the system font holds Arabic and Cyrillic. */
+const ARABIC_LETTER = '[\\u0600-\\u06ff\\u0750-\\u077f\\ufb50-\\ufdff\\ufe70-\\ufefc]';
+const ARABIC_RUN_PATTERN = new RegExp(`(${ARABIC_LETTER}+(?: ${ARABIC_LETTER}+)*)`);
+
+/** The fonts of the non-Latin scripts also hold Latin glyphs. */
 function detectScript(text: string): Script {
   if (/[\u3000-\u303f\u3400-\u9fff]/.test(text)) return 'han';
-  const hasCyrillic = /[\u0400-\u04ff]/.test(text);
-  if (/[\u0600-\u06ff\u0750-\u077f\ufb50-\ufdff\ufe70-\ufefc]/.test(text))
-    return hasCyrillic ? 'mixed' : 'arabic';
-  return hasCyrillic ? 'cyrillic' : 'latin';
+  if (/[\u0400-\u04ff]/.test(text)) return 'cyrillic';
+  return ARABIC_RUN_PATTERN.test(text) ? 'arabic' : 'latin';
+}
+
+/** True for Russian or Chinese text with Arabic words, for which the font of `getFontStyle` has no glyphs. */
+export function hasEmbeddedArabic(text: string): boolean {
+  return ARABIC_RUN_PATTERN.test(text) && detectScript(text) !== 'arabic';
+}
+
+/** The runs of Arabic words are at the odd indexes. */
+export function splitArabicRuns(text: string): string[] {
+  return text.split(ARABIC_RUN_PATTERN);
 }
 
 /** Returns the font properties that display `text` in `role` at the nominal (Latin) `size`. */
@@ -104,11 +114,12 @@ export function getFontStyle(role: FontRole, text: string, size = defaultFontSiz
   const script = detectScript(text);
   const typeface = typefaces[script][role];
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * (typeface.sizeRatio ?? 1)));
+  const { lineHeightRatio } = hasEmbeddedArabic(text) ? typefaces.arabic[role] : typeface;
   return {
     fontFamily: typeface.family,
     fontWeight: typeface.weight,
     fontSize,
-    lineHeight: Math.round(fontSize * typeface.lineHeightRatio),
+    lineHeight: Math.round(fontSize * lineHeightRatio),
     letterSpacing: fontSize * (typeface.letterSpacingRatio ?? 0),
     textTransform: typeface.isUppercase ? 'uppercase' : 'none',
     // Digits and signs have no direction of their own; an Arabic currency symbol gives them one.
@@ -145,7 +156,6 @@ const DISPLAY_GLYPH_WIDTHS: Record<Script, number> = {
   cyrillic: 0.55,
   arabic: 0.5,
   han: 0.84,
-  mixed: 0.6,
 };
 /** These letters are half as wide again as the others. */
 const WIDE_GLYPH_PATTERN = /[mwжмшщыю]/gi;

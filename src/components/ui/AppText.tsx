@@ -2,7 +2,14 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { useThemeColor } from '../../context/ThemeContext';
 import { useDirection } from '../../hooks/useDirection';
-import { getFontStyle, getLineOverflow, type FontRole, type ThemeColor } from '../../themes';
+import {
+  getFontStyle,
+  getLineOverflow,
+  hasEmbeddedArabic,
+  splitArabicRuns,
+  type FontRole,
+  type ThemeColor,
+} from '../../themes';
 import { needsRightToLeftMark } from '../../utils/text';
 
 type Alignment = 'start' | 'center' | 'end';
@@ -37,6 +44,21 @@ function extractText(node: ReactNode): string {
       isValidElement<{ children?: ReactNode }>(child) ? extractText(child.props.children) : child,
     )
     .join('');
+}
+
+function applyArabicFont(children: ReactNode, variant: FontRole, size: number | undefined): ReactNode {
+  function renderRun(run: string, index: number) {
+    if (index % 2 === 0) return run;
+    const { fontFamily, fontSize } = getFontStyle(variant, run, size);
+    return (
+      <Text key={index} style={{ fontFamily, fontSize, fontWeight: 'normal', letterSpacing: 0 }}>
+        {run}
+      </Text>
+    );
+  }
+  return Children.map(children, (child) =>
+    typeof child === 'string' ? splitArabicRuns(child).map(renderRun) : child,
+  );
 }
 
 /** iOS and Android swap 'left' and 'right' inside a right-to-left view; a browser does not. */
@@ -90,7 +112,7 @@ export function AppText({
       ]}
     >
       {isRightToLeft && needsRightToLeftMark(text) && RIGHT_TO_LEFT_MARK}
-      {children}
+      {hasEmbeddedArabic(text) ? applyArabicFont(children, variant, size) : children}
     </Text>
   );
 }
