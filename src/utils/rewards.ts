@@ -55,6 +55,8 @@ export function getRewardValueText(reward: Reward): string {
 export function getRewardSummary(reward: Reward): string {
   const subject = getRewardSubject(reward);
   const value = getRewardValueText(reward);
+  const isDiscount = reward.type === 'percent' || reward.type === 'amount';
+  if (isDiscount && reward.itemName === null) return t('wholeOrderSummary', { value });
   return subject ? t('summary', { value, subject }) : value;
 }
 
