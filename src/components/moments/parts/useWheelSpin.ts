@@ -1,7 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
 import {
-  cancelAnimation,
   Easing,
   useAnimatedReaction,
   useReducedMotion,
@@ -37,7 +36,8 @@ export function useWheelSpin({ wedges, isWaiting, outcome, onRest }: WheelSpinOp
     rotation.set(
       withRepeat(withTiming(rotation.get() + 360, { duration: TURN_MS, easing: Easing.linear }), -1),
     );
-    return () => cancelAnimation(rotation);
+    // Without an outcome the wheel stops on the line between two wedges, which is neither a win nor a loss.
+    return () => rotation.set(withTiming(Math.ceil(rotation.get() / 360) * 360, { duration: TURN_MS }));
   }, [isWaiting, rotation]);
 
   const reportRest = useEffectEvent(onRest);
