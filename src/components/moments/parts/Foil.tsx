@@ -12,6 +12,7 @@ import Animated, {
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from '../../../context/ThemeContext';
+import { useDirection } from '../../../hooks/useDirection';
 import { formatStyles } from '../../../themes';
 import {
   createFoil,
@@ -39,6 +40,7 @@ export function Foil({ width, isCleared, onScratchStart, onClear }: FoilProps) {
   const { t } = useTranslation('moments');
   const { colors } = useTheme();
   const { color } = formatStyles.reveal;
+  const isRightToLeft = useDirection() === 'rtl';
   const gradientId = useId();
   const cells = useSharedValue(createFoil());
   const scratchedFraction = useSharedValue(0);
@@ -72,9 +74,9 @@ export function Foil({ width, isCleared, onScratchStart, onClear }: FoilProps) {
             <LinearGradient
               id={gradientId}
               gradientUnits="userSpaceOnUse"
-              x1={0}
+              x1={isRightToLeft ? FOIL_COLUMN_COUNT : 0}
               y1={0}
-              x2={FOIL_COLUMN_COUNT}
+              x2={isRightToLeft ? 0 : FOIL_COLUMN_COUNT}
               y2={FOIL_ROW_COUNT / 2}
             >
               <Stop offset={0.16} stopColor={color} />

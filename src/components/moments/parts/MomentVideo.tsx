@@ -7,7 +7,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { resolveMediaUrl } from '../../../services/api';
 import { formatStyles, spacing } from '../../../themes';
-import { Banner, Icon, Spinner } from '../../ui';
+import { AppText, Button, Icon, Spinner, useAnnouncement } from '../../ui';
 import { useHardShadow } from './useHardShadow';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.2;
@@ -36,11 +36,25 @@ export function MomentVideoProvider({ url, children }: { url: string; children: 
   return <MomentVideoContext value={{ player, status, reloadVideo }}>{children}</MomentVideoContext>;
 }
 
+function VideoError({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation(['moments', 'common']);
+  const isCompact = useIsCompactHeight();
+  useAnnouncement(t('watch.failed'));
+  return (
+    <View role="alert" style={styles.error}>
+      {!isCompact && <Icon name="video-off" size={96} color="error" />}
+      <AppText variant="bodyBold" align="center">
+        {t('watch.failed')}
+      </AppText>
+      <Button size="small" icon="refresh" label={t('common:retry')} onPress={onRetry} />
+    </View>
+  );
+}
+
 /** The picture without controls, so that nothing can be skipped. */
 export function VideoFrame({ video, children }: { video: MomentVideo; children?: ReactNode }) {
-  const { t } = useTranslation(['moments', 'common']);
+  const { t } = useTranslation('moments');
   const { colors } = useTheme();
-  const isCompact = useIsCompactHeight();
   const backgroundColor = video.status === 'error' ? colors.surface : formatStyles.watch.shade;
   const boxShadow = useHardShadow('secondary');
   return (
@@ -56,20 +70,7 @@ export function VideoFrame({ video, children }: { video: MomentVideo; children?:
         style={styles.video}
       />
       {video.status === 'loading' && <Spinner size="large" />}
-      {video.status === 'error' && (
-        <View style={styles.error}>
-          {!isCompact && (
-            <View style={styles.errorIcon}>
-              <Icon name="video-off" size={96} color="outline" />
-            </View>
-          )}
-          <Banner
-            color="error"
-            message={t('watch.failed')}
-            action={{ label: t('common:retry'), onPress: video.reloadVideo }}
-          />
-        </View>
-      )}
+      {video.status === 'error' && <VideoError onRetry={video.reloadVideo} />}
       {children}
     </View>
   );
@@ -78,6 +79,5 @@ export function VideoFrame({ video, children }: { video: MomentVideo; children?:
 const styles = StyleSheet.create({
   frame: { flex: 1, minHeight: 110, alignItems: 'center', justifyContent: 'center' },
   video: { position: 'absolute', width: '100%', height: '100%' },
-  error: { width: '92%' },
-  errorIcon: { alignItems: 'center', marginBottom: spacing.lg },
+  error: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
 });
