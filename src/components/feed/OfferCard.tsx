@@ -63,7 +63,7 @@ export function OfferCard({
       <Shape kind="cut" style={styles.footer}>
         <BrandLogo name={brandName} logoUrl={logoUrl} />
         <View style={styles.fill}>
-          <AppText variant="heading" numberOfLines={1}>
+          <AppText variant="heading" numberOfLines={2}>
             {brandName}
           </AppText>
           <AppText variant="label" color="textMuted" numberOfLines={3}>

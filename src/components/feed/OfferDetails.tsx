@@ -71,7 +71,7 @@ export function OfferDetails({ offer }: { offer: Offer }) {
         />
         <Metric
           value={formatNumber(offer.stockLeft)}
-          label={t('offer.stock', { total: formatNumber(offer.stockTotal) })}
+          label={t('offer.stock', { count: offer.stockLeft, total: formatNumber(offer.stockTotal) })}
         />
         <Metric
           value={offer.durationSec}

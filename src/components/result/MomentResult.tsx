@@ -41,7 +41,7 @@ export function MomentResult({
   outcome: { result, lossReason, coupon, nextPlayAt },
   actions,
 }: MomentResultProps) {
-  const { t } = useTranslation(['moments', 'feed']);
+  const { t } = useTranslation('moments');
   const tiltStyle = useTiltStyle(1.5);
   const isWon = result === 'won';
   const title = t(isWon ? 'result.won' : 'result.lost');
@@ -96,7 +96,7 @@ export function MomentResult({
         )}
         {nextPlayAt ? (
           <AppText color="textMuted" align="center">
-            {t('feed:playAgain', { time: formatRelativeTime(nextPlayAt) })}
+            {t('result.nextPlay', { time: formatRelativeTime(nextPlayAt) })}
           </AppText>
         ) : null}
       </EnterView>

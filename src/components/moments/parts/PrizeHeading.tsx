@@ -14,7 +14,8 @@ export function PrizeHeading({ offer }: { offer: Offer }) {
   // Chinese word order puts the subject before the discount.
   const isSubjectFirst = useLanguage() === 'zh';
   const subject = getRewardSubject(offer.reward);
-  const value = t('prizeValue', { value: getRewardValueText(offer.reward) });
+  const valueKey = offer.reward.type === 'freeItem' ? 'prizeValue' : 'prizeDiscount';
+  const value = t(valueKey, { value: getRewardValueText(offer.reward) });
   const [highlight, rest] = offer.reward.type === 'perk' ? [subject, ''] : [value, subject];
   // Separate texts, so that each gets the font of its own script.
   const restText = rest !== '' && (
