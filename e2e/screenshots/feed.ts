@@ -1,6 +1,7 @@
 import { createIsolatedPosition, createUser, DEMO_POSITION, winCoupon } from '../support/api';
 import { createOffer, openOffer } from '../support/moments';
 import {
+  createOfflineRun,
   failRequests,
   keepScrolledIntoView,
   stallRequests,
@@ -71,6 +72,16 @@ export const scenes: Scene[] = [
       await waitForCards(context);
       await context.goOffline();
     },
+  },
+  {
+    name: 'offline-uncached',
+    run: createOfflineRun(({ page, t }) => page.getByRole('radio', { name: t('categories.cafe') }).click()),
+  },
+  {
+    name: 'crash',
+    // A card with no reward throws during render.
+    prepare: (context) => stubFeedCards(context, { fortune: { reward: null } }),
+    run: ({ page, t }) => page.getByText(t('crash.title')).waitFor(),
   },
   { name: 'offer', run: openLoadedOffer },
   {

@@ -1,7 +1,14 @@
 import type { FormatName } from '../../src/themes/formats';
 import { createBrand, createLiveCampaign, DEMO_POSITION } from '../support/api';
 import { answerQuestions, enterSecretCode, openOffer, startMoment, tapRepeatedly } from '../support/moments';
-import { failRequests, stallRequests, stubResponse, type Scene, type SceneContext } from '../support/scenes';
+import {
+  createOfflineRun,
+  failRequests,
+  stallRequests,
+  stubResponse,
+  type Scene,
+  type SceneContext,
+} from '../support/scenes';
 
 type Step = (context: SceneContext) => Promise<unknown>;
 
@@ -35,6 +42,7 @@ function createPlayScene(name: string, format: FormatName, play?: Step): Scene {
 const waitForText = ({ page, t }: SceneContext, key: string) => page.getByText(t(key)).waitFor();
 
 const FINISH_PATH = /\/finish$/;
+const PREVIEW_PATH = /\/previews$/;
 
 function stubOutcome({ page }: SceneContext, lossReason: string | null) {
   const result = lossReason ? 'lost' : 'won';
@@ -65,7 +73,7 @@ async function scratchDiagonally({ page }: SceneContext) {
   await page.mouse.up();
 }
 
-function createPreviewScene(name: string, play?: Step): Scene {
+function createPreviewScene(name: string, run: Step): Scene {
   return {
     name,
     account: 'new',
@@ -73,12 +81,13 @@ function createPreviewScene(name: string, play?: Step): Scene {
     prepare: async ({ user }) => user && createLiveCampaign(user, await createBrand(user)),
     async run(context) {
       await context.page.getByRole('button', { name: 'Spin for a coffee' }).click();
-      await context.pressButton(context.t('campaigns:actions.preview'));
-      await waitForText(context, 'moments:howToPlay');
-      await play?.(context);
+      await context.page.getByRole('button', { name: context.t('campaigns:actions.preview') }).waitFor();
+      await run(context);
     },
   };
 }
+
+const openPreview = ({ t, pressButton }: SceneContext) => pressButton(t('campaigns:actions.preview'));
 
 export const scenes: Scene[] = [
   createIntroScene('fortune'),
@@ -123,6 +132,16 @@ export const scenes: Scene[] = [
     await context.pressButton(context.t('moments:reveal.revealAll'));
     await waitForText(context, 'moments:loss.unlucky.message');
   }),
+  createPlayScene('lost-sold-out', 'reveal', async (context) => {
+    await stubResponse(context.page, FINISH_PATH, {
+      result: 'lost',
+      lossReason: 'sold_out',
+      coupon: null,
+      nextPlayAt: null,
+    });
+    await context.pressButton(context.t('moments:reveal.revealAll'));
+    await waitForText(context, 'moments:loss.soldOut.message');
+  }),
   createShortPlayScene('last-seconds', 'tap', 10_000, (context) => tapRepeatedly(context, 4, 60)),
   createShortPlayScene('time-up', 'puzzle', 2000, async (context) => {
     await stallRequests(context.page, FINISH_PATH);
@@ -131,11 +150,30 @@ export const scenes: Scene[] = [
   createShortPlayScene('lost-timeout', 'puzzle', 1000, (context) =>
     waitForText(context, 'moments:loss.timeout.message'),
   ),
-  createPreviewScene('preview'),
+  createPreviewScene('preview', async (context) => {
+    await openPreview(context);
+    await waitForText(context, 'moments:howToPlay');
+  }),
+  createPreviewScene('preview-loading', async (context) => {
+    await stallRequests(context.page, PREVIEW_PATH);
+    await openPreview(context);
+  }),
+  createPreviewScene('preview-error', async (context) => {
+    await failRequests(context.page, PREVIEW_PATH);
+    await openPreview(context);
+  }),
+  createPreviewScene('preview-offline', createOfflineRun(openPreview)),
   createPreviewScene('preview-won', async (context) => {
+    await openPreview(context);
     await context.pressButton(context.t('moments:start'));
     await context.pressButton(context.t('moments:fortune.spin'));
     await waitForText(context, 'moments:result.closePreview');
+  }),
+  createScene('video-loading', 'watch', async (context) => {
+    await stallRequests(context.page, /\.mp4$/);
+    await openOffer(context, getCardName(context, 'watch'));
+    await context.pressButton(context.t('feed:offer.play'));
+    await waitForText(context, 'moments:watch.buffering');
   }),
   createScene('video-error', 'watch', async (context) => {
     await failRequests(context.page, /\.mp4$/);

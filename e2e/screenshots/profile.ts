@@ -17,9 +17,17 @@ function createRowOpener(key: string) {
   };
 }
 
+const openEditor = createRowOpener('profile:edit.title');
+const openSignOut = createRowOpener('profile:signOut.action');
 const openDeletion = createRowOpener('profile:deletion.title');
 const openHiddenBrands = createRowOpener('profile:hiddenBrands.title');
 const openPrivacy = createRowOpener('legal:titles.privacy');
+
+async function openReport({ page, t, user, start }: SceneContext) {
+  const { items } = await user?.get(`/feed?lat=${DEMO_POSITION.lat}&lng=${DEMO_POSITION.lng}`);
+  await start(`/offers/${items[0].id}`);
+  await page.getByRole('button', { name: t('feed:offer.report') }).click();
+}
 
 /** Gives the scene's user a brand with two customers' coupons, and returns one of them. */
 async function createCustomers({ user }: SceneContext) {
@@ -39,14 +47,29 @@ export const scenes: Scene[] = [
       await keepScrolledIntoView(page.getByRole('button', { name: t('profile:signOut.action') }));
     },
   },
-  { name: 'sign-out', run: createRowOpener('profile:signOut.action') },
+  { name: 'sign-out', run: openSignOut },
+  { name: 'sign-out-offline', run: createOfflineRun(openSignOut) },
   { name: 'language', run: createRowOpener('profile:language') },
-  { name: 'edit', run: createRowOpener('profile:edit.title') },
+  { name: 'edit', run: openEditor },
+  {
+    name: 'edit-offline',
+    run: createOfflineRun(async (context) => {
+      await openEditor(context);
+      await context.pressButton(context.t('save'));
+    }),
+  },
+  {
+    name: 'edit-country',
+    async run(context) {
+      await openEditor(context);
+      await context.pressButton(new RegExp(`^${context.t('profile:edit.country')}`));
+    },
+  },
   {
     name: 'edit-errors',
     async run(context) {
       const { page, t, pressButton } = context;
-      await createRowOpener('profile:edit.title')(context);
+      await openEditor(context);
       await page.getByRole('textbox', { name: t('profile:edit.displayName'), exact: true }).fill('');
       await page.getByRole('textbox', { name: t('profile:edit.handle'), exact: true }).fill('ab');
       await pressButton(t('save'));
@@ -65,12 +88,14 @@ export const scenes: Scene[] = [
     run: openHiddenBrands,
   },
   { name: 'hidden-brands-empty', account: 'new', run: openHiddenBrands },
+  { name: 'hidden-brands-offline', run: createOfflineRun(openHiddenBrands) },
   { name: 'privacy', run: openPrivacy },
   {
     name: 'privacy-loading',
     prepare: ({ page }) => stallRequests(page, '/legal-documents'),
     run: openPrivacy,
   },
+  { name: 'privacy-offline', run: createOfflineRun(openPrivacy) },
   { name: 'rules', run: createRowOpener('legal:titles.rules') },
   { name: 'deletion', run: openDeletion },
   {
@@ -99,14 +124,15 @@ export const scenes: Scene[] = [
     prepare: async (context) => context.user?.post('/redemptions', await createCustomers(context)),
     run: openDeletion,
   },
+  { name: 'report', run: openReport },
   {
-    name: 'report',
-    async run({ page, t, user, start }) {
-      const { items } = await user?.get(`/feed?lat=${DEMO_POSITION.lat}&lng=${DEMO_POSITION.lng}`);
-      await start(`/offers/${items[0].id}`);
-      await page.getByRole('button', { name: t('feed:offer.report') }).click();
+    name: 'report-errors',
+    async run(context) {
+      await openReport(context);
+      await context.pressButton(context.t('profile:report.send'));
     },
   },
+  { name: 'partner-error', mode: 'partner', prepare: ({ page }) => failRequests(page, '/me/partner') },
   { name: 'partner-loading', mode: 'partner', prepare: ({ page }) => stallRequests(page, '/me/partner') },
   { name: 'privacy-error', prepare: ({ page }) => failRequests(page, '/legal-documents'), run: openPrivacy },
   {
