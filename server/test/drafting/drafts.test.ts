@@ -187,6 +187,6 @@ test('the explanation states the expected wins, redemptions and cost', async () 
   });
 
   expect(explanation.replace(/\s/g, ' ')).toBe(
-    'With a 50% chance to win, we expect about 112 plays (wins: 56, redemptions: 20, fees: 6.000 DT).',
+    'With the chance to win at 50%, we expect about 112 plays (wins: 56, redemptions: 20, fees: 6.000 DT).',
   );
 });

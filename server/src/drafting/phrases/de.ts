@@ -89,5 +89,5 @@ export const germanPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `Bei ${percent} % Gewinnchance erwarten wir etwa ${plays} Spiele (Gewinne: ${wins}, Einlösungen: ${redemptions}, Gebühren: ${cost}).`,
+    `Bei ${percent} % Gewinnchance erwarten wir etwa ${plays} Spiele (Gewinne:\u00a0${wins}, Einlösungen:\u00a0${redemptions}, Gebühren:\u00a0${cost}).`,
 };

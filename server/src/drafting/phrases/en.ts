@@ -83,5 +83,5 @@ export const englishPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `With a ${percent}% chance to win, we expect about ${plays} plays (wins: ${wins}, redemptions: ${redemptions}, fees: ${cost}).`,
+    `With the chance to win at ${percent}%, we expect about ${plays} plays (wins:\u00a0${wins}, redemptions:\u00a0${redemptions}, fees:\u00a0${cost}).`,
 };

@@ -92,5 +92,5 @@ export const spanishPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `Con un ${percent} % de probabilidad de ganar, prevemos unas ${plays} partidas (premios: ${wins}, canjes: ${redemptions}, comisiones: ${cost}).`,
+    `Con un ${percent} % de probabilidad de ganar, prevemos unas ${plays} partidas (premios:\u00a0${wins}, canjes:\u00a0${redemptions}, comisiones:\u00a0${cost}).`,
 };

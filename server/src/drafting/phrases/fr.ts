@@ -89,5 +89,5 @@ export const frenchPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `Avec ${percent} % de chances de gain, nous prévoyons environ ${plays} parties (gains : ${wins}, coupons utilisés : ${redemptions}, frais : ${cost}).`,
+    `Avec ${percent} % de chances de gain, nous prévoyons environ ${plays} parties (gains :\u00a0${wins}, coupons utilisés :\u00a0${redemptions}, frais :\u00a0${cost}).`,
 };
