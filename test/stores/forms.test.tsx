@@ -49,7 +49,7 @@ describe('Brand setup', () => {
     });
     await pressButton('I’m here now');
     expect(
-      await screen.findByText('Your position isn’t available. Choose a city instead.'),
+      await screen.findByText('Your location isn’t available. Choose a city instead.'),
     ).toBeOnTheScreen();
   });
 
