@@ -19,7 +19,13 @@ function CardPreview({ sheet, width }: { sheet: QrSheet; width: number }) {
   const { colors } = useTheme();
   const transform = [{ rotate: `${-2 * getDirectionSign(sheet.language)}deg` }];
   return (
-    <View style={[styles.cell, { width, height: width / A4_ASPECT_RATIO, borderColor: colors.outline }]}>
+    <View
+      style={[
+        styles.cell,
+        sheet.layout === 'cards' && styles.cuttingLine,
+        { width, height: width / A4_ASPECT_RATIO, borderColor: colors.outline },
+      ]}
+    >
       <View style={[styles.card, { transform: [{ scale: width / CARD_WIDTH }] }]}>
         <View>
           <AppText {...TEXT_PROPS} variant="title" size={32} numberOfLines={1}>
@@ -82,9 +88,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    borderWidth: StyleSheet.hairlineWidth,
-    borderStyle: 'dashed',
   },
+  cuttingLine: { borderWidth: StyleSheet.hairlineWidth, borderStyle: 'dashed' },
   card: {
     width: CARD_WIDTH,
     height: CARD_WIDTH / A4_ASPECT_RATIO,
