@@ -54,6 +54,10 @@ export const scenes: Scene[] = [
       }),
     run: ({ page, t }) => page.getByText(t('feed:inProgress')).waitFor(),
   },
+  {
+    name: 'cards-long-names',
+    prepare: (context) => stubFeedCards(context, { watch: {}, social: { durationSec: 120 }, market: {} }),
+  },
   { name: 'loading', prepare: ({ page }) => stallRequests(page, '/feed') },
   {
     name: 'error',
@@ -84,6 +88,14 @@ export const scenes: Scene[] = [
     run: ({ page, t }) => page.getByText(t('crash.title')).waitFor(),
   },
   { name: 'offer', run: openLoadedOffer },
+  {
+    name: 'offer-task',
+    prepare: (context) => stubFeedCards(context, { market: {} }),
+    async run(context) {
+      await openOffer(context, 'Le Panier Bleu');
+      await keepScrolledIntoView(context.page.getByText(context.t('feed:offer.oddsAfterTask')), 'center');
+    },
+  },
   {
     name: 'offer-rules',
     async run(context) {

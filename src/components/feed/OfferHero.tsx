@@ -51,11 +51,11 @@ export function OfferHero({ format, durationSec, reward, category, mediaUrl }: O
 
 const styles = StyleSheet.create({
   details: {
-    width: '60%',
+    width: '63%',
     minHeight: 138,
     justifyContent: 'space-between',
     paddingStart: spacing.lg,
     paddingVertical: spacing.md,
   },
-  subject: { marginEnd: 34 },
+  subject: { marginEnd: 43 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
 import { useDirection } from '../../hooks/useDirection';
-import { estimateTextWidth } from '../../themes';
+import { estimateTextWidth, spacing } from '../../themes';
 import { AppText, EnterView } from '../ui';
 
 const OVERHANG = 60;
@@ -20,7 +20,7 @@ export function ResultBanner({ title, isWon }: { title: string; isWon: boolean }
   }));
   const bannerHeight = Math.min(136, height * 0.16);
   const size = Math.min(
-    bannerHeight * (isWon ? 0.7 : 0.36),
+    bannerHeight * (isWon ? 0.66 : 0.36),
     (width - (isWon ? 72 : 32)) / estimateTextWidth(title),
   );
   const bannerColors = {
@@ -50,6 +50,8 @@ const styles = StyleSheet.create({
     marginHorizontal: -OVERHANG,
     marginVertical: 24,
     paddingHorizontal: OVERHANG,
+    // Keeps the accent of a capital, as in GAGNÉ, off the top edge.
+    paddingTop: spacing.sm,
     justifyContent: 'center',
     borderBottomWidth: 12,
   },
