@@ -98,5 +98,6 @@ export function formatRelativeTime(
   // date-fns says "within" (خلال, 内) for a future time in Arabic and Chinese; a point in time needs "after".
   const pointInTime = text.replace(/^خلال/, 'بعد').replace(/内$/, '后');
   // It also leaves the Arabic dual in the nominative, where the preposition requires the genitive.
-  return pointInTime.replace(/^(\D+)ان$/, '$1ين');
+  const declinedText = pointInTime.replace(/^(\D+)ان$/, '$1ين');
+  return declinedText.replace(/(\d) /, '$1\u00a0');
 }

@@ -8,11 +8,11 @@ const HOUR_MS = 3_600_000;
 afterEach(() => i18n.changeLanguage('en'));
 
 test.each([
-  ['ar', 5, 'بعد 5 ساعات'],
+  ['ar', 5, 'بعد 5\u00a0ساعات'],
   ['ar', 2, 'بعد ساعتين'],
   ['ar', -48, 'منذ يومين'],
-  ['zh', 5, '5 小时后'],
-  ['de', -48, 'vor 2 Tagen'],
+  ['zh', 5, '5\u00a0小时后'],
+  ['de', -48, 'vor 2\u00a0Tagen'],
 ])('writes a relative time in %s for an offset of %i hours', (language, offsetHours, expected) => {
   expect(formatRelativeTime(NOW + offsetHours * HOUR_MS, NOW, language)).toBe(expected);
 });

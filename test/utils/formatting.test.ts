@@ -56,7 +56,7 @@ test('a period names the current year too', () => {
 });
 
 test('declines a Russian relative time', () => {
-  expect(formatRelativeTime(60_000, 0, 'ru')).toBe('через 1 минуту');
+  expect(formatRelativeTime(60_000, 0, 'ru')).toBe('через 1\u00a0минуту');
 });
 
 test('describes a percent reward', () => {
