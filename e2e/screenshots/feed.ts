@@ -57,6 +57,7 @@ export const scenes: Scene[] = [
   {
     name: 'cards-long-names',
     prepare: (context) => stubFeedCards(context, { watch: {}, social: { durationSec: 120 }, market: {} }),
+    run: ({ page }) => page.getByText('Le Panier Bleu').waitFor(),
   },
   { name: 'loading', prepare: ({ page }) => stallRequests(page, '/feed') },
   {

@@ -19,6 +19,7 @@ import {
   Screen,
   ScreenHeader,
   Shape,
+  Spinner,
   useTiltStyle,
 } from '../ui';
 import { useMomentVideo, VideoFrame } from './parts/MomentVideo';
@@ -44,6 +45,8 @@ export function MomentIntro({ offer, isPreview, isResuming, isStarting, error, o
   const emblemSize = isCompact ? 64 : 170;
   const { color, shade, icon } = formatStyles[offer.format];
   const isBuffering = video !== null && video.status !== 'readyToPlay';
+  // A player is idle until its first response arrives.
+  const isVideoLoading = video?.status === 'idle' || video?.status === 'loading';
   const buttonProps = {
     label: t(isResuming ? 'resume' : 'start'),
     isLoading: isStarting,
@@ -69,7 +72,7 @@ export function MomentIntro({ offer, isPreview, isResuming, isStarting, error, o
     >
       {isPreview && <Badge icon="eye" label={t('previewBadge')} />}
       {video ? (
-        <VideoFrame video={video} />
+        <VideoFrame video={video}>{video.status === 'idle' && <Spinner size="large" />}</VideoFrame>
       ) : (
         <EnterView style={styles.stage}>
           <Shape
@@ -94,9 +97,7 @@ export function MomentIntro({ offer, isPreview, isResuming, isStarting, error, o
         <InfoLine
           icon="timer-outline"
           color={color}
-          text={
-            video?.status === 'loading' ? t('watch.buffering') : t('duration', { seconds: offer.durationSec })
-          }
+          text={isVideoLoading ? t('watch.buffering') : t('duration', { seconds: offer.durationSec })}
         />
       </Panel>
     </Screen>
