@@ -21,7 +21,7 @@ test('acceptance 5: typed digits are redeemed once, then refused as already rede
   await expect(getHeading(app, 'Ready for a coupon')).toBeVisible();
   await typeCouponCode(app, coupon.code6);
   await expect(getHeading(app, 'Already redeemed')).toBeVisible();
-  await expect(app.page.getByText(/Used at Café Jasmin Centre · \d\d:\d\d/)).toBeVisible();
+  await expect(app.page.getByText(/Used at Café Jasmin Centre\s\d\d:\d\d/)).toBeVisible();
 });
 
 test('acceptance 7: a scanned coupon that is past its expiry is refused as expired', async ({ openApp }) => {
