@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { RedemptionLogScreen } from '../../src/screens/counter/RedemptionLogScreen';
@@ -125,6 +126,16 @@ describe('a scan', () => {
 
     expect(await screen.findByText('Lac 2')).toBeOnTheScreen();
     expect(screen.getByText('سيدي بوسعيد')).toBeOnTheScreen();
+  });
+
+  test('that fails on the server does not show the offline icon', async () => {
+    const offlineGlyph = String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap['wifi-off']));
+    await renderScanner({ routes: { [LOOKUP_ROUTE]: createProblem(500, 'internal_error') } });
+
+    await scanCodes('perkade:first');
+
+    expect(await screen.findByText('Not checked')).toBeOnTheScreen();
+    expect(screen.queryByText(offlineGlyph, { includeHiddenElements: true })).toBeNull();
   });
 
   test('without a connection is reported as not checked and can be retried', async () => {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
-import { isApiError } from '../../services/api';
+import { isApiError, isConnectionError } from '../../services/api';
 import { isRefusal, type Redemption } from '../../services/redemptions';
 import { estimateTextWidth, spacing, type IconName } from '../../themes';
 import { formatCouponCode } from '../../utils/coupons';
@@ -119,7 +119,8 @@ export function FailureOverlay({ error, onRetry, onCorrect, onClose }: FailureOv
   const props = { ...describeRefusal(error), onClose };
   if (!isRefusal(error)) {
     const action = { label: t('common:retry'), icon: 'refresh', onPress: onRetry } as const;
-    return <Overlay {...props} color="warning" icon="wifi-off" action={action} />;
+    const icon = isConnectionError(error) ? 'wifi-off' : 'alert-rhombus';
+    return <Overlay {...props} color="warning" icon={icon} action={action} />;
   }
   const canCorrect = onCorrect && isApiError(error, 'coupon_not_found');
   const action = canCorrect
