@@ -85,6 +85,7 @@ const staffScenes: Scene[] = [
   createRefusalScene('wrong-store', { code: 'wrong_store', validStoreNames: ['Lac 2', 'سيدي بوسعيد'] }),
   createRefusalScene('expired', { code: 'expired', expiresAt: new Date(Date.now() - 90 * MINUTE_MS) }),
   createRefusalScene('transferred', { code: 'transferred' }),
+  createRefusalScene('error', { status: 500 }),
   { ...createRefusalScene('unknown-code', { code: 'coupon_not_found' }), run: typeCode },
   {
     ...createRefusalScene('typing-paused', { code: 'typed_entry_paused', retryAfterSec: 480 }),
@@ -106,6 +107,16 @@ const staffScenes: Scene[] = [
     },
   },
   { name: 'undo', prepare: stubLog, run: ({ t, pressButton }) => pressButton(t('counter:undo.action')) },
+  {
+    name: 'undo-refused',
+    prepare: stubLog,
+    async run({ page, t, pressButton }) {
+      await failRequests(page, /\/undo$/, { status: 409, code: 'undo_window_closed' });
+      await pressButton(t('counter:undo.action'));
+      await pressButton(t('counter:undo.confirm'));
+      await page.getByText(t('counter:errors.undo_window_closed')).waitFor();
+    },
+  },
   { name: 'log', prepare: stubLog, run: openLog },
   {
     name: 'log-offline',

@@ -20,6 +20,12 @@ async function openEntry({ openTab, page, t }: SceneContext, name: string) {
   await page.getByRole('button', { name: t('list:edit', { name, quantity: 1 }) }).click();
 }
 
+async function loadListAndGoOffline({ openTab, page, goOffline }: SceneContext) {
+  await openTab('List');
+  await page.getByRole('checkbox', { name: 'Cappuccino' }).waitFor();
+  await goOffline();
+}
+
 function addFreeText({ user }: SceneContext, name: string) {
   const ids = { id: randomUUID(), itemId: randomUUID() };
   const edit = { ...ids, type: 'add', name, quantity: 1, isChecked: false, addedAt: new Date() };
@@ -33,12 +39,9 @@ export const scenes: Scene[] = [
   { name: 'error', prepare: ({ page }) => failRequests(page, '/list'), run: (app) => app.openTab('List') },
   {
     name: 'offline',
-    async run({ openTab, page, goOffline }) {
-      await openTab('List');
-      const checkbox = page.getByRole('checkbox', { name: 'Cappuccino' });
-      await checkbox.waitFor();
-      await goOffline();
-      await checkbox.dispatchEvent('click');
+    async run(app) {
+      await loadListAndGoOffline(app);
+      await app.page.getByRole('checkbox', { name: 'Cappuccino' }).dispatchEvent('click');
     },
   },
   { name: 'arabic-names', prepare: substituteArabicNames, run: (app) => app.openTab('List') },
@@ -52,6 +55,13 @@ export const scenes: Scene[] = [
         errors: [{ field: 'edits.0.name', code: 'invalid' }],
       });
       await page.getByRole('textbox', { name: t('list:add.label') }).fill('Birthday candles');
+      await pressButton(t('list:add.submit'));
+    },
+  },
+  {
+    name: 'empty-name',
+    async run({ openTab, pressButton, t }) {
+      await openTab('List');
       await pressButton(t('list:add.submit'));
     },
   },
@@ -122,15 +132,8 @@ export const scenes: Scene[] = [
       await app.page.getByRole('radio', { name: app.t('deals:comparison.perItem') }).click();
     },
   },
-  {
-    name: 'best-deal-offline',
-    async run(app) {
-      await app.openTab('List');
-      await app.page.getByRole('checkbox', { name: 'Cappuccino' }).waitFor();
-      await app.goOffline();
-      await openBestDeal(app);
-    },
-  },
+  { name: 'best-deal-offline', run: (app) => loadListAndGoOffline(app).then(() => openBestDeal(app)) },
+  { name: 'comparison-offline', run: (app) => loadListAndGoOffline(app).then(() => openComparison(app)) },
   {
     name: 'comparison-loading',
     prepare: ({ page }) => stallRequests(page, COMPARISON_PATH),

@@ -80,6 +80,7 @@ export const scenes: Scene[] = [
   ]),
   { name: 'empty', account: 'new', run: openWallet },
   { name: 'empty-group', account: 'new', run: (context) => openGroup(context, 'transferred-out') },
+  { name: 'empty-redeemed', account: 'new', run: (context) => openGroup(context, 'redeemed') },
   {
     name: 'empty-group-with-active',
     prepare: (context) => stubEmptyGroup(context, 'expired'),
@@ -99,6 +100,7 @@ export const scenes: Scene[] = [
   { name: 'coupon-gift', run: (context) => openCoupon(context, 'active', true) },
   { name: 'coupon-arabic-names', prepare: substituteArabicNames, run: (context) => openCoupon(context) },
   { name: 'coupon-missing', path: `/coupons/${UNKNOWN_ID}` },
+  { name: 'transfer-invalid', run: (context) => submitRecipient(context, 'lina@') },
   { name: 'transfer-confirm', run: (context) => submitRecipient(context, 'lina@example.com') },
   {
     name: 'transfer-refused',
