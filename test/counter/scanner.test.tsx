@@ -128,14 +128,14 @@ describe('a scan', () => {
     expect(screen.getByText('سيدي بوسعيد')).toBeOnTheScreen();
   });
 
-  test('that fails on the server does not show the offline icon', async () => {
-    const offlineGlyph = String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap['wifi-off']));
+  test('that fails on the server shows the alert icon instead of the offline icon', async () => {
+    const alertGlyph = String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap['alert-rhombus']));
     await renderScanner({ routes: { [LOOKUP_ROUTE]: createProblem(500, 'internal_error') } });
 
     await scanCodes('perkade:first');
 
     expect(await screen.findByText('Not checked')).toBeOnTheScreen();
-    expect(screen.queryByText(offlineGlyph, { includeHiddenElements: true })).toBeNull();
+    expect(await screen.findByText(alertGlyph, { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test('without a connection is reported as not checked and can be retried', async () => {
