@@ -1,24 +1,20 @@
 export const PAGE_STYLE = `
-  body { --skew: -12deg; }
-  [dir='rtl'] body { --skew: 12deg; }
   h3, .price, .slant { font-family: var(--title-font); font-weight: 800; }
-  h1, h2, .slant { position: relative; isolation: isolate; background: none; box-shadow: none; }
-  h1::before, h2::before, .slant::before { content: ''; position: absolute; inset: 0; z-index: -1;
-    background: var(--fill, var(--primary)); box-shadow: var(--shadow, none); transform: skewX(var(--skew)); }
-  h1 { --shadow: 6px 6px var(--secondary); margin: 14px 6px 18px; font-size: 30px; }
-  h2 { --shadow: 3px 3px var(--secondary); width: fit-content; margin: 24px 4px 14px; padding: 5px 16px;
-    color: var(--on-accent); rotate: -2deg; }
+  h1 { margin-block: 14px 18px; font-size: 30px; }
+  .banner { --shadow: calc(3px * var(--sign)) 3px var(--secondary); width: fit-content; margin: 24px 4px 14px;
+    padding: 5px 16px; color: var(--on-accent); rotate: calc(-2deg * var(--sign)); }
   .app-link { position: relative; float: inline-end; margin-top: -34px; padding: 11px 0; font-size: 14px; }
   .store { clear: both; display: flex; align-items: center; justify-content: space-between; gap: 12px; }
   .store img { flex: none; border-radius: 50%; object-fit: cover; }
   .slant { display: inline-flex; align-items: center; min-height: 44px; padding: 6px 18px; border: 0; cursor: pointer;
-    color: var(--on-accent); font-size: 16px; line-height: 1.25; text-decoration: none; text-transform: uppercase; }
+    background: none; color: var(--on-accent); font-size: 16px; line-height: 1.25; text-decoration: none; text-transform: uppercase; }
   .slant:active { scale: 0.95; }
   .slant[aria-current='false'], .secondary { --fill: var(--raised); color: #fff; }
   form { display: flex; gap: 10px; margin: 16px 0 8px; padding-inline-end: 5px; }
   form .slant, .categories .slant { flex: none; }
   input { flex: 1; min-width: 0; padding: 0 14px; border: 0; border-bottom: 2px solid var(--muted); border-radius: 0;
     background: var(--surface); color: #fff; font: inherit; }
+  ::placeholder { color: var(--muted); }
   .categories { position: sticky; top: 0; z-index: 1; display: flex; gap: 8px; margin: 0 -20px; padding: 8px 25px;
     overflow-x: auto; background: var(--background); scrollbar-width: none; scroll-padding: 25px; }
   .categories [aria-current='true'] { scroll-initial-target: nearest; }

@@ -2,6 +2,7 @@ import type { Locale } from '../text/locales.js';
 
 const ENGLISH_TEXTS = {
   search: 'Search',
+  searchHint: 'Item name',
   categories: 'Categories',
   all: 'All',
   uncategorized: 'More',
@@ -24,6 +25,7 @@ export const PAGE_TEXTS: Record<Locale, PageTexts> = {
   en: ENGLISH_TEXTS,
   fr: {
     search: 'Rechercher',
+    searchHint: 'Article',
     categories: 'Catégories',
     all: 'Tout',
     uncategorized: 'Autres',
@@ -42,6 +44,7 @@ export const PAGE_TEXTS: Record<Locale, PageTexts> = {
   },
   ar: {
     search: 'بحث',
+    searchHint: 'اسم الصنف',
     categories: 'الأقسام',
     all: 'الكل',
     uncategorized: 'أخرى',
@@ -59,6 +62,7 @@ export const PAGE_TEXTS: Record<Locale, PageTexts> = {
   },
   es: {
     search: 'Buscar',
+    searchHint: 'Producto',
     categories: 'Categorías',
     all: 'Todo',
     uncategorized: 'Otros',
@@ -76,6 +80,7 @@ export const PAGE_TEXTS: Record<Locale, PageTexts> = {
   },
   de: {
     search: 'Suchen',
+    searchHint: 'Artikelname',
     categories: 'Kategorien',
     all: 'Alle',
     uncategorized: 'Weiteres',
@@ -93,6 +98,7 @@ export const PAGE_TEXTS: Record<Locale, PageTexts> = {
   },
   ru: {
     search: 'Найти',
+    searchHint: 'Название',
     categories: 'Категории',
     all: 'Все',
     uncategorized: 'Другое',
@@ -110,6 +116,7 @@ export const PAGE_TEXTS: Record<Locale, PageTexts> = {
   },
   zh: {
     search: '搜索',
+    searchHint: '商品名称',
     categories: '分类',
     all: '全部',
     uncategorized: '其他',

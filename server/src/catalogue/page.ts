@@ -59,7 +59,7 @@ function renderSections({ locale, items, categoryNames }: CataloguePage) {
   const uncategorizedHeading = categoryNames.length > 1 ? texts.uncategorized : texts.all;
   return [...new Set(items.map((item) => item.categoryName))].map(
     (name) =>
-      html`<h2><bdi>${name || uncategorizedHeading}</bdi></h2>
+      html`<h2 class="banner"><bdi>${name || uncategorizedHeading}</bdi></h2>
         <ul>
           ${items.filter((item) => item.categoryName === name).map((item) => renderItem(item, locale))}
         </ul>`,
@@ -92,10 +92,18 @@ export function renderCatalogue(page: CataloguePage): Html {
       <h1><bdi>${store.brandName}</bdi></h1>
       ${store.logoUrl ? html`<img src="${store.logoUrl}?size=thumbnail" alt="" width="64" height="64" />` : ''}
     </div>
-    <p class="muted"><bdi>${store.name}</bdi> · <bdi>${store.address}</bdi></p>
+    <p><bdi>${store.name}</bdi></p>
+    <p class="muted"><bdi>${store.address}</bdi></p>
     <form role="search">
       <input type="hidden" name="lang" value="${locale}" />
-      <input type="search" name="query" value="${query.query}" maxlength="120" aria-label="${texts.search}" />
+      <input
+        type="search"
+        name="query"
+        value="${query.query}"
+        maxlength="120"
+        placeholder="${texts.searchHint}"
+        aria-label="${texts.search}"
+      />
       <button class="slant">${texts.search}</button>
     </form>
     ${renderCategoryLinks(page)}

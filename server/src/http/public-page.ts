@@ -14,14 +14,20 @@ interface PublicPage {
 const SHARED_STYLE = `
   ${TITLE_FONT_FACES}
   :root { color-scheme: dark; --background: #081426; --surface: #12243f; --raised: #1b3457; --primary: #1fd8ff;
-    --secondary: #0b6fd6; --muted: #a3b4cf; --on-accent: #04101f; --title-font: ${TITLE_FONT_STACK}; }
+    --secondary: #0b6fd6; --muted: #a3b4cf; --on-accent: #04101f; --title-font: ${TITLE_FONT_STACK};
+    --sign: 1; }
+  :root[dir='rtl'] { --sign: -1; }
   * { box-sizing: border-box; }
   body { max-width: 680px; margin: 0 auto; padding: 24px 20px 48px; background: var(--background); color: #fff;
     font: 16px/1.55 system-ui, sans-serif; overflow-wrap: anywhere; }
   h1, h2, .wordmark { font-family: var(--title-font); font-weight: 800; }
   h1, h2 { line-height: 1.25; text-transform: uppercase; }
-  h1 { width: fit-content; margin: 20px 0 28px; padding: 10px 22px; background: var(--primary);
-    color: var(--on-accent); box-shadow: 6px 6px var(--secondary); font-size: 26px; rotate: -2deg; }
+  h1, .slant, .banner { position: relative; isolation: isolate; }
+  :is(h1, .slant, .banner)::before { content: ''; position: absolute; inset: 0; z-index: -1;
+    background: var(--fill, var(--primary)); box-shadow: var(--shadow, none);
+    transform: skewX(calc(-12deg * var(--sign))); }
+  h1 { --shadow: calc(6px * var(--sign)) 6px var(--secondary); width: fit-content; margin: 20px 6px 28px;
+    padding: 10px 22px; color: var(--on-accent); font-size: min(26px, 6.25vw); rotate: calc(-2deg * var(--sign)); }
   h2 { margin: 28px 0 6px; font-size: 18px; }
   p { margin: 0; }
   a { color: var(--primary); }
