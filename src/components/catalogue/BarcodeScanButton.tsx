@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import { useTheme } from '../../context/ThemeContext';
 import { usePermission } from '../../hooks/usePermission';
-import { AppText, Button, Dialog, Icon, IconButton } from '../ui';
+import { AppText, Button, Dialog, Icon, IconButton, InfoLine } from '../ui';
 
 export function BarcodeScanButton({ onScan }: { onScan: (barcode: string) => void }) {
   const { t } = useTranslation(['catalogue', 'common']);
@@ -39,9 +39,8 @@ export function BarcodeScanButton({ onScan }: { onScan: (barcode: string) => voi
           </>
         ) : (
           <>
-            <AppText color="textMuted">{t('scanner.permissionTitle')}</AppText>
+            <InfoLine icon="camera-off" text={t('scanner.permissionTitle')} />
             <Button
-              icon="camera"
               label={t(permission.status === 'blocked' ? 'common:openSettings' : 'scanner.allowCamera')}
               onPress={() => void permission.request()}
             />

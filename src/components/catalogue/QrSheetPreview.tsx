@@ -5,7 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../themes';
 import { createQrSvg, getBranchName, getDirectionSign, type QrSheet } from '../../utils/qrSheet';
 import { formatStoreCode } from '../../utils/storeCode';
-import { AppText } from '../ui';
+import { AppText, Skeleton } from '../ui';
 
 const A4_ASPECT_RATIO = 210 / 297;
 const PAGE_WIDTH = 240;
@@ -72,6 +72,14 @@ export function QrSheetPreview({ sheet }: { sheet: QrSheet }) {
       {Array.from({ length: cardCount }, (_, index) => (
         <CardPreview key={index} sheet={sheet} width={PAGE_WIDTH / Math.sqrt(cardCount)} />
       ))}
+    </View>
+  );
+}
+
+export function QrSheetSkeleton() {
+  return (
+    <View style={styles.page}>
+      <Skeleton kind="cut" width={PAGE_WIDTH} height={PAGE_WIDTH / A4_ASPECT_RATIO} />
     </View>
   );
 }

@@ -10,13 +10,12 @@ import {
   groupWeekdays,
   type OpeningRange,
 } from '../../utils/hours';
-import { isolateLeftToRight } from '../../utils/text';
-import { AppText, Panel } from '../ui';
+import { AppText, InfoLine, Panel } from '../ui';
 import { OpenStatus } from './OpenStatus';
 
 export function WeeklyHours({ store }: { store: StoreDetail }) {
   const { t } = useTranslation('nearby');
-  if (store.hours.length === 0) return <AppText color="textMuted">{t('hours.none')}</AppText>;
+  if (store.hours.length === 0) return <InfoLine icon="clock-outline" text={t('hours.none')} />;
 
   function formatRange({ opensAtMinute, closesAtMinute }: OpeningRange): string {
     if (opensAtMinute === 0 && closesAtMinute === 0) return t('hours.allDay');
@@ -44,7 +43,7 @@ export function WeeklyHours({ store }: { store: StoreDetail }) {
       })}
       {store.timeZone !== Intl.DateTimeFormat().resolvedOptions().timeZone && (
         <AppText size={12} color="textMuted">
-          {t('hours.timeZone', { timeZone: isolateLeftToRight(store.timeZone.replaceAll('_', ' ')) })}
+          {t('hours.timeZone')}
         </AppText>
       )}
     </Panel>

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { QrSheetPreview } from '../../components/catalogue/QrSheetPreview';
+import { QrSheetPreview, QrSheetSkeleton } from '../../components/catalogue/QrSheetPreview';
 import {
   AppText,
   Banner,
@@ -13,7 +13,6 @@ import {
   Screen,
   ScreenHeader,
   Select,
-  Skeleton,
 } from '../../components/ui';
 import { useDevice } from '../../context/DeviceContext';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -84,7 +83,7 @@ export function QrSheetScreen({ route, navigation }: ScreenProps<'QrSheet'>) {
           { value: 'poster', label: t('sheet.poster'), icon: 'file' },
         ]}
       />
-      <QueryBoundary query={query} skeleton={<Skeleton height={340} />}>
+      <QueryBoundary query={query} skeleton={<QrSheetSkeleton />}>
         {(catalogue) => (
           <>
             <QrSheetPreview sheet={createSheet(catalogue)} />
