@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import { createBrand, createUser, getDemoUser, type TestUser } from '../support/api';
 import {
   createRequestScenes,
   failRequests,
+  keepScrolledIntoView,
   stallRequests,
   type Scene,
   type SceneContext,
@@ -86,6 +88,12 @@ function createMixedOwnerScene(name: string, run: (context: SceneContext) => Pro
 }
 
 const itemEditorScene: Scene = { name: 'edit-item', account: 'owner', run: openItemEditor };
+const itemOrderScene: Scene = { name: 'order-items', account: 'owner', run: openCategory };
+const barcodeScene = createPartnerScene(
+  'new-item-barcode',
+  'catalogue:partner.addItem',
+  'catalogue:editor.scanBarcode',
+);
 
 export const scenes: Scene[] = [
   {
@@ -104,6 +112,16 @@ export const scenes: Scene[] = [
     async run(context) {
       const [item] = await openCatalogue(context);
       await context.page.getByText(item.name, { exact: true }).last().click();
+    },
+  },
+  {
+    name: 'item-on-list',
+    account: 'new',
+    async run(context) {
+      const [item] = await openCatalogue(context);
+      await context.page.getByText(item.name, { exact: true }).last().click();
+      await context.pressButton(context.t('catalogue:item.add'));
+      await context.page.getByText(context.t('catalogue:item.onYourList'), { exact: true }).waitFor();
     },
   },
   {
@@ -134,12 +152,33 @@ export const scenes: Scene[] = [
     name: 'closed-link',
     path: '/c/000000000000',
     prepare: ({ page }) => failRequests(page, '/visits', { status: 410, code: 'store_closed' }),
+    run: ({ page, t }) => page.getByText(t('catalogue:link.closedMessage')).waitFor(),
   },
   { name: 'loading', prepare: ({ page }) => stallRequests(page, /\/catalogue$/), run: openLink },
-  { name: 'error', prepare: ({ page }) => failRequests(page, /\/catalogue$/), run: openLink },
+  {
+    name: 'error',
+    prepare: ({ page }) => failRequests(page, /\/catalogue$/),
+    async run(context) {
+      await openLink(context);
+      await context.page.getByRole('button', { name: context.t('retry') }).waitFor();
+    },
+  },
   { name: 'offline', run: (context) => openCatalogue(context).then(context.goOffline) },
-  { name: 'unknown-link', path: '/c/000000000000' },
+  {
+    name: 'unknown-link',
+    path: '/c/000000000000',
+    run: ({ page, t }) => page.getByText(t('catalogue:link.unknownTitle')).waitFor(),
+  },
   { name: 'scanner', run: openScanner },
+  {
+    name: 'scanner-invalid',
+    async run(context) {
+      await openScanner(context);
+      await context.pressButton(context.t('catalogue:scanner.open'));
+      await context.scanQrCode('https://example.com');
+      await keepScrolledIntoView(context.page.getByText(context.t('catalogue:scanner.invalidCode')), 'end');
+    },
+  },
   { name: 'scanner-denied', permissions: { camera: 'blocked' }, run: openScanner },
   createPartnerScene('partner'),
   ...createRequestScenes(createPartnerScene('partner'), /\/catalogue$/),
@@ -159,6 +198,14 @@ export const scenes: Scene[] = [
     prepare: async ({ user }) => user && createBrand(user),
   },
   createPartnerScene('new-item', 'catalogue:partner.addItem', 'save'),
+  {
+    name: 'new-item-end',
+    account: 'owner',
+    async run(context) {
+      await pressPartnerButtons(context, 'catalogue:partner.addItem');
+      await keepScrolledIntoView(context.page.getByText(context.t('catalogue:editor.saveAndAdd')));
+    },
+  },
   itemEditorScene,
   createMixedOwnerScene('remove-item', async (context) => {
     await context.openTab('PartnerCatalogue');
@@ -169,8 +216,20 @@ export const scenes: Scene[] = [
     pressPartnerButtons(context, 'catalogue:tools.CatalogueOrder'),
   ),
   ...createRequestScenes(itemEditorScene, /\/items\/[^/]+$/),
-  createPartnerScene('new-item-barcode', 'catalogue:partner.addItem', 'catalogue:editor.scanBarcode'),
-  { name: 'order-items', account: 'owner', run: openCategory },
+  barcodeScene,
+  { ...barcodeScene, name: 'new-item-barcode-denied', permissions: { camera: 'blocked' } },
+  itemOrderScene,
+  ...Object.entries({ loading: stallRequests, error: failRequests }).map(([state, interceptRequests]) => ({
+    ...itemOrderScene,
+    name: `order-items-${state}`,
+    async run(context: SceneContext) {
+      // The Catalogue tab loads from the same path, so it must finish first.
+      await context.openTab('PartnerCatalogue');
+      await context.page.getByRole('switch').first().waitFor();
+      await interceptRequests(context.page, /\/items$/);
+      await openCategory(context);
+    },
+  })),
   {
     name: 'order-rename',
     account: 'owner',
@@ -180,6 +239,21 @@ export const scenes: Scene[] = [
   createPartnerScene('order', 'catalogue:tools.CatalogueOrder'),
   createPartnerScene('copy', 'catalogue:tools.CatalogueCopy'),
   createPartnerScene('qr-sheet', 'catalogue:tools.QrSheet'),
+  {
+    name: 'qr-printed',
+    account: 'owner',
+    async run(context) {
+      const { page, pressButton, t } = context;
+      await pressPartnerButtons(context, 'catalogue:tools.QrSheet');
+      await page.getByRole('radio', { name: t('catalogue:sheet.poster') }).click();
+      await page.getByRole('img', { name: t('catalogue:sheet.preview') }).waitFor();
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        pressButton(t('catalogue:sheet.print')),
+      ]);
+      await page.setContent(await readFile(await download.path(), 'utf8'));
+    },
+  },
   createMixedOwnerScene('qr-poster', async (context) => {
     await pressPartnerButtons(context, 'catalogue:tools.QrSheet');
     await context.page.getByRole('radio', { name: context.t('catalogue:sheet.poster') }).click();

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { addMenuPhoto, drawMenuPhoto, openMenuImport } from '../support/menuImport';
 import { stubResponse, type Scene, type SceneContext } from '../support/scenes';
 
@@ -35,6 +36,16 @@ async function choosePhoto(context: SceneContext) {
   await addMenuPhoto(context, await photoPathPromise);
 }
 
+function stubImport(page: Page, fields: object) {
+  return stubResponse(page, '/ai/extract', {
+    id: 'import',
+    progress: 0.55,
+    failureCode: null,
+    items: [],
+    ...fields,
+  });
+}
+
 /** A scene after "Read the menu", with `fields` as the state of the import. */
 function createImportScene(
   name: string,
@@ -44,14 +55,7 @@ function createImportScene(
   return {
     name,
     account: 'owner',
-    prepare: ({ page }) =>
-      stubResponse(page, '/ai/extract', {
-        id: 'import',
-        progress: 0.55,
-        failureCode: null,
-        items: [],
-        ...fields,
-      }),
+    prepare: ({ page }) => stubImport(page, fields),
     async run(context) {
       await choosePhoto(context);
       await context.pressButton(context.t('menuImport:source.submit'));
@@ -60,15 +64,13 @@ function createImportScene(
   };
 }
 
+async function selectSource(context: SceneContext, kind: string) {
+  await openMenuImport(context);
+  await context.page.getByRole('radio', { name: context.t(`menuImport:source.${kind}`) }).click();
+}
+
 function createSourceScene(kind: string): Scene {
-  return {
-    name: kind,
-    account: 'owner',
-    async run(context) {
-      await openMenuImport(context);
-      await context.page.getByRole('radio', { name: context.t(`menuImport:source.${kind}`) }).click();
-    },
-  };
+  return { name: kind, account: 'owner', run: (context) => selectSource(context, kind) };
 }
 
 const waitForText =
@@ -95,6 +97,19 @@ export const scenes: Scene[] = [
     },
   },
   createImportScene('progress', { status: 'running' }, waitForText('progress.running')),
+  {
+    name: 'progress-url',
+    account: 'owner',
+    prepare: ({ page }) => stubImport(page, { status: 'queued', progress: 0 }),
+    async run(context) {
+      await selectSource(context, 'url');
+      await context.page
+        .getByRole('textbox', { name: context.t('menuImport:url.label') })
+        .fill('example.com/menu');
+      await context.pressButton(context.t('menuImport:source.submit'));
+      await waitForText('progress.queued')(context);
+    },
+  },
   createImportScene(
     'failed',
     { status: 'failed', failureCode: 'no_prices_found' },
@@ -105,7 +120,8 @@ export const scenes: Scene[] = [
   createImportScene('review-photos', REVIEW, ({ pressButton, t }) =>
     pressButton(t('menuImport:review.showPhotos')),
   ),
-  createImportScene('stores', REVIEW, ({ pressButton, t }) =>
-    pressButton(new RegExp(`^${t('menuImport:stores.single', { name: '.*' })}`)),
-  ),
+  createImportScene('stores', REVIEW, async ({ user, pressButton, t }) => {
+    const { stores } = await user?.get('/me/partner');
+    await pressButton(t('menuImport:stores.single', { name: stores[0].name }));
+  }),
 ];

@@ -1,5 +1,7 @@
+import { createBrand, createUser } from '../support/api';
 import {
   failRequests,
+  keepScrolledIntoView,
   stallRequests,
   stubResponse,
   UNKNOWN_ID,
@@ -22,6 +24,26 @@ async function openStore(context: SceneContext) {
   await context.pressButton(context.t('nearby:store.open'));
 }
 
+/** A lunch break, a night that ends after midnight, a whole day and two closed days. */
+const VARIED_HOURS = [
+  ...[2, 3, 4].flatMap((weekday) => [
+    { weekday, opensAtMinute: 480, closesAtMinute: 720 },
+    { weekday, opensAtMinute: 840, closesAtMinute: 1140 },
+  ]),
+  { weekday: 5, opensAtMinute: 1080, closesAtMinute: 120 },
+  { weekday: 6, opensAtMinute: 0, closesAtMinute: 0 },
+];
+
+/** Opens the page of a new store that has `hours` and no offers. */
+async function openNewStore({ start, page, t }: SceneContext, hours: object[]) {
+  const owner = await createUser();
+  const { storeId } = await createBrand(owner);
+  const { name, category, address, lat, lng, country } = await owner.get(`/stores/${storeId}`);
+  await owner.put(`/stores/${storeId}`, { name, category, address, lat, lng, country, hours });
+  await start(`/stores/${storeId}`);
+  await keepScrolledIntoView(page.getByText(t('nearby:store.noOffers')), 'center');
+}
+
 async function searchCity({ page, t }: SceneContext, query = 'Sfax') {
   await page.getByRole('button', { name: new RegExp(t('feed:area.change', { area: '.+' })) }).click();
   await page.getByRole('textbox', { name: t('nearby:city.search') }).fill(query);
@@ -42,6 +64,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'location-denied', permissions: { location: 'denied' }, run: openNearby },
+  { name: 'location-blocked', permissions: { location: 'blocked' }, run: openNearby },
   {
     name: 'city-search',
     permissions: { location: 'denied' },
@@ -52,9 +75,15 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'store', run: openStore },
+  { name: 'store-empty', run: (context) => openNewStore(context, []) },
+  { name: 'store-hours', run: (context) => openNewStore(context, VARIED_HOURS) },
   { name: 'store-loading', prepare: ({ page }) => stallRequests(page, STORE_PATH), run: openStore },
   { name: 'store-error', prepare: ({ page }) => failRequests(page, STORE_PATH), run: openStore },
-  { name: 'store-missing', path: `/stores/${UNKNOWN_ID}` },
+  {
+    name: 'store-missing',
+    path: `/stores/${UNKNOWN_ID}`,
+    run: ({ page, t }) => page.getByText(t('nearby:store.removed')).waitFor(),
+  },
   {
     name: 'store-offline',
     async run(context) {
@@ -77,6 +106,18 @@ export const scenes: Scene[] = [
     async run(context) {
       await searchCity(context, 'Qqqq');
       await context.page.getByText(context.t('nearby:city.noMatchesTitle')).waitFor();
+    },
+  },
+  {
+    name: 'area-offline',
+    async run(context) {
+      await searchCity(context, '');
+      await context.goOffline();
+      await context.page.getByRole('textbox', { name: context.t('nearby:city.search') }).fill('Sfax');
+      await context.page
+        .getByRole('button', { name: context.t('retry') })
+        .last()
+        .waitFor();
     },
   },
   { name: 'area-loading', prepare: ({ page }) => stallRequests(page, /^\/cities$/), run: searchCity },

@@ -1,6 +1,7 @@
 import {
   createRequestScenes,
   failRequests,
+  keepScrolledIntoView,
   stallRequests,
   stubResponse,
   type Scene,
@@ -80,9 +81,7 @@ export const scenes: Scene[] = [
       await closingTimes.last().fill('02:00');
       await closingTimes.last().blur();
       await context.page.getByRole('checkbox').nth(7).click();
-      await context.page
-        .getByText(context.t('stores:hours.title'), { exact: true })
-        .evaluate((title) => title.scrollIntoView({ block: 'start' }));
+      await keepScrolledIntoView(context.page.getByText(context.t('stores:hours.nextDay')), 'center');
     },
   },
   {
@@ -102,6 +101,13 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'removal', account: 'owner', run: openRemoval },
+  ...createRequestScenes({ name: 'removal', account: 'owner', run: openRemoval }, /\/removal$/),
+  {
+    name: 'removal-last-store',
+    account: 'owner',
+    prepare: ({ page }) => stubResponse(page, /\/removal$/, { refusal: 'last_store' }),
+    run: openRemoval,
+  },
   {
     name: 'removal-refused',
     account: 'owner',
@@ -128,4 +134,22 @@ export const scenes: Scene[] = [
     prepare: ({ page }) => stubResponse(page, /\/staff$/),
     run: openStaff,
   },
+  {
+    name: 'staff-offline',
+    account: 'owner',
+    async run(context) {
+      await openStores(context);
+      await context.page.getByRole('button', { name: context.t('stores:brand.edit') }).waitFor();
+      await context.goOffline();
+      await openStaff(context);
+    },
+  },
+  ...createRequestScenes(
+    {
+      name: 'qr-sheet',
+      account: 'owner',
+      run: (context) => pressFirstButton(context, context.t('stores:list.qrSheet')),
+    },
+    /\/catalogue$/,
+  ),
 ];
