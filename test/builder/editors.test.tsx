@@ -128,3 +128,9 @@ it('returns to the previous step on the Android back button', async () => {
   expect(isHandled).toBe(true);
   expect(screen.getByRole('tab', { name: /Reward/ })).toBeSelected();
 });
+
+it('wraps the title, so that a long suggestion is not cut off', async () => {
+  await renderEditor('Fortune');
+
+  expect(screen.getByLabelText('Title')).toHaveProp('multiline', true);
+});

@@ -38,6 +38,8 @@ export function CopyFields({ defaultTitle, hasPictureField = true }: CopyFieldsP
         label={t('copy.title')}
         placeholder={defaultTitle && isolateDirection(defaultTitle)}
         hint={defaultTitle && t('copy.titleHint')}
+        multiline
+        submitBehavior="blurAndSubmit"
         maxLength={MAX_TITLE_LENGTH}
       />
       <FormTextField control={control} name="body" label={t('copy.body')} multiline maxLength={500} />
