@@ -78,7 +78,7 @@ describe('insights', () => {
 
   test('mark a hidden group and give the reason', async () => {
     await renderInsights({ ...snapshot, segments });
-    expect(await screen.findByText(/55\+.* Hidden/)).toBeOnTheScreen();
+    expect(await screen.findByTestId('age-band-55+')).toHaveTextContent(/55\+.*Hidden/);
     expect(screen.getByLabelText('Other areas: Hidden')).toBeOnTheScreen();
     expect(screen.getByText(/we hide groups under 10 people/)).toBeOnTheScreen();
   });

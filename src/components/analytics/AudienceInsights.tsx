@@ -17,13 +17,19 @@ function Segments({ segments }: { segments: Schemas['Segments'] }) {
         {segments.ageBands.map(({ ageBand, peopleCount }) => {
           const share = formatShare(peopleCount, segments.ageTotal);
           return (
-            <Metric
-              key={ageBand}
-              value={share ?? MISSING_VALUE}
-              label={share ? formatAgeBand(ageBand) : `${formatAgeBand(ageBand)}\n${t('insights.hidden')}`}
-              color={share ? 'primary' : 'surfaceRaised'}
-              style={styles.ageBand}
-            />
+            <View key={ageBand} testID={`age-band-${ageBand}`} style={styles.ageBand}>
+              <Metric
+                value={share ?? MISSING_VALUE}
+                label={formatAgeBand(ageBand)}
+                color={share ? 'primary' : 'surfaceRaised'}
+              />
+              {share === null && (
+                // A separate text, because one in another script would change the font of the band's digits.
+                <AppText variant="label" color="textMuted" style={styles.hiddenLabel}>
+                  {t('insights.hidden')}
+                </AppText>
+              )}
+            </View>
           );
         })}
       </View>
@@ -67,4 +73,6 @@ export function AudienceInsights() {
 const styles = StyleSheet.create({
   ageBands: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   ageBand: { width: '33%' },
+  // Aligns with the text of a Metric.
+  hiddenLabel: { paddingStart: 15 },
 });
