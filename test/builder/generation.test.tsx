@@ -47,6 +47,11 @@ it('says what the partner must still supply', async () => {
   expect(screen.getByText('Add your video before you publish.')).toBeOnTheScreen();
 });
 
+it('says why a game with a task forecasts fewer wins than its odds imply', async () => {
+  await renderGeneratedDraft();
+  expect(screen.getByText('This allows for buyers who don’t complete the game.')).toBeOnTheScreen();
+});
+
 it('fills the editor with the generated content', async () => {
   await renderGeneratedDraft();
   await openStep('Content');

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { DraftGeneration } from '../../hooks/builder/useDraftGeneration';
 import type { CampaignDraft } from '../../services/campaigns';
 import { spacing } from '../../themes';
+import { FORMAT_DEFAULTS } from '../../utils/campaigns/formats';
 import { Banner, Button, InfoLine, Panel, useAnnouncement } from '../ui';
 
 interface GeneratedDraftPanelProps {
@@ -24,6 +25,8 @@ export function GeneratedDraftPanel({ generation, draft, onEditContent }: Genera
   const isForecastCurrent = (['stockTotal', 'winProbability', 'startAt', 'endAt'] as const).every(
     (name) => (draft[name] ?? null) === (result.draft[name] ?? null),
   );
+  // With a task, the forecast's wins are fewer than its plays multiplied by the odds.
+  const hasTask = FORMAT_DEFAULTS[draft.format].odds !== 'chosen';
   return (
     <>
       {missingInputs.map((input) => (
@@ -36,6 +39,9 @@ export function GeneratedDraftPanel({ generation, draft, onEditContent }: Genera
       ))}
       <Panel accent="secondary" style={styles.panel}>
         <InfoLine icon="auto-fix" text={isForecastCurrent ? result.explanation : t('generation.edited')} />
+        {isForecastCurrent && hasTask && (
+          <InfoLine icon="information" color="textMuted" text={t('generation.completionNote')} />
+        )}
         <Button
           variant="secondary"
           size="small"
