@@ -1,4 +1,4 @@
-import { createBrand } from '../support/api';
+import { createBrand, createLiveCampaign } from '../support/api';
 import { createChargedBrand } from '../support/billing';
 import {
   failRequests,
@@ -27,13 +27,19 @@ function scrollToHeading(app: SceneContext, key: string) {
   return keepScrolledIntoView(getHeading(app, key));
 }
 
-async function openSurvey(app: SceneContext) {
+/** `prepare` runs after the brand's analytics have loaded, which use the same path as a campaign's. */
+async function pressSurveyRow(app: SceneContext, prepare?: () => Promise<unknown>) {
   const { brand } = await app.user?.get('/me/partner');
   const { items } = await app.user?.get(`/brands/${brand.id}/campaigns`);
   const survey = items.find(({ format }: { format: string }) => format === 'survey');
   await openAnalytics(app);
   await getHeading(app, 'byCampaign').evaluate((heading) => heading.scrollIntoView());
+  await prepare?.();
   await app.page.getByRole('button', { name: survey.title }).last().click();
+}
+
+async function openSurvey(app: SceneContext) {
+  await pressSurveyRow(app);
   await app.page.getByText(app.t('analytics:survey.title')).waitFor();
 }
 
@@ -61,6 +67,17 @@ const ownerScenes: Scene[] = [
   { name: 'insights', run: (app) => openAnalytics(app).then(() => scrollToHeading(app, 'stores.title')) },
   { name: 'campaigns', run: (app) => openAnalytics(app).then(() => scrollToHeading(app, 'byCampaign')) },
   { name: 'campaign', run: openSurvey },
+  {
+    name: 'campaign-loading',
+    run: (app) => pressSurveyRow(app, () => stallRequests(app.page, ANALYTICS_PATH)),
+  },
+  { name: 'campaign-error', run: (app) => pressSurveyRow(app, () => failRequests(app.page, ANALYTICS_PATH)) },
+  { name: 'campaign-offline', run: (app) => openSurvey(app).then(app.goOffline) },
+  {
+    name: 'insights-error',
+    prepare: ({ page }) => failRequests(page, /\/insights$/),
+    run: (app) => openAnalytics(app).then(() => scrollToHeading(app, 'stores.title')),
+  },
   { name: 'survey', run: (app) => openSurvey(app).then(() => scrollToHeading(app, 'survey.title')) },
   {
     name: 'loading',
@@ -83,6 +100,20 @@ export const scenes: Scene[] = [
     mode: 'partner',
     prepare: async ({ user }) => user && createChargedBrand(user, 0),
     run: openAnalytics,
+  },
+  {
+    name: 'no-activity',
+    account: 'new',
+    mode: 'partner',
+    prepare: async ({ user }) => user && createLiveCampaign(user, await createBrand(user)),
+    run: openAnalytics,
+  },
+  {
+    name: 'insights-pending',
+    account: 'new',
+    mode: 'partner',
+    prepare: async ({ user }) => user && createLiveCampaign(user, await createBrand(user)),
+    run: (app) => openAnalytics(app).then(() => scrollToHeading(app, 'stores.title')),
   },
   {
     name: 'empty',

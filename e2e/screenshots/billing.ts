@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { createBrand } from '../support/api';
 import { CARD_NUMBERS, createChargedBrand, openCardForm, submitCard } from '../support/billing';
 import {
@@ -24,6 +25,17 @@ async function pressInvoiceRow(app: SceneContext) {
 async function openInvoice(app: SceneContext) {
   await pressInvoiceRow(app);
   await app.page.getByRole('button', { name: app.t('billing:invoice.share') }).waitFor();
+}
+
+/** Replaces the app with the page that a phone converts to a PDF. */
+async function openInvoiceDocument(app: SceneContext) {
+  await openInvoice(app);
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.pressButton(app.t('billing:invoice.share')),
+  ]);
+  await app.page.goto('about:blank');
+  await app.page.setContent(await readFile(await download.path(), 'utf8'));
 }
 
 function createCardScene(name: string, number: string, expiry?: string): Scene {
@@ -65,19 +77,8 @@ const ownerScenes: Scene[] = [
   },
   { name: 'invoice', run: openInvoice },
   ...createRequestScenes({ name: 'invoice', run: pressInvoiceRow }, /^\/billing\/invoices\/[^/]+$/),
-  {
-    name: 'no-processor',
-    prepare: async ({ page, user }) =>
-      stubResponse(page, /^\/billing$/, {
-        ...(await user?.get('/billing')),
-        plan: 'free',
-        card: null,
-        acceptsCards: false,
-        paymentInstructions: 'Bank transfer to TN59 1000 6035 1835 9847 8831',
-        operatorContact: 'billing@example.com',
-      }),
-    run: openBilling,
-  },
+  { name: 'invoice-offline', run: (app) => openInvoice(app).then(app.goOffline) },
+  { name: 'invoice-document', run: openInvoiceDocument },
   {
     name: 'loading',
     prepare: ({ page }) => stallRequests(page, '/billing'),
@@ -100,6 +101,22 @@ export const scenes: Scene[] = [
     prepare: async ({ user }) => user && createBrand(user),
     run: openBilling,
   },
+  {
+    name: 'no-processor',
+    account: 'new',
+    mode: 'partner',
+    prepare: async ({ page, user }) => {
+      if (!user) return;
+      await createChargedBrand(user, 1);
+      await stubResponse(page, /^\/billing$/, {
+        ...(await user.get('/billing')),
+        acceptsCards: false,
+        paymentInstructions: 'IBAN TN59 1000 6035 1835 9847 8831',
+        operatorContact: 'billing@example.com',
+      });
+    },
+    run: openBilling,
+  },
   createChargedScene(
     { name: 'warning-on-campaigns', run: ({ page }) => page.getByRole('alert').waitFor() },
     25,
@@ -107,6 +124,7 @@ export const scenes: Scene[] = [
   createChargedScene({ name: 'warning', run: openBilling }, 25),
   createChargedScene({ name: 'declined', run: openBilling }, 1, 'fake_visa_0341_12_2045'),
   createChargedScene({ name: 'blocked', run: openBilling }, 31),
+  createChargedScene({ name: 'card', run: (app) => openBilling(app).then(() => openCardForm(app)) }, 1),
   createChargedScene(createCardScene('card-invalid', '4242424212345678', '0120'), 1),
   createChargedScene(createCardScene('card-declined', CARD_NUMBERS.declined), 1),
   createChargedScene({ name: 'invoice-declined', run: openInvoice }, 1, 'fake_visa_0341_12_2045'),

@@ -8,7 +8,7 @@ import {
   stallRequests,
   stubResponse,
 } from '../support/scenes';
-import { createBrand } from '../support/api';
+import { createBrand, createLiveCampaign, createUser, winCoupon } from '../support/api';
 import {
   addCatalogueItems,
   getBuilderField,
@@ -19,6 +19,7 @@ import {
 } from '../support/builder';
 
 const CAMPAIGN_LIST_PATH = /^\/brands\/[^/]+\/campaigns$/;
+const CAMPAIGN_PATH = /^\/campaigns\/[^/]+$/;
 
 function waitForRows({ page, t }: SceneContext) {
   return page
@@ -76,6 +77,17 @@ async function openVideoUpload(app: SceneContext) {
   await app.pickFiles(() => app.pressButton(app.t('builder:media.add.video')), [VIDEO_PATH]);
 }
 
+function createRewardScene(name: string, rewardType: string): Scene {
+  return {
+    name,
+    run: async (app) => {
+      await openBuilder(app);
+      await openBuilderStep(app, 'reward');
+      await app.page.getByRole('radio', { name: app.t(`builder:reward.types.${rewardType}`) }).click();
+    },
+  };
+}
+
 const ownerScenes: Scene[] = [
   { name: 'list', run: waitForRows },
   { name: 'list-loading', prepare: ({ page }) => stallRequests(page, CAMPAIGN_LIST_PATH) },
@@ -95,19 +107,35 @@ const ownerScenes: Scene[] = [
   },
   { name: 'list-offline', run: (app) => waitForRows(app).then(app.goOffline) },
   { name: 'detail-live', run: (app) => openCampaign(app, 'live') },
-  ...createRequestScenes(
-    { name: 'detail', run: (app) => pressCampaignRow(app, 'live') },
-    /^\/campaigns\/[^/]+$/,
-  ),
+  ...createRequestScenes({ name: 'detail', run: (app) => pressCampaignRow(app, 'live') }, CAMPAIGN_PATH),
   { name: 'detail-offline', run: (app) => openCampaign(app, 'live').then(app.goOffline) },
   { name: 'detail-draft', run: (app) => openCampaign(app, 'draft') },
   { name: 'detail-scheduled', run: (app) => openCampaign(app, 'scheduled') },
   { name: 'detail-paused', run: (app) => openCampaign(app, 'paused') },
   { name: 'detail-ended', run: (app) => openCampaign(app, 'ended') },
+  {
+    name: 'detail-removed',
+    prepare: async ({ page, user }) => {
+      const { brand } = await user?.get('/me/partner');
+      const { items } = await user?.get(`/brands/${brand.id}/campaigns?status=ended`);
+      await stubResponse(page, CAMPAIGN_PATH, { ...items[0], isRemoved: true });
+    },
+    run: (app) => pressCampaignRow(app, 'ended').then(() => app.page.getByRole('alert').waitFor()),
+  },
   createActionScene('add-stock', 'campaigns:actions.addStock'),
   createActionScene('end', 'campaigns:actions.end'),
   createActionScene('delete', 'campaigns:actions.delete', 'draft'),
   createActionScene('edit', 'common:edit'),
+  {
+    name: 'edit-error',
+    run: async (app) => {
+      await openCampaign(app, 'live');
+      await app.pressButton(app.t('common:edit'));
+      await app.goOffline();
+      await app.pressButton(app.t('common:save'));
+      await app.page.getByRole('alert').last().waitFor();
+    },
+  },
 ];
 
 const newBrandScenes: Scene[] = [
@@ -120,14 +148,9 @@ const newBrandScenes: Scene[] = [
       await openBuilderStep(app, 'reward');
     },
   },
-  {
-    name: 'builder-reward-perk',
-    run: async (app) => {
-      await openBuilder(app);
-      await openBuilderStep(app, 'reward');
-      await app.page.getByRole('radio', { name: app.t('builder:reward.types.perk') }).click();
-    },
-  },
+  createRewardScene('builder-reward-amount', 'amount'),
+  createRewardScene('builder-reward-free-item', 'freeItem'),
+  createRewardScene('builder-reward-perk', 'perk'),
   {
     name: 'builder-stores',
     run: async (app) => {
@@ -187,6 +210,25 @@ const newBrandScenes: Scene[] = [
     },
   },
   {
+    name: 'builder-summary',
+    run: async (app) => {
+      await openBuilder(app);
+      await openBuilderStep(app, 'review');
+      await keepScrolledIntoView(app.page.getByRole('button', { name: app.t('campaigns:actions.preview') }));
+    },
+  },
+  {
+    name: 'builder-discard',
+    run: async (app) => {
+      await openBuilder(app);
+      await app.goOffline();
+      await openBuilderStep(app, 'reward');
+      await getBuilderField(app, 'reward.discount').fill('35');
+      await app.pressButton(app.t('common:close'));
+      await app.page.getByText(app.t('common:discard.title')).waitFor();
+    },
+  },
+  {
     name: 'builder-refused',
     run: async (app) => {
       await openBuilder(app, 'quiz');
@@ -226,6 +268,11 @@ const newBrandScenes: Scene[] = [
   },
   ...createRequestScenes({ name: 'builder-upload', run: openVideoUpload }, '/media'),
   {
+    name: 'builder-generation-loading',
+    prepare: ({ page }) => stallRequests(page, '/ai/draft'),
+    run: (app) => openBuilder(app).then(() => app.pressButton(app.t('builder:generation.button'))),
+  },
+  {
     name: 'builder-generation-failed',
     prepare: ({ page }) => failRequests(page, '/ai/draft'),
     run: async (app) => {
@@ -241,6 +288,15 @@ const newBrandScenes: Scene[] = [
       await publishDraft(app);
     },
   },
+  {
+    name: 'builder-scheduled',
+    run: async (app) => {
+      await openBuilder(app);
+      await openBuilderStep(app, 'reward');
+      await app.page.getByRole('radio', { name: app.t('builder:schedule.tomorrow') }).click();
+      await publishDraft(app, 'scheduled');
+    },
+  },
 ];
 
 export const scenes: Scene[] = [
@@ -251,4 +307,15 @@ export const scenes: Scene[] = [
     mode: 'partner',
     prepare: (context) => Promise.all([createSceneBrand(context), scene.prepare?.(context)]),
   })),
+  {
+    name: 'detail-sold-out',
+    account: 'new',
+    mode: 'partner',
+    prepare: async ({ user }) => {
+      if (!user) return;
+      const campaign = await createLiveCampaign(user, await createBrand(user), { stockTotal: 1 });
+      await winCoupon(await createUser(), campaign);
+    },
+    run: (app) => openCampaign(app, 'ended'),
+  },
 ];
