@@ -32,7 +32,13 @@ function FormatTile({ format, isSelected, ...touchableProps }: FormatTileProps) 
     >
       <Shape fill={isSelected ? color : 'surface'} edgeSize={9} style={[styles.tile, { minHeight }]}>
         <Icon name={icon} size={32} color={isSelected ? 'textOnAccent' : color} />
-        <AppText variant="heading" size={labelSize} color={isSelected ? 'textOnAccent' : 'text'} shrinksToFit>
+        <AppText
+          variant="heading"
+          size={labelSize}
+          color={isSelected ? 'textOnAccent' : 'text'}
+          shrinksToFit
+          style={styles.label}
+        >
           {label}
         </AppText>
       </Shape>
@@ -91,7 +97,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
     paddingHorizontal: 6,
   },
+  // A single-line text clips at its frame, which the accent of a capital exceeds.
+  label: { paddingTop: 2 },
 });
