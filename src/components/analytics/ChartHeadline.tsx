@@ -6,17 +6,21 @@ import { spacing } from '../../themes';
 import { formatDate, formatDatePattern } from '../../utils/dates';
 import { joinDetails } from '../../utils/details';
 import { formatNumber, formatPercent } from '../../utils/numbers';
-import { AppText, Metric } from '../ui';
-import { MISSING_VALUE, SERIES_COLORS, SERIES_NAMES } from './series';
+import { AppText, Icon, Metric } from '../ui';
+import { SERIES_COLORS, SERIES_NAMES } from './series';
 
 export function RedemptionRate({ rate }: { rate: number | null }) {
   const { t } = useTranslation('analytics');
   const size = useIsNarrowWidth() ? 68 : 84;
   return (
     <View accessible style={[styles.headline, styles.rate]}>
-      <AppText variant="numeral" size={size} color={rate === null ? 'outline' : 'primary'}>
-        {rate === null ? MISSING_VALUE : formatPercent(Math.round(rate * 100))}
-      </AppText>
+      {rate === null ? (
+        <Icon name="trophy-outline" size={size} color="primary" />
+      ) : (
+        <AppText variant="numeral" size={size} color="primary">
+          {formatPercent(Math.round(rate * 100))}
+        </AppText>
+      )}
       <AppText variant="label" size={14} color="textMuted" style={styles.caption}>
         {t(rate === null ? 'rate.noWins' : 'rate.caption')}
       </AppText>

@@ -11,12 +11,13 @@ export function InsightsNote({
   computedAt: string | null;
 }) {
   const { t } = useTranslation('analytics');
-  const refreshText = computedAt
-    ? t('insights.refreshed', { time: formatDateTime(computedAt) })
-    : t('insights.pending');
+  const reason = t('insights.reason', { minGroupSize });
   return (
-    <AppText size={13} color="textMuted">
-      {`${t('insights.reason', { minGroupSize })}\n${refreshText}`}
-    </AppText>
+    <>
+      {!computedAt && <AppText color="textMuted">{t('insights.pending')}</AppText>}
+      <AppText size={13} color="textMuted">
+        {computedAt ? `${reason}\n${t('insights.refreshed', { time: formatDateTime(computedAt) })}` : reason}
+      </AppText>
+    </>
   );
 }
