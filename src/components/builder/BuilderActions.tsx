@@ -28,6 +28,17 @@ export function BuilderActions({
   const stepIndex = BUILDER_STEPS.indexOf(step);
   const previousStep = BUILDER_STEPS[stepIndex - 1];
   const nextStep = BUILDER_STEPS[stepIndex + 1];
+  // A narrow row has no room for the spinner beside two labels.
+  if (isNarrow && !previousStep && generation.isPending) {
+    return (
+      <Button
+        variant="secondary"
+        label={t('generation.pending')}
+        isLoading
+        onPress={generation.requestDraft}
+      />
+    );
+  }
   return (
     <View style={styles.actions}>
       {previousStep ? (
