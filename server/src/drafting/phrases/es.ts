@@ -39,7 +39,7 @@ export const spanishPhrases: Phrases = {
       instructions: 'Recompón la imagen antes de que se acabe el tiempo.',
     },
   },
-  title: (hook, reward) => `${hook} – ${reward}`,
+  title: (hook, reward) => `${hook} · ${reward}`,
   percentOffPurchase: (percent) => `−${percent} % en tu compra`,
   percentOffItem: (percent, item) => `−${percent} % en ${item}`,
   freeItem: (item) => `${item} gratis`,

@@ -39,7 +39,7 @@ export const frenchPhrases: Phrases = {
       instructions: 'Reconstituez l’image avant la fin du chrono.',
     },
   },
-  title: (hook, reward) => `${hook} – ${reward}`,
+  title: (hook, reward) => `${hook} · ${reward}`,
   percentOffPurchase: (percent) => `−${percent} % sur votre achat`,
   percentOffItem: (percent, item) => `${item} à −${percent} %`,
   freeItem: (item) => `${item} en cadeau`,
