@@ -88,7 +88,6 @@ export function ItemForm({ title, catalogue, item }: ItemFormProps) {
       ) : (
         <Button
           variant="secondary"
-          icon="plus"
           label={t('editor.saveAndAdd')}
           disabled={isUploading || isSubmitting}
           onPress={() => void submitItem(prepareNextItem)}
