@@ -1,22 +1,6 @@
-import type { FormatName } from '../../src/themes/formats';
-import { FORMATS } from '../../src/utils/campaigns/formats';
 import type { SceneContext, Scene } from '../support/scenes';
-import {
-  createRequestScenes,
-  failRequests,
-  keepScrolledIntoView,
-  stallRequests,
-  stubResponse,
-} from '../support/scenes';
+import { createRequestScenes, failRequests, stallRequests, stubResponse } from '../support/scenes';
 import { createBrand, createLiveCampaign, createUser, winCoupon } from '../support/api';
-import {
-  addCatalogueItems,
-  getBuilderField,
-  openBuilder,
-  openBuilderStep,
-  publishDraft,
-  VIDEO_PATH,
-} from '../support/builder';
 
 const CAMPAIGN_LIST_PATH = /^\/brands\/[^/]+\/campaigns$/;
 const CAMPAIGN_PATH = /^\/campaigns\/[^/]+$/;
@@ -48,42 +32,6 @@ function createActionScene(name: string, labelKey: string, status = 'live'): Sce
     run: async (app) => {
       await openCampaign(app, status);
       await app.pressButton(app.t(labelKey));
-    },
-  };
-}
-
-/** The builder saves drafts, so its scenes use a new brand and leave the demo owner's list unchanged. */
-async function createSceneBrand({ user }: SceneContext) {
-  if (!user) return;
-  const brand = await createBrand(user);
-  await addCatalogueItems(user, brand.storeId);
-  await user.post(`/brands/${brand.id}/stores`, {
-    name: 'Lac 2',
-    address: '1 Rue du Lac',
-    country: 'TN',
-    ...brand.position,
-  });
-}
-
-async function generateDraft(app: SceneContext, format: FormatName) {
-  await openBuilder(app, format);
-  await app.pressButton(app.t('builder:generation.button'));
-  await app.page.getByRole('button', { name: app.t('builder:generation.again') }).waitFor();
-}
-
-async function openVideoUpload(app: SceneContext) {
-  await openBuilder(app, 'watch');
-  await openBuilderStep(app, 'content');
-  await app.pickFiles(() => app.pressButton(app.t('builder:media.add.video')), [VIDEO_PATH]);
-}
-
-function createRewardScene(name: string, rewardType: string): Scene {
-  return {
-    name,
-    run: async (app) => {
-      await openBuilder(app);
-      await openBuilderStep(app, 'reward');
-      await app.page.getByRole('radio', { name: app.t(`builder:reward.types.${rewardType}`) }).click();
     },
   };
 }
@@ -138,175 +86,15 @@ const ownerScenes: Scene[] = [
   },
 ];
 
-const newBrandScenes: Scene[] = [
-  { name: 'list-empty', run: ({ page, t }) => page.getByText(t('campaigns:empty.title')).waitFor() },
-  { name: 'builder-format', run: (app) => openBuilder(app) },
-  {
-    name: 'builder-reward',
-    run: async (app) => {
-      await openBuilder(app);
-      await openBuilderStep(app, 'reward');
-    },
-  },
-  createRewardScene('builder-reward-amount', 'amount'),
-  createRewardScene('builder-reward-free-item', 'freeItem'),
-  createRewardScene('builder-reward-perk', 'perk'),
-  {
-    name: 'builder-stores',
-    run: async (app) => {
-      await openBuilder(app);
-      await openBuilderStep(app, 'reward');
-      await app.pressButton(new RegExp(`^${app.t('builder:stores.label')}:`));
-    },
-  },
-  ...FORMATS.map((format) => ({
-    name: `builder-content-${format}`,
-    run: async (app: SceneContext) => {
-      await openBuilder(app, format);
-      await openBuilderStep(app, 'content');
-    },
-  })),
-  {
-    name: 'builder-schedule',
-    run: async (app) => {
-      await openBuilder(app);
-      await openBuilderStep(app, 'reward');
-      await keepScrolledIntoView(app.page.getByRole('heading', { name: app.t('builder:schedule.title') }));
-    },
-  },
-  {
-    name: 'builder-video',
-    run: async (app) => {
-      await openVideoUpload(app);
-      await keepScrolledIntoView(
-        app.page.getByRole('button', { name: app.t('builder:media.replace') }),
-        'end',
-      );
-    },
-  },
-  {
-    name: 'builder-late-checkpoint',
-    run: async (app) => {
-      await openVideoUpload(app);
-      const pauseField = getBuilderField(app, 'watch.pauseAt');
-      await pauseField.fill('50');
-      await keepScrolledIntoView(app.page.getByRole('alert'), 'center');
-    },
-  },
-  {
-    name: 'builder-offline',
-    run: async (app) => {
-      await openBuilder(app);
-      await app.goOffline();
-      await openBuilderStep(app, 'reward');
-      await app.page.getByRole('alert').waitFor();
-    },
-  },
-  {
-    name: 'builder-review',
-    run: async (app) => {
-      await openBuilder(app);
-      await openBuilderStep(app, 'review');
-    },
-  },
-  {
-    name: 'builder-summary',
-    run: async (app) => {
-      await openBuilder(app);
-      await openBuilderStep(app, 'review');
-      await keepScrolledIntoView(app.page.getByRole('button', { name: app.t('campaigns:actions.preview') }));
-    },
-  },
-  {
-    name: 'builder-discard',
-    run: async (app) => {
-      await openBuilder(app);
-      await app.goOffline();
-      await openBuilderStep(app, 'reward');
-      await getBuilderField(app, 'reward.discount').fill('35');
-      await app.pressButton(app.t('common:close'));
-      await app.page.getByText(app.t('common:discard.title')).waitFor();
-    },
-  },
-  {
-    name: 'builder-refused',
-    run: async (app) => {
-      await openBuilder(app, 'quiz');
-      await openBuilderStep(app, 'review');
-      await app.pressButton(app.t('builder:publish'));
-      await app.page.getByText(app.t('builder:fixErrors')).waitFor();
-    },
-  },
-  {
-    name: 'builder-payment-overdue',
-    prepare: ({ page }) => failRequests(page, /\/publish$/, { status: 402, code: 'payment_overdue' }),
-    run: async (app) => {
-      await openBuilder(app);
-      await openBuilderStep(app, 'review');
-      await app.pressButton(app.t('builder:publish'));
-      await app.page.getByText(app.t('builder:paymentOverdue')).waitFor();
-    },
-  },
-  { name: 'builder-generated', run: (app) => generateDraft(app, 'social') },
-  {
-    name: 'builder-generated-quiz',
-    run: (app) => generateDraft(app, 'quiz').then(() => openBuilderStep(app, 'content')),
-  },
-  {
-    name: 'builder-generated-puzzle',
-    run: (app) => generateDraft(app, 'puzzle').then(() => openBuilderStep(app, 'content')),
-  },
-  {
-    name: 'builder-replace',
-    run: async (app) => {
-      await openBuilder(app);
-      await openBuilderStep(app, 'reward');
-      await getBuilderField(app, 'reward.discount').fill('35');
-      await openBuilderStep(app, 'format');
-      await app.pressButton(app.t('builder:generation.button'));
-    },
-  },
-  ...createRequestScenes({ name: 'builder-upload', run: openVideoUpload }, '/media'),
-  {
-    name: 'builder-generation-loading',
-    prepare: ({ page }) => stallRequests(page, '/ai/draft'),
-    run: (app) => openBuilder(app).then(() => app.pressButton(app.t('builder:generation.button'))),
-  },
-  {
-    name: 'builder-generation-failed',
-    prepare: ({ page }) => failRequests(page, '/ai/draft'),
-    run: async (app) => {
-      await openBuilder(app);
-      await app.pressButton(app.t('builder:generation.button'));
-      await app.page.getByText(app.t('builder:errors.draft_failed')).waitFor();
-    },
-  },
-  {
-    name: 'builder-published',
-    run: async (app) => {
-      await openBuilder(app);
-      await publishDraft(app);
-    },
-  },
-  {
-    name: 'builder-scheduled',
-    run: async (app) => {
-      await openBuilder(app);
-      await openBuilderStep(app, 'reward');
-      await app.page.getByRole('radio', { name: app.t('builder:schedule.tomorrow') }).click();
-      await publishDraft(app, 'scheduled');
-    },
-  },
-];
-
 export const scenes: Scene[] = [
   ...ownerScenes.map((scene): Scene => ({ ...scene, account: 'owner' })),
-  ...newBrandScenes.map((scene): Scene => ({
-    ...scene,
+  {
+    name: 'list-empty',
     account: 'new',
     mode: 'partner',
-    prepare: (context) => Promise.all([createSceneBrand(context), scene.prepare?.(context)]),
-  })),
+    prepare: async ({ user }) => user && createBrand(user),
+    run: ({ page, t }) => page.getByText(t('campaigns:empty.title')).waitFor(),
+  },
   {
     name: 'detail-sold-out',
     account: 'new',
