@@ -9,7 +9,7 @@ import { OpenStatus } from '../nearby/OpenStatus';
 import { AppText, Badge, Button, IconButton, Panel } from '../ui';
 
 export function OwnedStoreCard({ store }: { store: OwnedStore }) {
-  const { t } = useTranslation(['stores', 'nearby']);
+  const { t } = useTranslation('stores');
   const navigation = useNavigation();
   const showsIcons = !useIsNarrowWidth();
   const { id: storeId, name } = store;
@@ -35,7 +35,7 @@ export function OwnedStoreCard({ store }: { store: OwnedStore }) {
           <Badge
             color="success"
             icon="lightning-bolt"
-            label={t('nearby:offerCount', { count: store.liveCampaignCount })}
+            label={t('list.campaignCount', { count: store.liveCampaignCount })}
           />
         )}
         {store.isOpenNow === null ? (
