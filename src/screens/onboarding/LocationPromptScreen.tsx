@@ -25,7 +25,8 @@ export function LocationPromptScreen({ isNewUser, onDone }: LocationPromptScreen
   const { t } = useTranslation(['onboarding', 'common']);
   const { handle } = useUser();
   const { permission, selectDevicePosition } = useSearchArea();
-  const Intro = useIsCompactHeight() ? StepIntro : EmptyState;
+  // A short screen has room for the emblem or the new account's panel, not both.
+  const Intro = useIsCompactHeight() && isNewUser ? StepIntro : EmptyState;
 
   const footer =
     permission === 'undetermined' ? (
