@@ -83,5 +83,5 @@ export const russianPhrases: Phrases = {
     },
   },
   explanation: ({ plays, percent, wins, redemptions, cost }) =>
-    `При шансе на выигрыш ${percent} % ожидается: игр — около ${plays}, выигрышей — ${wins}, погашений — ${redemptions}, комиссия — ${cost}.`,
+    `При шансе на выигрыш ${percent} % ожидаемое число игр: около\u00a0${plays} (выигрышей:\u00a0${wins}, погашений:\u00a0${redemptions}, комиссия:\u00a0${cost}).`,
 };
