@@ -110,6 +110,16 @@ test('shows an edited profile after an offline restart', async ({ openApp }) => 
   await expect(app.page.getByText('Amira Ben Salah')).toBeVisible();
 });
 
+test('names the country when the profile editor first opens offline', async ({ openApp }) => {
+  const user = await createUser();
+  await user.patch('/me', { country: 'TN' });
+  const app = await openApp({ user });
+  await app.page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('countries')));
+  await app.goOffline();
+  await openProfileRow(app, 'Edit profile');
+  await expect(app.page.getByRole('button', { name: 'Country: Tunisia' })).toBeVisible();
+});
+
 test('returns to sign-in when the session was ended elsewhere', async ({ openApp }) => {
   const user = await createUser();
   const app = await openApp({ user });

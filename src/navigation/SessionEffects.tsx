@@ -4,6 +4,7 @@ import { useExpiryReminders } from '../hooks/useExpiryReminders';
 import { useWalletSync } from '../hooks/useWalletSync';
 import { useListSync } from '../services/listSync';
 import { useAccountRefresh } from '../services/account';
+import { useCountries } from '../services/cities';
 import { navigationRef } from './navigationRef';
 
 function openCoupon(couponId: string): void {
@@ -13,6 +14,8 @@ function openCoupon(couponId: string): void {
 /** Mounted from sign-in to sign-out, in both modes. Background work of a feature is one hook call here. */
 export function SessionEffects() {
   useAccountRefresh();
+  // Stores the country names, so that a form that opens offline shows a name and not a code.
+  useCountries();
   useListSync();
   useWalletSync();
   useExpiryReminders(openCoupon);

@@ -5,12 +5,15 @@ import { api, type Schemas } from './api';
 
 export type City = Schemas['City'];
 
+const COUNTRIES_STALE_TIME_MS = 24 * 60 * 60 * 1000;
+
 /** The countries in which a store can be opened, named and sorted in the current language. */
 export function useCountries() {
   const locale = useLanguage();
   return useQuery({
     queryKey: ['countries', locale],
     queryFn: async ({ signal }) => (await api.get('/countries', { query: { locale }, signal })).items,
+    staleTime: COUNTRIES_STALE_TIME_MS,
     meta: { persist: true },
   });
 }
