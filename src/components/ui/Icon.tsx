@@ -4,7 +4,7 @@ import type { IconName, ThemeColor } from '../../themes';
 import { useMirrorStyle } from './useMirrorStyle';
 
 const DIRECTIONAL_ICON_PATTERN =
-  /-(left|right)\b|^(send|logout|login|undo|redo|backspace|format-list-(bulleted|text)|playlist-|bullhorn)/;
+  /-(left|right)\b|^(send|logout|login|undo|redo|backspace|format-list-(bulleted|text)|playlist-|calendar-(start|end)|open-in-new|bullhorn)/;
 
 interface IconProps {
   name: IconName;
