@@ -3,8 +3,25 @@ import { useThemeColor } from '../../context/ThemeContext';
 import type { IconName, ThemeColor } from '../../themes';
 import { useMirrorStyle } from './useMirrorStyle';
 
-const DIRECTIONAL_ICON_PATTERN =
-  /-(left|right)\b|^(send|logout|login|undo|redo|backspace|format-list-(bulleted|text)|playlist-|calendar-(start|end)|open-in-new|bullhorn)/;
+/** Icons whose name has no "left" or "right", and that still point along the reading direction. */
+const DIRECTIONAL_ICON_PREFIXES = [
+  'backspace',
+  'bullhorn',
+  'calendar-end',
+  'calendar-start',
+  'database-export',
+  'email-fast',
+  'format-list-bulleted',
+  'format-list-text',
+  'login',
+  'logout',
+  'open-in-new',
+  'playlist-',
+  'redo',
+  'send',
+  'undo',
+];
+const DIRECTIONAL_ICON_PATTERN = new RegExp(`-(left|right)\\b|^(${DIRECTIONAL_ICON_PREFIXES.join('|')})`);
 
 interface IconProps {
   name: IconName;
