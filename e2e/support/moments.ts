@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { FormatName } from '../../src/themes/formats';
 import { createBrand, createLiveCampaign, createUser } from './api';
 import type { App } from './app';
@@ -14,7 +14,8 @@ export interface MomentConfig {
   itemCount?: number;
 }
 
-const TILE_COUNT = 9;
+const GRID_SIZE = 3;
+const TILE_COUNT = GRID_SIZE * GRID_SIZE;
 
 /** From the feed: opens the first offer whose card matches `cardName`. */
 export async function openOffer({ page }: Phone, cardName: string) {
@@ -77,6 +78,17 @@ export async function enterSecretCode({ page, t, pressButton }: Phone, code: str
   await pressButton(t('moments:social.submit'));
 }
 
+/** The target is relative to the tile, because `hover` can scroll the page while other tiles are still moving. */
+async function dragTile(page: Page, tile: Locator, sourceIndex: number, targetIndex: number) {
+  await tile.hover();
+  const { x, y, width, height } = await getBox(tile);
+  const columnOffset = (targetIndex % GRID_SIZE) - (sourceIndex % GRID_SIZE);
+  const rowOffset = Math.floor(targetIndex / GRID_SIZE) - Math.floor(sourceIndex / GRID_SIZE);
+  await page.mouse.down();
+  await page.mouse.move(x + (columnOffset + 0.5) * width, y + (rowOffset + 0.5) * height, { steps: 8 });
+  await page.mouse.up();
+}
+
 /** Swaps by dragging and by two taps in turn, so that both gestures are exercised. */
 async function solvePuzzle({ page, t }: Phone) {
   const numbers = Array.from({ length: TILE_COUNT }, (_, index) => index + 1);
@@ -90,11 +102,8 @@ async function solvePuzzle({ page, t }: Phone) {
       await ownTile.click();
       await occupant.click();
     } else {
-      const { x, y, width, height } = await getBox(occupant);
-      await ownTile.hover();
-      await page.mouse.down();
-      await page.mouse.move(x + width / 2, y + height / 2, { steps: 8 });
-      await page.mouse.up();
+      const visibilities = await Promise.all(numbers.map((slot) => getTile(number, slot).isVisible()));
+      await dragTile(page, ownTile, visibilities.indexOf(true), number - 1);
     }
     await getTile(number, number).waitFor();
     if (
