@@ -24,7 +24,9 @@ export function formatWeekday(weekday: number, width: 'short' | 'long' = 'short'
   // 1 January 2024 was a Monday.
   // Russian readers expect two letters ("пн"); the three-letter pattern gives "пнд".
   const shortPattern = getLanguage() === 'ru' ? 'cccccc' : 'ccc';
-  return formatDatePattern(new Date(2024, 0, weekday), width === 'short' ? shortPattern : 'cccc');
+  // Chinese has one customary form ("周一"), which the long pattern would mix with "星期一".
+  const isShort = width === 'short' || getLanguage() === 'zh';
+  return formatDatePattern(new Date(2024, 0, weekday), isShort ? shortPattern : 'cccc');
 }
 
 /** A weekday within a phrase. Arabic drops the article only in a calendar's column heading. */
