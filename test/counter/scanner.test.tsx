@@ -236,6 +236,22 @@ test('the store that is chosen among several is remembered', async () => {
   expect(getStoredValue('account:counterStoreId')).toBe(LAC.id);
 });
 
+test('an undo that comes too late offers no retry', async () => {
+  await renderScreen(RedemptionLogScreen, {
+    params: { storeId: MARSA.id },
+    partner: { brand: null, stores: [MARSA] },
+    routes: {
+      [LOG_ROUTE]: { items: [createRedemption(1)], nextCursor: null },
+      'POST /stores/{storeId}/redemptions/{redemptionId}/undo': createProblem(409, 'undo_window_closed'),
+    },
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Give the coupon back' }));
+
+  expect(await screen.findByText('Too late to undo')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Give the coupon back' })).not.toBeOnTheScreen();
+});
+
 test('the log offers Undo only within 5 minutes of a redemption', async () => {
   await renderScreen(RedemptionLogScreen, {
     params: { storeId: MARSA.id },

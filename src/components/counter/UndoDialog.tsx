@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
-import { getErrorMessage } from '../../services/api';
+import { getErrorMessage, isApiError } from '../../services/api';
 import { useUndoRedemption, type Redemption } from '../../services/redemptions';
 import { formatCouponCode } from '../../utils/coupons';
-import { ConfirmDialog } from '../ui';
+import { Button, ConfirmDialog, Dialog, FieldError } from '../ui';
 
 export function UndoDialog({ redemption, onClose }: { redemption: Redemption; onClose: () => void }) {
   const { t } = useTranslation('counter');
@@ -12,6 +12,21 @@ export function UndoDialog({ redemption, onClose }: { redemption: Redemption; on
   function handleSuccess() {
     toast.success(t('undo.done'));
     onClose();
+  }
+
+  // A retry cannot succeed, so the dialog offers none.
+  if (isApiError(undo.error, 'undo_window_closed')) {
+    return (
+      <Dialog
+        visible
+        title={t('undo.tooLateTitle')}
+        accent="error"
+        onClose={onClose}
+        actions={<Button label={t('undo.keep')} variant="secondary" onPress={onClose} />}
+      >
+        <FieldError message={getErrorMessage(undo.error)} />
+      </Dialog>
+    );
   }
 
   return (
