@@ -119,7 +119,7 @@ describe('polling', () => {
     await screen.findByText('40');
     api.routes[route] = { ...analytics, totals: { ...analytics.totals, playCount: 41 } };
     await act(() => jest.advanceTimersByTimeAsync(5000));
-    expect(screen.getByTestId('today-playCount')).toHaveTextContent('41Plays today');
+    expect(screen.getByTestId('today-playCount')).toHaveTextContent('41Played today');
   });
 
   test('stops while another screen is focused', async () => {
