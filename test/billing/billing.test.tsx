@@ -63,6 +63,11 @@ describe('the Billing tab', () => {
       expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  test('shows no zero to pay beside accrued fees', async () => {
+    await renderBilling({ balances: [{ ...billing.balances[0], billable: createDinars(0) }] });
+    expect(screen.queryByText('To pay')).toBeNull();
+  });
+
   test.each([
     ['the server has no processor', { acceptsCards: false }, {}],
     ['the app has no tokenizer', {}, { cardTokenizer: null }],

@@ -8,6 +8,8 @@ import { AppText, Metric, Numeral, Panel } from '../ui';
 /** The unpaid fees in one currency. */
 export function BalancePanel({ balance }: { balance: Billing['balances'][number] }) {
   const { t } = useTranslation('billing');
+  // A zero "To pay" would contradict the notice about unpaid fees.
+  const hasOnlyAccruedFees = balance.accrued.amountMinor > 0 && balance.billable.amountMinor === 0;
   return (
     <Panel shadow="secondary" style={styles.panel}>
       <View accessible style={styles.count}>
@@ -33,12 +35,14 @@ export function BalancePanel({ balance }: { balance: Billing['balances'][number]
           label={t('balance.accrued')}
           style={styles.column}
         />
-        <Metric
-          size={28}
-          value={formatMoney(balance.billable)}
-          label={t('balance.billable')}
-          style={styles.column}
-        />
+        {!hasOnlyAccruedFees && (
+          <Metric
+            size={28}
+            value={formatMoney(balance.billable)}
+            label={t('balance.billable')}
+            style={styles.column}
+          />
+        )}
       </View>
     </Panel>
   );
